@@ -1,0 +1,9 @@
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+/** Lists a label table's entries in declaration order. */
+export function listOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}
