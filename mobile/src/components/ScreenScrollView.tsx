@@ -32,7 +32,7 @@ export function ScreenScrollView({ children, refresh, ref }: ScreenScrollViewPro
         gap: 12,
         padding: 16,
         paddingTop: 12,
-        paddingBottom: insets.bottom + 16,
+        paddingBottom: insets.bottom + 32,
       }}
       refreshControl={
         refresh && (

@@ -1,0 +1,13 @@
+const appConfig = require('../../mobile/app.config');
+
+/**
+ * Its own identifiers let the development build install beside the release.
+ *
+ * @type {import('expo/config').ExpoConfig}
+ */
+module.exports = {
+  ...appConfig,
+  name: `${appConfig.name} Dev`,
+  ios: { ...appConfig.ios, bundleIdentifier: `${appConfig.ios?.bundleIdentifier}.dev` },
+  android: { ...appConfig.android, package: `${appConfig.android?.package}.dev` },
+};

@@ -1,0 +1,69 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const typescript = require('typescript-eslint');
+
+/** A directory of mobile/src imports only from its own layer and from later ones. */
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['stores'],
+  ['sync'],
+  ['database', 'services'],
+  ['utils'],
+  ['constants', 'types'],
+];
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+
+const layerZones = LAYERS.flatMap((layer, index) =>
+  LAYERS.slice(0, index)
+    .flat()
+    .map((upperDirectory) => ({
+      target: layer.map((directory) => `mobile/src/${directory}`),
+      from: `mobile/src/${upperDirectory}`,
+      // Route types are the one part of navigation that lower layers use.
+      except: upperDirectory === 'navigation' ? ['./routes.ts'] : [],
+    })),
+);
+
+const boundaryZones = [
+  { target: 'mobile', from: ['dev', 'e2e'] },
+  { target: 'mobile/src', from: 'mobile/test' },
+  {
+    target: LAYERS.flat().map((directory) => `mobile/src/${directory}`),
+    from: 'mobile/src/device/expo',
+    message: 'Only an entry point imports a device adapter.',
+  },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', '**/*.generated.ts', 'server']),
+  expoConfig,
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    // tsc already reports what these slow rules find.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...layerZones, ...boundaryZones] },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,4 @@
+import { createDeviceServices } from '@/device/expo/createDeviceServices';
+import { registerApp } from '@/registerApp';
+
+registerApp(createDeviceServices());

@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import type { DeviceServices } from '../deviceServices';
+import { billingWithoutStore } from './billing';
+import { connectivity } from './connectivity';
+import { databases } from './database';
+import { documents } from './documents';
+import { secureStorage } from './secureStorage';
+import { clock, lifecycle } from './system';
+import { transport } from './transport';
+
+export function createDeviceServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): DeviceServices {
+  if (!apiUrl) {
+    throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+  }
+  return {
+    apiUrl: apiUrl.replace(/\/+$/, ''),
+    billing: billingWithoutStore,
+    clock,
+    connectivity,
+    createUuid: randomUUID,
+    databases,
+    documents,
+    lifecycle,
+    secureStorage,
+    settingsStorage: AsyncStorage,
+    transport,
+  };
+}
