@@ -5,7 +5,11 @@ import type { DeviceServices } from '../deviceServices';
 import { billingWithoutStore } from './billing';
 import { connectivity } from './connectivity';
 import { databases } from './database';
+import { DatePicker } from './DatePicker';
 import { documents } from './documents';
+import { files } from './files';
+import { location } from './location';
+import { mediaPicker } from './mediaPicker';
 import { secureStorage } from './secureStorage';
 import { clock, lifecycle } from './system';
 import { transport } from './transport';
@@ -21,8 +25,12 @@ export function createDeviceServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): 
     connectivity,
     createUuid: randomUUID,
     databases,
+    DatePicker,
     documents,
+    files,
     lifecycle,
+    location,
+    mediaPicker,
     secureStorage,
     settingsStorage: AsyncStorage,
     transport,
