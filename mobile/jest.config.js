@@ -12,6 +12,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'standard-navigation',
   'suncalc',
   'supercluster',
+  'uuid',
 ];
 
 /**

@@ -13,3 +13,5 @@ export const MAX_NAME_LENGTH = 60;
 export const MAX_LABEL_LENGTH = 100;
 export const MAX_NOTES_LENGTH = 4000;
 export const MAX_CUSTOM_SPOT_COUNT = 200;
+export const MAX_IMPORT_BYTES = 20_000_000;
+export const MAX_IMPORT_ROW_COUNT = 100_000;

@@ -1,6 +1,7 @@
 export interface PickedDocument {
   fileName: string;
   sizeBytes: number;
+  /** Decodes the file as UTF-8. On invalid bytes, iOS rejects and Android yields U+FFFD. */
   readText: () => Promise<string>;
 }
 

@@ -1,0 +1,50 @@
+import { findCull, formatCull, selectBestFive } from './bestFive';
+
+function buildFish(weightLb, species = 'largemouth', id = `${species}-${weightLb}`) {
+  return { id, species, weightLb };
+}
+
+const FULL_LIMIT = [2.1, 2.45, 3, 3.2, 4.05].map((weightLb) => buildFish(weightLb));
+
+describe('selectBestFive', () => {
+  it('keeps the five heaviest, heaviest first', () => {
+    const bestFive = selectBestFive([...FULL_LIMIT, buildFish(2.6, 'spotted')]);
+
+    expect(bestFive.map(({ weightLb }) => weightLb)).toEqual([4.05, 3.2, 3, 2.6, 2.45]);
+  });
+
+  it('excludes other species', () => {
+    expect(selectBestFive([buildFish(9, 'Walleye')])).toEqual([]);
+  });
+
+  it('excludes unweighed bass', () => {
+    expect(selectBestFive([buildFish(undefined), buildFish(0)])).toEqual([]);
+  });
+});
+
+describe('findCull', () => {
+  it('replaces the lightest of five with a heavier sixth', () => {
+    const cull = findCull([...FULL_LIMIT, buildFish(2.6, 'largemouth', 'added')], 'added');
+
+    expect(formatCull(cull, 'imperial')).toBe(
+      'Replaces your 2.10 lb. Best five up 0.50 lb to 15.30 lb.',
+    );
+  });
+
+  it('finds none for the fifth bass', () => {
+    const tripCatches = [...FULL_LIMIT.slice(1), buildFish(6, 'largemouth', 'added')];
+
+    expect(findCull(tripCatches, 'added')).toBeUndefined();
+  });
+
+  it.each([
+    ['a lighter bass', 2, 'largemouth'],
+    ['a tie', 2.1, 'largemouth'],
+    ['an unweighed bass', undefined, 'largemouth'],
+    ['another species', 8, 'Catfish'],
+  ])('finds none for %s', (_name, weightLb, species) => {
+    const tripCatches = [...FULL_LIMIT, buildFish(weightLb, species, 'added')];
+
+    expect(findCull(tripCatches, 'added')).toBeUndefined();
+  });
+});
