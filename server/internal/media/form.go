@@ -15,7 +15,7 @@ import (
 
 const (
 	maxFormPartCount = 16
-	maxFieldBytes    = 64
+	maxFieldBytes    = 256
 )
 
 // readUploadForm reads the fields of POST /media and returns the file part unread.
@@ -33,9 +33,13 @@ func readUploadForm(form *multipart.Reader) (api.MediaReservation, io.Reader, er
 			reservation, err := parseReservation(fields)
 			return reservation, part, err
 		}
-		value, err := io.ReadAll(io.LimitReader(part, maxFieldBytes))
+		value, err := io.ReadAll(io.LimitReader(part, maxFieldBytes+1))
 		if err != nil {
 			return api.MediaReservation{}, nil, classifyFormError(err)
+		}
+		if len(value) > maxFieldBytes {
+			return api.MediaReservation{}, nil, apierror.New(api.ErrorCodeInvalidRequest,
+				"field %.40q must be at most %d bytes", part.FormName(), maxFieldBytes)
 		}
 		fields[part.FormName()] = string(value)
 	}

@@ -69,6 +69,10 @@ func (h *Handler) GetUpload(ctx context.Context, request api.GetUploadRequestObj
 
 // PutUploadPart implements PUT /media/uploads/{id}/parts/{partNumber}.
 func (h *Handler) PutUploadPart(ctx context.Context, request api.PutUploadPartRequestObject) (api.PutUploadPartResponseObject, error) {
+	// A client that reads the response only after sending the body would see an early refusal as a
+	// connection reset, and retry it forever.
+	defer func() { _, _ = io.CopyN(io.Discard, request.Body, partSizeBytes) }()
+
 	item, err := h.findCallerItem(ctx, request.ID)
 	if err != nil {
 		return nil, err
