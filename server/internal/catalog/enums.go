@@ -24,13 +24,12 @@ var (
 
 var (
 	paces  = []Pace{PaceSlow, PaceMedium, PaceFast}
-	zones  = []Zone{ZoneShallow, ZoneMiddle, ZoneDeep}
 	traits = []Trait{
 		TraitExposedHooks, TraitDrawsFishUp, TraitWindFavored, TraitWindSensitive, TraitSunTolerant,
 		TraitHookLimited,
 	}
 	cues = []Cue{
-		CueWind, CueCalm, CueSun, CueLowLight, CuePostFront, CueColdWater, CueWarmWater, CueClear,
+		CueWind, CueCalm, CueSun, CuePostFront, CueColdWater, CueWarmWater, CueClear,
 		CueMuddy, CueShallow, CueDeep,
 	}
 )

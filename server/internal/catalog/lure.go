@@ -52,7 +52,6 @@ const (
 	CueWind      Cue = "wind"
 	CueCalm      Cue = "calm"
 	CueSun       Cue = "sun"
-	CueLowLight  Cue = "low_light"
 	CuePostFront Cue = "post_front"
 	CueColdWater Cue = "cold_water"
 	CueWarmWater Cue = "warm_water"

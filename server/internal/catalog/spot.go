@@ -12,6 +12,9 @@ const (
 	ZoneDeep    Zone = "deep"
 )
 
+// Zones lists the zones from shallow to deep.
+var Zones = []Zone{ZoneShallow, ZoneMiddle, ZoneDeep}
+
 // Spot is a kind of location that holds bass: one structure in one zone.
 type Spot struct {
 	Title     string           `json:"title"`

@@ -117,7 +117,7 @@ func validateSpots(spots []*Spot) error {
 		err := errors.Join(
 			requireText("title and detail", spot.Title, spot.Detail),
 			requireEnum("structure", spot.Structure),
-			requireOneOf("zone", zones, spot.Zone),
+			requireOneOf("zone", Zones, spot.Zone),
 			requireRatings("seasons", Seasons, spot.Seasons),
 		)
 		if err != nil {

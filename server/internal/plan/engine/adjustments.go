@@ -1,0 +1,110 @@
+package engine
+
+import (
+	"slices"
+
+	"laydown/server/internal/api"
+	"laydown/server/internal/catalog"
+)
+
+const (
+	windIncreaseMs     = 3.0
+	increasedMinWindMs = 7.0
+	overcastOktas      = 8
+)
+
+// conditionChanges holds, for each trigger but no_bites, its effect and its explanation.
+var conditionChanges = []struct {
+	trigger api.AdjustmentTrigger
+	apply   func(*conditions)
+	reason  string
+}{
+	{
+		api.AdjustmentTriggerMuddier,
+		func(c *conditions) { c.clarity = shiftClarity(c.clarity, 1) },
+		"Dirtier water moves bass shallower and closer to cover.",
+	},
+	{
+		api.AdjustmentTriggerClearer,
+		func(c *conditions) { c.clarity = shiftClarity(c.clarity, -1) },
+		"In cleaner water bass get a better look, so back off and cast farther.",
+	},
+	{
+		api.AdjustmentTriggerWindUp,
+		func(c *conditions) {
+			c.weather.WindSpeedMs = max(increasedMinWindMs, c.weather.WindSpeedMs+windIncreaseMs)
+		},
+		"A chop makes bass bolder and light baits harder to control.",
+	},
+	{
+		api.AdjustmentTriggerWindDied,
+		func(c *conditions) { c.weather.WindSpeedMs = 0 },
+		"Slick water makes bass wary, so keep your distance.",
+	},
+	{
+		api.AdjustmentTriggerSunOut,
+		func(c *conditions) { c.weather.CloudCode, c.weather.PrecipMm = 0, 0 },
+		"Sun draws bass to cover and edges, so make each cast precise.",
+	},
+	{
+		api.AdjustmentTriggerCloudedOver,
+		func(c *conditions) { c.weather.CloudCode = overcastOktas },
+		"Under clouds bass stray from cover, so fan your casts wider.",
+	},
+}
+
+// factorByFitGain favors the lures that a change helps, given their new fit divided by their old.
+var factorByFitGain = curve{{0.8, 0.8}, {1.2, 1.2}}
+
+func (p *planner) buildAdjustments(current conditions, primary, pivot pattern) []api.Adjustment {
+	adjustments := []api.Adjustment{p.buildNoBitesAdjustment(current, primary, pivot)}
+	for _, change := range conditionChanges {
+		changed := current
+		change.apply(&changed)
+		chosen, reason := p.selectAdjustedPattern(current, changed), change.reason
+		if chosen.lure == primary.lure {
+			reason += " Keep the same bait on."
+		}
+		adjustments = append(adjustments, p.buildAdjustment(change.trigger, changed, chosen, reason))
+	}
+	return adjustments
+}
+
+func (p *planner) selectAdjustedPattern(current, changed conditions) pattern {
+	var best pattern
+	for _, candidate := range p.rankPatterns(changed, preferNone) {
+		fitGain := rateFit(candidate.lure, changed).multiplyFactors() / rateFit(candidate.lure, current).multiplyFactors()
+		candidate.score *= factorByFitGain.interpolate(fitGain)
+		if candidate.score > best.score {
+			best = candidate
+		}
+	}
+	return best
+}
+
+// buildNoBitesAdjustment offers a third lure, preferably a slow one at another location.
+func (p *planner) buildNoBitesAdjustment(current conditions, primary, pivot pattern) api.Adjustment {
+	current.isBiteSlow = true
+	chosen := p.rankPatterns(current, func(lure *catalog.Lure, location location) float64 {
+		switch {
+		case lure == primary.lure || lure == pivot.lure || lure.IsSurface():
+			return 0
+		case location.spot == primary.location.spot:
+			return 0.8
+		default:
+			return 1
+		}
+	})[0]
+	return p.buildAdjustment(api.AdjustmentTriggerNoBites, current, chosen,
+		"They are less active than the weather suggests, so show them something new and take your time.")
+}
+
+func (p *planner) buildAdjustment(trigger api.AdjustmentTrigger, changed conditions, chosen pattern, reason string) api.Adjustment {
+	return api.Adjustment{Trigger: trigger, Card: p.buildCard(changed, chosen, reason), Target: p.buildTarget(changed, chosen.location)}
+}
+
+// shiftClarity moves clarity by stepCount toward muddy, and stops at either end of the scale.
+func shiftClarity(clarity api.Clarity, stepCount int) api.Clarity {
+	index := slices.Index(catalog.Clarities, clarity) + stepCount
+	return catalog.Clarities[min(len(catalog.Clarities)-1, max(0, index))]
+}

@@ -1,0 +1,157 @@
+package engine
+
+import (
+	"fmt"
+	"strings"
+
+	"laydown/server/internal/api"
+	"laydown/server/internal/catalog"
+)
+
+// stageTexts holds each season's name, the adjective for its bass, and what they are doing.
+var stageTexts = map[api.Season]struct{ name, adjective, behavior string }{
+	api.SeasonWinter:    {"winter", "wintering", "saving energy close to deeper water"},
+	api.SeasonPreSpawn:  {"pre-spawn", "staging", "feeding on their way to the spawning flats"},
+	api.SeasonSpawn:     {"spawn", "spawning", "on or near their beds"},
+	api.SeasonPostSpawn: {"post-spawn", "post-spawn", "leaving the beds and starting to feed again"},
+	api.SeasonSummer:    {"summer", "summer", "settled wherever they find shade, depth or current"},
+	api.SeasonFall:      {"fall", "fall", "following baitfish to fatten up for winter"},
+}
+
+// describeConditions says where the fish are, how active they are and what the plan assumed.
+func (p *planner) describeConditions(current conditions, calendar api.SeasonPeriod, best location) string {
+	stage := stageTexts[current.stage.Season]
+	behavior := stage.behavior
+	if current.isSpawnInterrupted() {
+		behavior = "backing off the beds until it warms up"
+	}
+	sentences := []string{
+		fmt.Sprintf("Bass are %s, with the best odds in %s.", behavior, p.units.formatDepth(best.depthFt)),
+		describeActivity(estimateActivity(current)),
+	}
+	if current.stage.Season != calendar.Season {
+		sentences = append(sentences, fmt.Sprintf("The calendar says %s, but %s water calls for a %s approach.",
+			stageTexts[calendar.Season].name, p.units.formatTemp(current.waterTempC), stage.name))
+	}
+	if current.isClarityAssumed {
+		sentences = append(sentences, fmt.Sprintf("This plan assumes %s water.", current.clarity))
+	}
+	return strings.Join(sentences, " ")
+}
+
+func describeActivity(activity float64) string {
+	switch {
+	case activity >= activeMinActivity:
+		return "Expect them to roam and chase."
+	case activity <= inactiveMaxActivity:
+		return "Expect few, light bites, so slow down."
+	default:
+		return "They should eat a bait that comes close."
+	}
+}
+
+// explainPrimary names the conditions that call for the lure's pace.
+func (p *planner) explainPrimary(current conditions, lure *catalog.Lure) string {
+	stage, waterTemp := stageTexts[current.stage.Season], p.units.formatTemp(current.waterTempC)
+	causes, effect := p.listFeedingCauses(current), "will move for a meal"
+	if lure.Pace == catalog.PaceSlow {
+		causes, effect = listCautionCauses(current), "are slow to chase"
+	}
+	if len(causes) == 0 {
+		return fmt.Sprintf("In %s water, bass are %s.", waterTemp, stage.behavior)
+	}
+	return fmt.Sprintf("With %s, %s bass in %s water %s.", joinPhrases(causes), stage.adjective, waterTemp, effect)
+}
+
+func (p *planner) listFeedingCauses(current conditions) []string {
+	if estimateActivity(current) <= inactiveMaxActivity {
+		return nil
+	}
+	var causes []string
+	switch {
+	case current.isColdWater():
+	case current.isRaining():
+		causes = append(causes, "rain")
+	case current.isCloudy():
+		causes = append(causes, "cloud cover")
+	}
+	if current.isWindy() {
+		causes = append(causes, p.units.formatWindSpeed(current.weather.WindSpeedMs)+" of wind")
+	}
+	if current.isPreFront() {
+		causes = append(causes, "a front on the way")
+	}
+	return causes
+}
+
+func listCautionCauses(current conditions) []string {
+	if estimateActivity(current) >= activeMinActivity {
+		return nil
+	}
+	var causes []string
+	if current.isPostFront() {
+		causes = append(causes, "a front just past")
+	}
+	if current.isSunny() && !current.isColdWater() {
+		causes = append(causes, "a clear sky")
+	}
+	if current.isCalm() {
+		causes = append(causes, "little wind")
+	}
+	return causes
+}
+
+func (p *planner) explainPivot(current conditions, primary, pivot pattern) string {
+	waterTemp, spot := p.units.formatTemp(current.waterTempC), lowercaseFirst(pivot.location.spot.Title)
+	switch findContrast(primary, pivot.lure, pivot.location) {
+	case contrastSlower:
+		return fmt.Sprintf("If bass won’t chase in %s water, slow down and pick apart the %s.", waterTemp, spot)
+	case contrastFaster:
+		return fmt.Sprintf("If a slow bait is ignored in %s water, make them react around the %s.", waterTemp, spot)
+	case contrastDeeper:
+		return fmt.Sprintf("In %s water some bass stay deeper, around the %s.", waterTemp, spot)
+	default:
+		return fmt.Sprintf("In %s water some bass move shallower to feed, around the %s.", waterTemp, spot)
+	}
+}
+
+// describeSwitch says when to change to the pivot. A slow primary needs longer to prove itself.
+func describeSwitch(current conditions, primary, pivot pattern) string {
+	duration := "40 minutes"
+	if primary.lure.Pace == catalog.PaceSlow {
+		duration = "an hour"
+	}
+	return fmt.Sprintf("Switch after %s without a bite, or when %s.", duration, describeSwitchSignal(current, primary, pivot))
+}
+
+func describeSwitchSignal(current conditions, primary, pivot pattern) string {
+	switch contrast := findContrast(primary, pivot.lure, pivot.location); {
+	case pivot.lure.IsSurface():
+		return "you see or hear bass feeding on top"
+	case contrast == contrastSlower && current.isCloudy() && !current.isColdWater():
+		return "the sun comes out"
+	case contrast == contrastSlower && current.isWindy():
+		return "the wind dies"
+	case contrast == contrastSlower:
+		return "bass follow or swipe without eating"
+	case contrast == contrastFaster && !current.isWindy():
+		return "the wind picks up"
+	case contrast == contrastFaster:
+		return "you find bait on the move"
+	case contrast == contrastDeeper:
+		return "you catch only small fish"
+	default:
+		return "bait shows up near the bank"
+	}
+}
+
+func joinPhrases(phrases []string) string {
+	lastIndex := len(phrases) - 1
+	if lastIndex == 0 {
+		return phrases[0]
+	}
+	return strings.Join(phrases[:lastIndex], ", ") + " and " + phrases[lastIndex]
+}
+
+// lowercaseFirst requires text to start with an ASCII letter.
+func lowercaseFirst(text string) string { return strings.ToLower(text[:1]) + text[1:] }
