@@ -9,3 +9,5 @@ compatibility:
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   skip-prune: true
+  overlay:
+    path: overlay.yaml
