@@ -15,7 +15,11 @@ const (
 	// provisionalDayTTL applies while the source may still revise or complete a day.
 	provisionalDayTTL = 30 * time.Minute
 	finalDayTTL       = 30 * 24 * time.Hour
-	fetchTimeout      = 8 * time.Second
+
+	// A source can be slow on its first request for an area. The lookup then fails, while the fetch
+	// continues and fills the cache for the next one.
+	lookupTimeout = 8 * time.Second
+	fetchTimeout  = time.Minute
 )
 
 type cacheKey struct {
@@ -77,6 +81,10 @@ func (c *dayCache) getDays(ctx context.Context, cell GridCell, firstDay, lastDay
 	select {
 	case <-ctx.Done():
 		return nil, ctx.Err()
+	case <-time.After(lookupTimeout):
+		// The next lookup makes its own request, in case this one never ends.
+		c.fetches.Forget(fetchKey)
+		return nil, context.DeadlineExceeded
 	case result := <-results:
 		if result.Err != nil {
 			return nil, result.Err

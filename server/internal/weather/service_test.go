@@ -206,11 +206,17 @@ func TestCanceledLookupDoesNotFailSharedRequest(t *testing.T) {
 	})
 }
 
-func TestLookupTimesOutWhenSourceHangs(t *testing.T) {
+func TestSlowRequestFillsCacheAfterLookupTimesOut(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
-		_, err := newTestService(&stubSource{latency: time.Hour}).GetSnapshot(t.Context(), testLat, testLng, testNoon)
+		source := &stubSource{latency: 20 * time.Second}
+		service := newTestService(source)
+		_, err := service.GetSnapshot(t.Context(), testLat, testLng, testNoon)
+		require.ErrorIs(t, err, context.DeadlineExceeded)
 
-		assert.ErrorIs(t, err, context.DeadlineExceeded)
+		time.Sleep(source.latency)
+		getTestSnapshot(t, service, testNoon)
+
+		assert.Len(t, source.requests, 1)
 	})
 }
 
