@@ -40,7 +40,8 @@ type Server struct {
 	// Stop shuts the instance down gracefully and waits for it.
 	Stop func()
 
-	t testing.TB
+	t           testing.TB
+	storeConfig objectstore.Config
 }
 
 // Option changes the production defaults or replaces a dependency. Setting Pool, for example to
@@ -79,18 +80,18 @@ func Start(t testing.TB, options ...Option) *Server {
 		cancel()
 		require.NoError(t, <-runErrors)
 	})
-	t.Cleanup(func() {
-		server.Stop()
-		if t.Failed() {
-			t.Logf("server log:\n%s", server.Logs)
-		}
-	})
+	t.Cleanup(server.Stop)
 	return server
 }
 
 func newServer(t testing.TB) *Server {
 	t.Helper()
 	server := &Server{t: t, Logs: &LogBuffer{}}
+	t.Cleanup(func() {
+		if t.Failed() {
+			t.Logf("server log:\n%s", server.Logs)
+		}
+	})
 	server.Logger = slog.New(slog.NewTextHandler(server.Logs, nil))
 	server.WeatherFault = sampleweather.NewFaultSwitch(weather.NewService(sampleweather.NewSource(), time.Now))
 	server.Weather = server.WeatherFault
@@ -108,7 +109,8 @@ func newServer(t testing.TB) *Server {
 	s3Server, err := disks3.Start(t.TempDir())
 	require.NoError(t, err)
 	t.Cleanup(s3Server.Close)
-	server.ObjectStore, err = objectstore.New(s3Server.Config())
+	server.storeConfig = s3Server.Config()
+	server.ObjectStore, err = objectstore.New(server.storeConfig)
 	require.NoError(t, err)
 	return server
 }
