@@ -1,0 +1,179 @@
+import type { Season } from '@/types/api';
+import type { CatchFilter } from '@/types/catchFilter';
+import type { CatchRecord } from '@/types/records';
+import { BEST_FIVE_COUNT, selectBestFive, type Weighed } from '@/utils/bestFive';
+import type { SearchWord } from '@/utils/catchSearch';
+import { DAY_MS, toTimeMs } from '@/utils/time';
+import { groupIntoTrips, TRIP_GAP_MS, type TripMember } from '@/utils/trips';
+
+import { buildCatchFilterSql, type SqlCondition } from './catchFilterSql';
+import { listCatchRecords } from './catchRecords';
+import type { SqlReader } from './database';
+import { IS_ATTACHED } from './mediaRepository';
+import { JSON_LIST } from './sqlFragments';
+import { WEIGHED_BASS_CONDITION } from './trips';
+
+/** Longer than any season, and shorter than the time until it comes again. */
+const SEASON_SPAN_MS = 182 * DAY_MS;
+const NEWEST_FIRST = 'ORDER BY caught_at_ms DESC, id DESC';
+const ORDER_CLAUSES = {
+  newest: NEWEST_FIRST,
+  heaviest: 'ORDER BY weight_lb DESC NULLS LAST, caught_at_ms DESC, id',
+};
+
+export type CatchOrder = keyof typeof ORDER_CLAUSES;
+
+export interface LogbookFilter extends CatchFilter {
+  species?: string;
+  minWeightLb?: number;
+  hasMedia?: boolean;
+  /** A catch must match every word. */
+  searchWords?: SearchWord[];
+}
+
+export interface CatchPage {
+  records: CatchRecord[];
+  hasMore: boolean;
+}
+
+export interface LogbookTrip {
+  /** The trip's catches that match the filter, newest first. */
+  records: [CatchRecord, ...CatchRecord[]];
+  /** False when more of the trip may lie beyond the page. */
+  isComplete: boolean;
+}
+
+export interface SeasonBestFive {
+  season: Season;
+  /** The date of the season's latest weighed bass. */
+  localDate: string;
+  records: Weighed<CatchRecord>[];
+}
+
+function joinConditions(conditions: SqlCondition[], operator: 'AND' | 'OR'): SqlCondition {
+  return {
+    sql: conditions.map(({ sql }) => `(${sql})`).join(` ${operator} `),
+    parameters: conditions.flatMap(({ parameters }) => parameters),
+  };
+}
+
+function buildSearchWordSql(word: SearchWord): SqlCondition {
+  const listsByColumn = {
+    lake_id: word.lakeIds,
+    lure_id: word.lureIds,
+    species: word.species,
+    season: word.seasons,
+    structure_tag: word.structureTags,
+  };
+  return joinConditions(
+    [
+      {
+        sql: `instr(lower(concat_ws(' ', species, color, technique, local_date, notes)), ?)`,
+        parameters: [word.text],
+      },
+      { sql: 'CAST(substr(local_date, 6, 2) AS INTEGER) = ?', parameters: [word.month ?? null] },
+      ...Object.entries(listsByColumn)
+        .filter(([, values]) => values.length > 0)
+        .map(([column, values]) => ({
+          sql: `${column} IN ${JSON_LIST}`,
+          parameters: [JSON.stringify(values)],
+        })),
+    ],
+    'OR',
+  );
+}
+
+function buildLogbookFilterSql(filter: LogbookFilter): SqlCondition {
+  const { species, minWeightLb, hasMedia, searchWords = [] } = filter;
+  const conditions = [buildCatchFilterSql(filter), ...searchWords.map(buildSearchWordSql)];
+  if (species !== undefined) {
+    conditions.push({ sql: 'species = ?', parameters: [species] });
+  }
+  if (minWeightLb !== undefined) {
+    conditions.push({ sql: 'weight_lb >= ?', parameters: [minWeightLb] });
+  }
+  if (hasMedia) {
+    const sql = `EXISTS (SELECT 1 FROM media WHERE catch_id = catches.id AND ${IS_ATTACHED})`;
+    conditions.push({ sql, parameters: [] });
+  }
+  return joinConditions(conditions, 'AND');
+}
+
+export async function countCatches(reader: SqlReader, filter: CatchFilter): Promise<number> {
+  const { sql, parameters } = buildCatchFilterSql(filter);
+  const row = await reader.getFirstRow<{ catch_count: number }>(
+    `SELECT count(*) AS catch_count FROM catches WHERE ${sql}`,
+    parameters,
+  );
+  return row?.catch_count ?? 0;
+}
+
+export async function hasCatches(reader: SqlReader, filter: CatchFilter): Promise<boolean> {
+  const { sql, parameters } = buildCatchFilterSql(filter);
+  const row = await reader.getFirstRow(`SELECT 1 FROM catches WHERE ${sql} LIMIT 1`, parameters);
+  return row !== undefined;
+}
+
+export async function getCatchPage(
+  reader: SqlReader,
+  filter: LogbookFilter,
+  order: CatchOrder,
+  limit: number,
+): Promise<CatchPage> {
+  const { sql, parameters } = buildLogbookFilterSql(filter);
+  const records = await listCatchRecords(reader, `WHERE ${sql} ${ORDER_CLAUSES[order]} LIMIT ?`, [
+    ...parameters,
+    limit + 1,
+  ]);
+  return { records: records.slice(0, limit), hasMore: records.length > limit };
+}
+
+/** Groups the newest `limit` matching catches by trip. */
+export async function getTripPage(
+  reader: SqlReader,
+  filter: LogbookFilter,
+  limit: number,
+): Promise<{ trips: LogbookTrip[]; hasMore: boolean }> {
+  const { records, hasMore } = await getCatchPage(reader, filter, 'newest', limit);
+  const [newestMs = 0, oldestMs = 0] = [records[0], records.at(-1)].map(
+    (record) => record && toTimeMs(record.caughtAt),
+  );
+  // The catches between two matches decide whether those two are of one trip.
+  const scope = buildCatchFilterSql({ lakeId: filter.lakeId });
+  const members = await reader.getRows<TripMember & { id: string }>(
+    `SELECT id, lake_id AS lakeId, caught_at_ms AS caughtAtMs FROM catches
+     WHERE ${scope.sql} AND caught_at_ms BETWEEN ? AND ? ${NEWEST_FIRST}`,
+    [...scope.parameters, oldestMs, newestMs],
+  );
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  const trips = groupIntoTrips(members).flatMap((trip): LogbookTrip[] => {
+    const [newest, ...others] = trip.flatMap(({ id }) => recordsById.get(id) ?? []);
+    const isComplete = !hasMore || trip.every((item) => item.caughtAtMs - oldestMs >= TRIP_GAP_MS);
+    return newest ? [{ records: [newest, ...others], isComplete }] : [];
+  });
+  return { trips, hasMore };
+}
+
+/** Returns the best five of the latest season with a weighed bass, on one lake or on all. */
+export async function getSeasonBestFive(
+  reader: SqlReader,
+  lakeId: string | undefined,
+): Promise<SeasonBestFive | undefined> {
+  const bass = joinConditions([buildCatchFilterSql({ lakeId }), WEIGHED_BASS_CONDITION], 'AND');
+  const latest = await reader.getFirstRow<{ season: Season; localDate: string; timeMs: number }>(
+    `SELECT season, local_date AS localDate, caught_at_ms AS timeMs FROM catches
+     WHERE ${bass.sql} ${NEWEST_FIRST} LIMIT 1`,
+    bass.parameters,
+  );
+  if (!latest) {
+    return undefined;
+  }
+  // The planner would otherwise choose the time index and sort the whole season.
+  const records = await listCatchRecords(
+    reader,
+    `INDEXED BY catches_by_season_weight
+     WHERE ${bass.sql} AND season = ? AND caught_at_ms > ? ORDER BY weight_lb DESC LIMIT ?`,
+    [...bass.parameters, latest.season, latest.timeMs - SEASON_SPAN_MS, BEST_FIVE_COUNT],
+  );
+  return { season: latest.season, localDate: latest.localDate, records: selectBestFive(records) };
+}

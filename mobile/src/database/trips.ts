@@ -1,0 +1,95 @@
+import type { CatchFilter } from '@/types/catchFilter';
+import type { CatchRecord } from '@/types/records';
+import { BEST_FIVE_COUNT, type Cull, findCull } from '@/utils/bestFive';
+import { BASS_SPECIES_LABELS } from '@/utils/species';
+import { TRIP_GAP_MS } from '@/utils/trips';
+
+import { buildCatchFilterSql, type SqlCondition } from './catchFilterSql';
+import { listCatchRecords } from './catchRecords';
+import type { SqlReader } from './database';
+import { JSON_LIST } from './sqlFragments';
+
+export const WEIGHED_BASS_CONDITION: SqlCondition = {
+  sql: `weight_lb > 0 AND species IN ${JSON_LIST}`,
+  parameters: [JSON.stringify(Object.keys(BASS_SPECIES_LABELS))],
+};
+
+// Each bound walks the lake's index away from the catch until it reaches a gap.
+const TRIP_BOUNDS_SQL = `
+  SELECT
+    origin.lake_id,
+    (SELECT caught_at_ms FROM catches AS candidate
+     WHERE deleted_at_ms IS NULL AND lake_id IS origin.lake_id
+       AND caught_at_ms <= origin.caught_at_ms
+       AND NOT EXISTS (
+         SELECT 1 FROM catches WHERE deleted_at_ms IS NULL AND lake_id IS origin.lake_id
+           AND caught_at_ms < candidate.caught_at_ms
+           AND caught_at_ms > candidate.caught_at_ms - ${TRIP_GAP_MS})
+     ORDER BY caught_at_ms DESC LIMIT 1) AS start_ms,
+    (SELECT caught_at_ms FROM catches AS candidate
+     WHERE deleted_at_ms IS NULL AND lake_id IS origin.lake_id
+       AND caught_at_ms >= origin.caught_at_ms
+       AND NOT EXISTS (
+         SELECT 1 FROM catches WHERE deleted_at_ms IS NULL AND lake_id IS origin.lake_id
+           AND caught_at_ms > candidate.caught_at_ms
+           AND caught_at_ms < candidate.caught_at_ms + ${TRIP_GAP_MS})
+     ORDER BY caught_at_ms LIMIT 1) AS end_ms
+  FROM catches AS origin WHERE id = ? AND deleted_at_ms IS NULL`;
+
+/** Returns the condition that selects the trip of `catchId`, or undefined for a deleted catch. */
+async function findTripCondition(
+  reader: SqlReader,
+  catchId: string,
+): Promise<SqlCondition | undefined> {
+  const bounds = await reader.getFirstRow<{
+    lake_id: string | null;
+    start_ms: number;
+    end_ms: number;
+  }>(TRIP_BOUNDS_SQL, [catchId]);
+  return (
+    bounds && {
+      sql: 'deleted_at_ms IS NULL AND lake_id IS ? AND caught_at_ms BETWEEN ? AND ?',
+      parameters: [bounds.lake_id, bounds.start_ms, bounds.end_ms],
+    }
+  );
+}
+
+/** Lists the trip that contains `catchId`, oldest first. Empty when that catch is deleted. */
+export async function listTripCatches(reader: SqlReader, catchId: string): Promise<CatchRecord[]> {
+  const trip = await findTripCondition(reader, catchId);
+  return trip
+    ? listCatchRecords(reader, `WHERE ${trip.sql} ORDER BY caught_at_ms, id`, trip.parameters)
+    : [];
+}
+
+export async function findTripCull(reader: SqlReader, catchId: string): Promise<Cull | undefined> {
+  const trip = await findTripCondition(reader, catchId);
+  if (!trip) {
+    return undefined;
+  }
+  const heaviestBass = await listCatchRecords(
+    reader,
+    `WHERE ${trip.sql} AND ${WEIGHED_BASS_CONDITION.sql} ORDER BY weight_lb DESC LIMIT ?`,
+    [...trip.parameters, ...WEIGHED_BASS_CONDITION.parameters, BEST_FIVE_COUNT + 1],
+  );
+  return findCull(heaviestBass, catchId);
+}
+
+/** Counts the trips with a catch that matches `filter`. Other catches still hold a trip together. */
+export async function countTrips(reader: SqlReader, filter: CatchFilter): Promise<number> {
+  const { sql, parameters } = buildCatchFilterSql(filter);
+  const row = await reader.getFirstRow<{ trip_count: number }>(
+    `WITH gaps AS (
+       SELECT lake_id, caught_at_ms, ${sql} AS is_match,
+         caught_at_ms - lag(caught_at_ms) OVER (PARTITION BY lake_id ORDER BY caught_at_ms) AS gap_ms
+       FROM catches WHERE deleted_at_ms IS NULL
+     ), numbered AS (
+       SELECT is_match,
+         sum(gap_ms IS NULL OR gap_ms >= ${TRIP_GAP_MS}) OVER (ORDER BY lake_id, caught_at_ms) AS trip_number
+       FROM gaps
+     )
+     SELECT count(DISTINCT trip_number) AS trip_count FROM numbered WHERE is_match`,
+    parameters,
+  );
+  return row?.trip_count ?? 0;
+}

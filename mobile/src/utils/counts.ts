@@ -1,0 +1,8 @@
+/** Examples: `1 catch`, `1,204 catches`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+export function formatCatchCount(count: number): string {
+  return formatCount(count, 'catch', 'catches');
+}
