@@ -13,12 +13,14 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"laydown/server/dev/demo"
 	"laydown/server/dev/pgadmin"
 	"laydown/server/internal/app"
 	"laydown/server/internal/database"
@@ -66,6 +68,11 @@ func runServer() error {
 	defer deps.Pool.Close()
 	if err := database.Migrate(ctx, deps.Pool, migrations.Files); err != nil {
 		return err
+	}
+	if !settings.SkipDemoSeed {
+		if err := demo.Seed(ctx, deps.Pool, config.Quotas, time.Now()); err != nil {
+			return err
+		}
 	}
 
 	instance, err := app.New(config, deps)

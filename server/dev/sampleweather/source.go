@@ -20,10 +20,14 @@ func (Source) Attribution() api.Attribution { return api.Attribution{Text: "Samp
 
 // FetchReadings implements weather.Source.
 func (Source) FetchReadings(_ context.Context, cell weather.GridCell, firstDay, lastDay weather.Day) ([]weather.Reading, error) {
+	return computeReadings(cell, firstDay, lastDay), nil
+}
+
+func computeReadings(cell weather.GridCell, firstDay, lastDay weather.Day) []weather.Reading {
 	var readings []weather.Reading
 	end := (lastDay + 1).Start()
 	for instant := firstDay.Start(); instant.Before(end); instant = instant.Add(time.Hour) {
 		readings = append(readings, weather.Reading{Time: instant, Measurements: computeMeasurements(cell, instant)})
 	}
-	return readings, nil
+	return readings
 }

@@ -36,9 +36,9 @@ func EstimateWaterTempC(dailyMeansC []float64, isDeep bool) float64 {
 	return max(0, weightedSumC/weightSum+offsetC)
 }
 
-// classifyPressureTrend compares integer tenths of a hectopascal, because 1024.4 - 1023.4 exceeds
-// 1 in floating point.
-func classifyPressureTrend(earlierHpa, currentHpa float32) api.PressureTrend {
+// ClassifyPressureTrend classifies the change over 3 hours. It compares integer tenths of a
+// hectopascal, because 1024.4 - 1023.4 exceeds 1 in floating point.
+func ClassifyPressureTrend(earlierHpa, currentHpa float32) api.PressureTrend {
 	changeTenths := math.Round(float64(currentHpa)*10) - math.Round(float64(earlierHpa)*10)
 	switch {
 	case changeTenths > pressureTrendThresholdTenths:
@@ -50,7 +50,8 @@ func classifyPressureTrend(earlierHpa, currentHpa float32) api.PressureTrend {
 	}
 }
 
-func convertToOktas(cloudCoverPercent uint8) int {
+// ConvertToOktas rounds a cloud cover to eighths of the sky.
+func ConvertToOktas(cloudCoverPercent uint8) int {
 	return min(8, int(math.Round(float64(cloudCoverPercent)*8/100)))
 }
 

@@ -22,14 +22,14 @@ func TestClassifyPressureTrend(t *testing.T) {
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
-			assert.Equal(t, testCase.expected, classifyPressureTrend(testCase.earlierHpa, testCase.currentHpa))
+			assert.Equal(t, testCase.expected, ClassifyPressureTrend(testCase.earlierHpa, testCase.currentHpa))
 		})
 	}
 }
 
 func TestConvertToOktasRoundsToNearestEighth(t *testing.T) {
 	for percent, expected := range map[uint8]int{0: 0, 6: 0, 7: 1, 50: 4, 93: 7, 94: 8, 100: 8} {
-		assert.Equal(t, expected, convertToOktas(percent), "cloud cover of %d%%", percent)
+		assert.Equal(t, expected, ConvertToOktas(percent), "cloud cover of %d%%", percent)
 	}
 }
 

@@ -117,9 +117,9 @@ func buildSnapshot(previousDay, day *cachedDay, instant time.Time) (api.WeatherS
 		WindSpeedMs:   roundToDecimals(float64(current.WindSpeedMs), 2),
 		WindDirDeg:    int(current.WindDirDeg),
 		PressureHpa:   roundToDecimals(float64(current.PressureHpa), 2),
-		PressureTrend: classifyPressureTrend(earlierDay.hours[earlierHour].PressureHpa, current.PressureHpa),
+		PressureTrend: ClassifyPressureTrend(earlierDay.hours[earlierHour].PressureHpa, current.PressureHpa),
 		PrecipMm:      roundToDecimals(float64(current.PrecipMm), 2),
-		CloudCode:     convertToOktas(current.CloudCoverPercent),
+		CloudCode:     ConvertToOktas(current.CloudCoverPercent),
 		WeatherCode:   int(current.WeatherCode),
 		FetchedAt:     day.fetchedAt,
 	}, true
