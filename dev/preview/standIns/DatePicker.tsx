@@ -28,7 +28,7 @@ export function DatePicker({
 
   function reportValue(input: HTMLInputElement): void {
     if (input.validity.valid) {
-      const { date, time } = { ...fields, [mode]: input.value };
+      const { date, time }: typeof fields = { ...fields, [mode]: input.value };
       onChange(new Date(convertWallTimeToMs(getWallTime(`${date}T${time}Z`, 'UTC'), timeZone)));
     }
   }

@@ -11,10 +11,10 @@ import { Icon } from './Icon';
 const VISIBILITY_MS = 3500;
 const VISIBILITY_WITH_ACTIONS_MS = 8000;
 
-interface ToastContent {
+export interface ToastContent {
   title: string;
   message?: string;
-  tone?: 'success' | 'error';
+  tone?: 'success' | 'warning' | 'error';
   actions?: { label: string; onPress: () => void }[];
 }
 

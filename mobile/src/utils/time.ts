@@ -175,6 +175,11 @@ export function formatDay(instant: Instant, timeZone: string, nowMs: number): st
   return formatRelativeDate(getLocalDate(instant, timeZone), getLocalDate(nowMs, timeZone));
 }
 
+/** Example: `Today, 9:32 AM`. */
+export function formatDayAndTime(instant: Instant, timeZone: string, nowMs: number): string {
+  return `${formatDay(instant, timeZone, nowMs)}, ${formatTime(instant, timeZone)}`;
+}
+
 /** Examples: `45 min`, `3 h`, `3 h 20 min`. */
 export function formatDuration(durationMs: number): string {
   const totalMinutes = Math.round(durationMs / MINUTE_MS);

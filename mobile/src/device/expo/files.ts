@@ -6,10 +6,6 @@ function getFile(relativePath: string): File {
   return new File(Paths.document, relativePath);
 }
 
-function createParentDirectory(file: File): void {
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-}
-
 function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) {
     entry.delete();
@@ -19,14 +15,8 @@ function deleteIfExists(entry: File | Directory): void {
 export const files: FileStore = {
   async copyFile(sourceUri, relativePath) {
     const destination = getFile(relativePath);
-    createParentDirectory(destination);
-    try {
-      await new File(sourceUri).copy(destination, { overwrite: true });
-    } catch (error) {
-      // A copy that fills the disk leaves a partial file, which would also block saving the catch.
-      deleteIfExists(destination);
-      throw error;
-    }
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(sourceUri).copy(destination, { overwrite: true });
   },
   async writeBytes(relativePath, bytes) {
     const file = getFile(relativePath);

@@ -1,0 +1,48 @@
+import { File, Paths } from 'expo-file-system';
+
+import { files } from './files';
+
+// jest-expo backs expo-file-system with the in-memory file system that the library ships.
+const BYTES = new Uint8Array([1, 2, 3, 4, 5]);
+const RELATIVE_PATH = 'media/user/photo.jpg';
+
+function createCachedFile() {
+  const file = new File(Paths.cache, 'picked.jpg');
+  file.create({ overwrite: true, intermediates: true });
+  file.write(BYTES);
+  return file;
+}
+
+afterEach(() => files.deleteDirectory('media'));
+
+it('keeps a copy after the cached original is deleted', async () => {
+  const cachedFile = createCachedFile();
+  await files.copyFile(cachedFile.uri, RELATIVE_PATH);
+  cachedFile.delete();
+  expect(await files.readBytes(RELATIVE_PATH, 0, 5)).toEqual(BYTES);
+});
+
+it('reads a range from its offset', async () => {
+  await files.writeBytes(RELATIVE_PATH, BYTES);
+  expect(await files.readBytes(RELATIVE_PATH, 2, 2)).toEqual(new Uint8Array([3, 4]));
+});
+
+it('distinguishes an empty file from a missing one', async () => {
+  await files.writeBytes(RELATIVE_PATH, new Uint8Array());
+  expect(await files.getSizeBytes(RELATIVE_PATH)).toBe(0);
+  expect(await files.getSizeBytes('media/missing.jpg')).toBeUndefined();
+});
+
+it('resolves a path against the current document directory', async () => {
+  expect(await files.getUri(RELATIVE_PATH)).toBe(`${Paths.document.uri}${RELATIVE_PATH}`);
+});
+
+it('ignores the deletion of a missing file', async () => {
+  await expect(files.deleteFile('media/missing.jpg')).resolves.toBeUndefined();
+});
+
+it('deletes a directory with its files', async () => {
+  await files.writeBytes(RELATIVE_PATH, BYTES);
+  await files.deleteDirectory('media/user');
+  expect(await files.getSizeBytes(RELATIVE_PATH)).toBeUndefined();
+});

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { MapSnippet } from '@/components/map/MapSnippet';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { Skeleton } from '@/components/Skeleton';
+import { useCatch } from '@/hooks/useCatch';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
+import { useLake } from '@/hooks/useLakes';
+import type { RootScreenProps } from '@/navigation/routes';
+import type { CatchRecord } from '@/types/records';
+import { hasPin } from '@/utils/catchPin';
+import { getSpeciesLabel } from '@/utils/species';
+import { formatDay, formatTime } from '@/utils/time';
+
+import { CatchActions } from './CatchActions';
+import { CatchHero } from './CatchHero';
+import { ConditionsCard } from './ConditionsCard';
+import { DetailsCard } from './DetailsCard';
+import { MediaCard } from './MediaCard';
+import { PositionNotice } from './PositionNotice';
+import { SummaryCard } from './SummaryCard';
+import { SyncErrorNotices } from './SyncErrorNotices';
+import { type CatchDeletion, useCatchDeletion } from './useCatchDeletion';
+
+interface CatchDetailProps {
+  record: CatchRecord;
+  deletion: CatchDeletion;
+}
+
+function CatchDetail({ record, deletion }: CatchDetailProps): ReactElement {
+  const { caughtAt, timeZone } = record;
+  const nowMs = useCurrentTimeMs();
+  const lake = useLake(record.lakeId);
+  return (
+    <View className="flex-1 bg-background">
+      {/* The hero continues behind the header's rounded corners. */}
+      <View className="z-10 -mb-6">
+        <ScreenHeader
+          title={getSpeciesLabel(record.species)}
+          subtitle={`${formatDay(caughtAt, timeZone, nowMs)} · ${formatTime(caughtAt, timeZone)}`}
+          hasBackButton
+        />
+      </View>
+      <ScrollView>
+        <CatchHero record={record} />
+        <View className="-mt-8 gap-3 px-4 pb-4">
+          <SummaryCard record={record} />
+          <PositionNotice record={record} />
+          <SyncErrorNotices record={record} />
+          <ConditionsCard record={record} />
+          {hasPin(record) && <MapSnippet pins={[record]} label={lake?.name} />}
+          <MediaCard record={record} />
+          <DetailsCard record={record} lakeName={lake?.name} />
+        </View>
+      </ScrollView>
+      <CatchActions record={record} deletion={deletion} />
+    </View>
+  );
+}
+
+export function CatchDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CatchDetail'>): ReactElement {
+  const query = useCatch(route.params.catchId);
+  const deletion = useCatchDeletion();
+  const record = query.data ?? deletion.variables;
+  if (record) {
+    return <CatchDetail record={record} deletion={deletion} />;
+  }
+  return (
+    <View className="flex-1 bg-background">
+      <ScreenHeader title="Catch" hasBackButton />
+      <ScreenScrollView>
+        {query.isPending && (
+          <>
+            <Skeleton className="h-44" />
+            <Skeleton className="h-28" />
+            <Skeleton className="h-40" />
+          </>
+        )}
+        {query.isError && (
+          <EmptyState
+            icon="alert-circle"
+            title="Couldn’t open this catch"
+            hint="It’s still saved on your phone."
+            action={{ label: 'Retry', onPress: () => void query.refetch() }}
+          />
+        )}
+        {query.isSuccess && (
+          <EmptyState
+            icon="fish"
+            title="This catch was deleted"
+            hint="It may have been removed on another device."
+            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+          />
+        )}
+      </ScreenScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,154 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { type FieldErrors, FormProvider } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+
+import { AppText } from '@/components/AppText';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { InlineMessage } from '@/components/InlineMessage';
+import { SeasonBadge } from '@/components/SeasonBadge';
+import { useAccount } from '@/hooks/useAccount';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useCullMessage } from '@/hooks/useCullMessage';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useLake, useLakes } from '@/hooks/useLakes';
+import { discardDraft, saveDraft } from '@/stores/catchDraftActions';
+import type { CatchDraftState } from '@/stores/catchDraftStore';
+import { finishSave } from '@/hooks/catchLogging';
+import type { CatchDraft, CatchFormValues } from '@/types/catchDraft';
+import { getDraftContext } from '@/utils/catchContext';
+import { formatDayAndTime } from '@/utils/time';
+
+import { DiscardSheet } from './DiscardSheet';
+import { MediaFields } from './MediaFields';
+import { MoreFields } from './MoreFields';
+import { PhotoOfferCard } from './PhotoOfferCard';
+import { PositionField } from './PositionField';
+import { SizeFields } from './SizeFields';
+import { SpeciesField } from './SpeciesField';
+import { TackleFields } from './TackleFields';
+import { useCatchForm } from './useCatchForm';
+import { usePaywallNavigation } from './usePaywallNavigation';
+
+/** Keeps a focused field and its error above the Save button, which rides on the keyboard. */
+const KEYBOARD_CLEARANCE = 124;
+
+interface CatchFormSheetProps extends CatchDraftState {
+  draft: CatchDraft;
+}
+
+export function CatchFormSheet({
+  draft,
+  phase,
+  saveStatus,
+  mediaRefusal,
+  isRestored,
+}: CatchFormSheetProps): ReactElement {
+  const account = useAccount();
+  const form = useCatchForm(draft);
+  const paywall = usePaywallNavigation();
+  const describeCull = useCullMessage();
+  const nowMs = useCurrentTimeMs();
+  const isOnline = useIsOnline();
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const sources = { lakes: useLakes(), catalog: useCatalog() };
+  const { lakeId, timeZone, season } = getDraftContext(sources, draft);
+  const lake = useLake(lakeId);
+  const timeText = formatDayAndTime(draft.values.caughtAtMs, timeZone, nowMs);
+
+  async function submitDraft(): Promise<void> {
+    Keyboard.dismiss();
+    const saved = await saveDraft(account);
+    if (saved) {
+      const hasNewWeight = saved.weightLb !== draft.original?.weightLb;
+      const message = hasNewWeight ? await describeCull(saved.id) : undefined;
+      finishSave(account, saved, { message });
+    }
+  }
+
+  // The form focuses an invalid text field itself, but the time has none.
+  function revealTimeError(errors: FieldErrors<CatchFormValues>): void {
+    if (errors.caughtAtMs) {
+      scrollView.current?.scrollToEnd();
+    }
+  }
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    if (draft.isDirty || saveStatus === 'failed') {
+      setIsConfirmingDiscard(true);
+    } else {
+      discardDraft(account);
+    }
+  }
+
+  return (
+    <BottomSheet
+      isVisible={phase === 'visible'}
+      title={draft.original ? 'Edit catch' : 'Log catch'}
+      subtitle={lake ? `${timeText} · ${lake.name}` : timeText}
+      closesOnBackdrop={false}
+      isFullHeight
+      onClose={requestClose}
+      onHidden={paywall.onSheetHidden}
+      footer={
+        <>
+          {saveStatus === 'failed' && (
+            <InlineMessage
+              tone="error"
+              title="Couldn’t save this catch"
+              message="Free up some space on your phone, then save again."
+            />
+          )}
+          <Button
+            label="Save catch"
+            icon="checkmark-circle"
+            isLoading={saveStatus === 'saving'}
+            isDisabled={draft.pendingPick !== undefined}
+            onPress={() => void form.handleSubmit(submitDraft, revealTimeError)()}
+          />
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        <KeyboardAwareScrollView
+          ref={scrollView}
+          bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ gap: 12, paddingHorizontal: 16, paddingBottom: 12 }}
+        >
+          {isRestored && (
+            <InlineMessage
+              tone="info"
+              message="Picking up where you left off. This isn’t saved yet."
+            />
+          )}
+          <PositionField draft={draft} lake={lake} season={season} />
+          <SpeciesField />
+          <SizeFields units={draft.units} />
+          <TackleFields prefilledLureId={draft.prefilledLureId} />
+          <MediaFields draft={draft} refusal={mediaRefusal} onLockedPress={paywall.openPaywall} />
+          {draft.photoOffer && <PhotoOfferCard offer={draft.photoOffer} draft={draft} />}
+          <View className="flex-row items-center gap-2">
+            <SeasonBadge season={season} />
+            <AppText variant="caption" color="muted" className="flex-1">
+              {isOnline ? 'Weather is added for you.' : 'Weather is added once you’re online.'}
+            </AppText>
+          </View>
+          <MoreFields draft={draft} lake={lake} timeZone={timeZone} />
+        </KeyboardAwareScrollView>
+      </FormProvider>
+      <DiscardSheet
+        isVisible={isConfirmingDiscard}
+        isEdit={draft.original !== undefined}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,18 @@
+import { type ReactNode, useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useAccount } from '@/hooks/useAccount';
+import { getCatchDraftStore } from '@/stores/catchDraftStore';
+import { resumeCatchLogging } from '@/hooks/catchLogging';
+
+import { CatchFormSheet } from './CatchFormSheet';
+
+/** Mounted once while signed in. `useLogCatch` opens it from any screen. */
+export function LogCatchSheet(): ReactNode {
+  const account = useAccount();
+  const { draft, ...state } = useStore(getCatchDraftStore(account));
+  useEffect(() => {
+    void resumeCatchLogging(account);
+  }, [account]);
+  return draft && <CatchFormSheet key={draft.id} draft={draft} {...state} />;
+}

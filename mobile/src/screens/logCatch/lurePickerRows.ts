@@ -1,0 +1,42 @@
+import type { Lure } from '@/types/api';
+import { searchLures } from '@/utils/lureSearch';
+
+const MAX_RECENT_LURE_COUNT = 3;
+
+export type LurePickerRow = { type: 'heading'; title: string } | { type: 'lure'; lure: Lure };
+
+function createLureRow(lure: Lure): LurePickerRow {
+  return { type: 'lure', lure };
+}
+
+function createSection(title: string, lures: Lure[]): LurePickerRow[] {
+  return lures.length === 0 ? [] : [{ type: 'heading', title }, ...lures.map(createLureRow)];
+}
+
+/** Lists the matches of `query`, or else each lure once: recent, confidence baits, the rest. */
+export function listLurePickerRows(
+  lures: Lure[],
+  query: string,
+  recentLureIds: string[],
+  confidenceLureIds: string[],
+): LurePickerRow[] {
+  if (query.trim() !== '') {
+    return searchLures(lures, query).map(createLureRow);
+  }
+  const recentLures = recentLureIds
+    .flatMap((lureId) => lures.filter(({ id }) => id === lureId))
+    .slice(0, MAX_RECENT_LURE_COUNT);
+  const otherLures = lures
+    .filter((lure) => !recentLures.includes(lure))
+    .sort((first, second) => first.name.localeCompare(second.name));
+  const confidenceLures = otherLures.filter(({ id }) => confidenceLureIds.includes(id));
+  const remainingLures = otherLures.filter((lure) => !confidenceLures.includes(lure));
+  return [
+    ...createSection('Recent', recentLures),
+    ...createSection('Confidence baits', confidenceLures),
+    ...createSection(
+      remainingLures.length < lures.length ? 'More lures' : 'All lures',
+      remainingLures,
+    ),
+  ];
+}

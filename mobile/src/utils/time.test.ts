@@ -1,0 +1,99 @@
+import fc from 'fast-check';
+
+import {
+  convertWallTimeToMs,
+  DAY_MS,
+  formatAge,
+  formatDay,
+  formatDuration,
+  formatTime,
+  getLocalDate,
+  getWallTime,
+  HOUR_MS,
+  isValidTimeZone,
+  MINUTE_MS,
+  toIsoString,
+} from './time';
+
+const CHICAGO = 'America/Chicago';
+
+describe('a catch at 23:50 in Chicago', () => {
+  const caughtAt = '2024-07-19T04:50:00Z';
+
+  it('keeps its own date when it is already the next day in New York', () => {
+    expect(getLocalDate(caughtAt, 'America/New_York')).toBe('2024-07-19');
+    expect(getLocalDate(caughtAt, CHICAGO)).toBe('2024-07-18');
+  });
+
+  it('keeps its own time', () => {
+    expect(formatTime(caughtAt, CHICAGO)).toBe('11:50 PM');
+  });
+});
+
+describe('getWallTime', () => {
+  it.each([
+    ['2024-03-10T07:59:00Z', CHICAGO, { hour: 1, minute: 59 }],
+    ['2024-03-10T08:00:00Z', CHICAGO, { hour: 3, minute: 0 }],
+    ['2024-03-10T06:00:00Z', CHICAGO, { day: 10, hour: 0 }],
+    ['2024-01-01T00:00:00Z', 'Asia/Kathmandu', { hour: 5, minute: 45 }],
+    ['2024-01-01T00:00:00Z', 'UTC', { day: 1, hour: 0 }],
+  ])('reads %s in %s', (instant, timeZone, expected) => {
+    expect(getWallTime(instant, timeZone)).toMatchObject(expected);
+  });
+});
+
+describe('convertWallTimeToMs', () => {
+  it('takes the first occurrence of a repeated time', () => {
+    const wallTime = { year: 2024, month: 11, day: 3, hour: 1, minute: 30, second: 0 };
+    expect(toIsoString(convertWallTimeToMs(wallTime, CHICAGO))).toBe('2024-11-03T06:30:00.000Z');
+  });
+
+  it('moves a skipped time forward', () => {
+    const wallTime = { year: 2024, month: 3, day: 10, hour: 2, minute: 30, second: 0 };
+    expect(formatTime(convertWallTimeToMs(wallTime, CHICAGO), CHICAGO)).toBe('3:30 AM');
+  });
+
+  it('round-trips any wall time that exists', () => {
+    const timeZones = fc.constantFrom(CHICAGO, 'Europe/Madrid', 'Australia/Lord_Howe');
+    fc.assert(
+      fc.property(fc.integer({ min: 0, max: 2e12 }), timeZones, (timeMs, timeZone) => {
+        const wallTime = getWallTime(timeMs, timeZone);
+        expect(getWallTime(convertWallTimeToMs(wallTime, timeZone), timeZone)).toEqual(wallTime);
+      }),
+    );
+  });
+});
+
+it.each([
+  ['2027-03-16T04:00:00Z', 'Today'],
+  ['2027-03-15T04:00:00Z', 'Yesterday'],
+  ['2027-03-16T15:00:00Z', 'Tomorrow'],
+  ['2027-03-13T15:00:00Z', 'Sat, Mar 13'],
+  ['2024-03-13T15:00:00Z', 'Mar 13, 2024'],
+])('formatDay formats %s as %s', (instant, expected) => {
+  expect(formatDay(instant, CHICAGO, Date.parse('2027-03-15T15:00:00Z'))).toBe(expected);
+});
+
+it.each([
+  [-MINUTE_MS, 'just now'],
+  [5 * MINUTE_MS, '5 min ago'],
+  [30 * HOUR_MS, '30 h ago'],
+  [3 * DAY_MS, '3 days ago'],
+])('formatAge formats %d ms as %s', (ageMs, expected) => {
+  expect(formatAge(0, ageMs)).toBe(expected);
+});
+
+it.each([
+  [45 * MINUTE_MS, '45 min'],
+  [HOUR_MS - 1, '1 h'],
+  [200 * MINUTE_MS, '3 h 20 min'],
+])('formatDuration formats %d ms as %s', (durationMs, expected) => {
+  expect(formatDuration(durationMs)).toBe(expected);
+});
+
+it.each([
+  [CHICAGO, true],
+  ['America/Bassville', false],
+])('isValidTimeZone(%s) is %s', (timeZone, expected) => {
+  expect(isValidTimeZone(timeZone)).toBe(expected);
+});
