@@ -2,15 +2,13 @@ import type { Season } from '@/types/api';
 import type { CatchFilter } from '@/types/catchFilter';
 import type { CatchRecord } from '@/types/records';
 import { BEST_FIVE_COUNT, selectBestFive, type Weighed } from '@/utils/bestFive';
-import type { SearchWord } from '@/utils/catchSearch';
 import { DAY_MS, toTimeMs } from '@/utils/time';
 import { groupIntoTrips, TRIP_GAP_MS, type TripMember } from '@/utils/trips';
 
-import { buildCatchFilterSql, type SqlCondition } from './catchFilterSql';
+import { buildCatchFilterSql } from './catchFilterSql';
 import { listCatchRecords } from './catchRecords';
 import type { SqlReader } from './database';
-import { IS_ATTACHED } from './mediaRepository';
-import { JSON_LIST } from './sqlFragments';
+import { buildLogbookFilterSql, joinConditions, type LogbookFilter } from './logbookFilterSql';
 import { WEIGHED_BASS_CONDITION } from './trips';
 
 /** Longer than any season, and shorter than the time until it comes again. */
@@ -22,14 +20,6 @@ const ORDER_CLAUSES = {
 };
 
 export type CatchOrder = keyof typeof ORDER_CLAUSES;
-
-export interface LogbookFilter extends CatchFilter {
-  species?: string;
-  minWeightLb?: number;
-  hasMedia?: boolean;
-  /** A catch must match every word. */
-  searchWords?: SearchWord[];
-}
 
 export interface CatchPage {
   records: CatchRecord[];
@@ -50,53 +40,12 @@ export interface SeasonBestFive {
   records: Weighed<CatchRecord>[];
 }
 
-function joinConditions(conditions: SqlCondition[], operator: 'AND' | 'OR'): SqlCondition {
-  return {
-    sql: conditions.map(({ sql }) => `(${sql})`).join(` ${operator} `),
-    parameters: conditions.flatMap(({ parameters }) => parameters),
-  };
-}
-
-function buildSearchWordSql(word: SearchWord): SqlCondition {
-  const listsByColumn = {
-    lake_id: word.lakeIds,
-    lure_id: word.lureIds,
-    species: word.species,
-    season: word.seasons,
-    structure_tag: word.structureTags,
-  };
-  return joinConditions(
-    [
-      {
-        sql: `instr(lower(concat_ws(' ', species, color, technique, local_date, notes)), ?)`,
-        parameters: [word.text],
-      },
-      { sql: 'CAST(substr(local_date, 6, 2) AS INTEGER) = ?', parameters: [word.month ?? null] },
-      ...Object.entries(listsByColumn)
-        .filter(([, values]) => values.length > 0)
-        .map(([column, values]) => ({
-          sql: `${column} IN ${JSON_LIST}`,
-          parameters: [JSON.stringify(values)],
-        })),
-    ],
-    'OR',
-  );
-}
-
-function buildLogbookFilterSql(filter: LogbookFilter): SqlCondition {
-  const { species, minWeightLb, hasMedia, searchWords = [] } = filter;
-  const conditions = [buildCatchFilterSql(filter), ...searchWords.map(buildSearchWordSql)];
-  if (species !== undefined) {
-    conditions.push({ sql: 'species = ?', parameters: [species] });
-  }
-  if (minWeightLb !== undefined) {
-    conditions.push({ sql: 'weight_lb >= ?', parameters: [minWeightLb] });
-  }
-  if (hasMedia) {
-    const sql = `EXISTS (SELECT 1 FROM media WHERE catch_id = catches.id AND ${IS_ATTACHED})`;
-    conditions.push({ sql, parameters: [] });
-  }
-  return joinConditions(conditions, 'AND');
+export interface Logbook {
+  trips: LogbookTrip[];
+  hasMore: boolean;
+  bestFive?: SeasonBestFive;
+  /** Whether the account has any catch, whatever the filter. */
+  hasCatches: boolean;
 }
 
 export async function countCatches(reader: SqlReader, filter: CatchFilter): Promise<number> {
@@ -129,11 +78,11 @@ export async function getCatchPage(
 }
 
 /** Groups the newest `limit` matching catches by trip. */
-export async function getTripPage(
+async function getTripPage(
   reader: SqlReader,
   filter: LogbookFilter,
   limit: number,
-): Promise<{ trips: LogbookTrip[]; hasMore: boolean }> {
+): Promise<Pick<Logbook, 'trips' | 'hasMore'>> {
   const { records, hasMore } = await getCatchPage(reader, filter, 'newest', limit);
   const [newestMs = 0, oldestMs = 0] = [records[0], records.at(-1)].map(
     (record) => record && toTimeMs(record.caughtAt),
@@ -155,7 +104,7 @@ export async function getTripPage(
 }
 
 /** Returns the best five of the latest season with a weighed bass, on one lake or on all. */
-export async function getSeasonBestFive(
+async function getSeasonBestFive(
   reader: SqlReader,
   lakeId: string | undefined,
 ): Promise<SeasonBestFive | undefined> {
@@ -176,4 +125,17 @@ export async function getSeasonBestFive(
     [...bass.parameters, latest.season, latest.timeMs - SEASON_SPAN_MS, BEST_FIVE_COUNT],
   );
   return { season: latest.season, localDate: latest.localDate, records: selectBestFive(records) };
+}
+
+/** Without a search or a chip, the work depends on `limit` and not on the size of the history. */
+export async function getLogbook(
+  reader: SqlReader,
+  filter: LogbookFilter,
+  limit: number,
+): Promise<Logbook> {
+  return {
+    ...(await getTripPage(reader, filter, limit)),
+    bestFive: await getSeasonBestFive(reader, filter.lakeId),
+    hasCatches: await hasCatches(reader, {}),
+  };
 }

@@ -1,13 +1,25 @@
+import type { Plan } from '@/types/api';
 import type { CatchFilter } from '@/types/catchFilter';
 import type { CatchRecord } from '@/types/records';
 import { BEST_FIVE_COUNT, type Cull, findCull } from '@/utils/bestFive';
 import { BASS_SPECIES_LABELS } from '@/utils/species';
+import { getLocalDate, toTimeMs } from '@/utils/time';
 import { TRIP_GAP_MS } from '@/utils/trips';
 
 import { buildCatchFilterSql, type SqlCondition } from './catchFilterSql';
 import { listCatchRecords } from './catchRecords';
 import type { SqlReader } from './database';
+import { listPlans } from './planRepository';
 import { JSON_LIST } from './sqlFragments';
+
+const MAX_DAY_PLAN_COUNT = 50;
+
+export interface Trip {
+  /** Oldest first. */
+  records: [CatchRecord, ...CatchRecord[]];
+  /** The plan for the lake on the day that the trip began. */
+  plan?: Plan;
+}
 
 export const WEIGHED_BASS_CONDITION: SqlCondition = {
   sql: `weight_lb > 0 AND species IN ${JSON_LIST}`,
@@ -54,12 +66,47 @@ async function findTripCondition(
   );
 }
 
-/** Lists the trip that contains `catchId`, oldest first. Empty when that catch is deleted. */
-export async function listTripCatches(reader: SqlReader, catchId: string): Promise<CatchRecord[]> {
-  const trip = await findTripCondition(reader, catchId);
-  return trip
-    ? listCatchRecords(reader, `WHERE ${trip.sql} ORDER BY caught_at_ms, id`, trip.parameters)
+/** Returns `catchId`, or for a deleted catch the nearest one that remains of its trip. */
+async function findTripMemberId(reader: SqlReader, catchId: string): Promise<string | undefined> {
+  const member = await reader.getFirstRow<{ id: string }>(
+    `SELECT member.id FROM catches AS origin JOIN catches AS member
+       ON member.deleted_at_ms IS NULL AND member.lake_id IS origin.lake_id
+       AND member.caught_at_ms > origin.caught_at_ms - ${TRIP_GAP_MS}
+       AND member.caught_at_ms < origin.caught_at_ms + ${TRIP_GAP_MS}
+     WHERE origin.id = ? ORDER BY abs(member.caught_at_ms - origin.caught_at_ms) LIMIT 1`,
+    [catchId],
+  );
+  return member?.id;
+}
+
+/** Among several plans for the day, the angler fished the latest one made before the last catch. */
+async function findTripPlan(
+  reader: SqlReader,
+  records: Trip['records'],
+): Promise<Plan | undefined> {
+  const [{ lakeId, caughtAt, timeZone }] = records;
+  if (lakeId === undefined) {
+    return undefined;
+  }
+  const endMs = toTimeMs(records.at(-1)?.caughtAt ?? caughtAt);
+  const date = getLocalDate(caughtAt, timeZone);
+  const plans = await listPlans(reader, { lakeId, date }, MAX_DAY_PLAN_COUNT);
+  const readyPlans = plans.filter(({ status }) => status === 'ready');
+  return readyPlans.find(({ createdAt }) => toTimeMs(createdAt) <= endMs) ?? readyPlans[0];
+}
+
+/** Returns the trip of `catchId`, or undefined when none of its catches remains. */
+export async function getTrip(reader: SqlReader, catchId: string): Promise<Trip | undefined> {
+  const memberId = await findTripMemberId(reader, catchId);
+  const trip = memberId === undefined ? undefined : await findTripCondition(reader, memberId);
+  const [first, ...others] = trip
+    ? await listCatchRecords(reader, `WHERE ${trip.sql} ORDER BY caught_at_ms, id`, trip.parameters)
     : [];
+  if (!first) {
+    return undefined;
+  }
+  const records: Trip['records'] = [first, ...others];
+  return { records, plan: await findTripPlan(reader, records) };
 }
 
 export async function findTripCull(reader: SqlReader, catchId: string): Promise<Cull | undefined> {

@@ -2,8 +2,9 @@ import { STRUCTURE_LABELS } from '@/constants/labels';
 import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/constants/limits';
 import type { Catch, Lure } from '@/types/api';
 
-import { memoize } from '../memoize';
+import { formatInteger } from '../counts';
 import { createLureMatcher } from '../lureSearch';
+import { memoize } from '../memoize';
 import { DEFAULT_SPECIES, isBass, normalizeSpecies } from '../species';
 import { cleanCell, foldCell, removeControlCharacters, RowError, unescapeFormula } from './cells';
 import type { Columns } from './columns';
@@ -72,7 +73,7 @@ function readForeignText(row: TableRow, columns: Columns): FreeText {
 
 function assertMaxLength(label: string, text: string, maxLength: number): void {
   if (text.length > maxLength) {
-    throw new RowError(`${label}: Shorten it to ${maxLength.toLocaleString('en-US')} characters.`);
+    throw new RowError(`${label}: Shorten it to ${formatInteger(maxLength)} characters.`);
   }
 }
 

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
 
+import { formatInteger } from '../counts';
 import { parseUnit } from '../measurementTerms';
 import { formatBytes } from '../units';
 import { cleanCell, isMissingValue } from './cells';
@@ -14,7 +15,7 @@ const HEADER_SEARCH_LENGTH = 20_000;
 const NON_DATA_ROW_PATTERN = /^(?:(?:grand |sub)?totals?\b|sum\b|average\b|avg\b|```)/i;
 
 export const SAVE_AS_UTF8_HINT = 'In your spreadsheet, choose Save As, then “CSV UTF-8”.';
-export const TOO_MANY_ROWS_MESSAGE = `This file has more than ${MAX_IMPORT_ROW_COUNT.toLocaleString('en-US')} rows. Split it and import each part.`;
+export const TOO_MANY_ROWS_MESSAGE = `This file has more than ${formatInteger(MAX_IMPORT_ROW_COUNT)} rows. Split it and import each part.`;
 
 /** A file that cannot be imported at all. `message` is shown to the angler. */
 export class FileRefusal extends Error {}
@@ -124,13 +125,18 @@ function applyUnitsRow(columns: Columns, row: TableRow): Columns | undefined {
   );
 }
 
-/** Excludes totals, code fences and repeated headers. */
+/** Excludes totals, code fences, repeated headers and rows that fill only unknown columns. */
 function isDataRow(row: TableRow, header: Header): boolean {
   if (/\d/.test(getCell(row, header.columns.date))) {
     return true;
   }
   const content = row.cells.join(' ').trim();
-  return !NON_DATA_ROW_PATTERN.test(content) && content !== header.cells.join(' ').trim();
+  const isBlank = Object.values(header.columns).every(
+    ({ index }) => row.cells[index]?.trim() === '',
+  );
+  return (
+    !isBlank && !NON_DATA_ROW_PATTERN.test(content) && content !== header.cells.join(' ').trim()
+  );
 }
 
 /** Splits a CSV file into named columns and data rows. Throws FileRefusal. */

@@ -23,7 +23,7 @@ export interface ImportContext {
 
 export interface ImportRow {
   line: number;
-  record: CatchInput;
+  record: CatchInput & Coordinates;
   hasApproximateTime: boolean;
 }
 
@@ -45,7 +45,7 @@ function getPositionSource({ position, exported }: ParsedCatch): PositionSource 
 /** The returned function yields undefined for a row that has neither coordinates nor a lake. */
 function createRecordBuilder(
   context: ImportContext,
-): (parsed: ParsedCatch) => CatchInput | undefined {
+): (parsed: ParsedCatch) => ImportRow['record'] | undefined {
   const findLake = createLakeFinder(context.lakes, context.lakeAnswers);
   const assignId = createIdAssigner();
   const findRegion = memoize(

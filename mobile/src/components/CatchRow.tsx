@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useLure } from '@/hooks/useCatalog';
+import { useUnits } from '@/hooks/usePreferences';
+import type { CatchInput, CatchRecord } from '@/types/records';
+import { DEFAULT_SPECIES, getSpeciesLabel } from '@/utils/species';
+import { formatInZone, formatTime } from '@/utils/time';
+import { formatLength, formatWeight } from '@/utils/units';
+
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+import { CatchThumbnail } from './CatchThumbnail';
+import { Icon } from './Icon';
+import { WeightText } from './WeightText';
+
+const SYNC_BADGES = {
+  local: { label: 'To sync', tone: 'warning' },
+  syncing: { label: 'To sync', tone: 'warning' },
+  error: { label: 'Sync failed', tone: 'error' },
+  synced: undefined,
+} as const;
+
+interface CatchRowProps {
+  record: CatchInput & Partial<Pick<CatchRecord, 'media' | 'syncState'>>;
+  /** Without it the row is read-only. */
+  onPress?: () => void;
+  /** Shows the date instead of the time, for a list that is not grouped by day. */
+  showsDate?: boolean;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+}
+
+/** A catch in a list. The caller supplies the horizontal padding. */
+export function CatchRow({
+  record,
+  onPress,
+  showsDate = false,
+  trailing,
+}: CatchRowProps): ReactElement {
+  const { caughtAt, timeZone, weightLb, lengthIn } = record;
+  const units = useUnits();
+  const lure = useLure(record.lureId);
+  const species = getSpeciesLabel(record.species);
+  const length = lengthIn ? formatLength(lengthIn, units) : undefined;
+  const timeLabel = showsDate
+    ? formatInZone(caughtAt, timeZone, 'MMM D, YYYY')
+    : formatTime(caughtAt, timeZone);
+  const syncBadge = SYNC_BADGES[record.syncState ?? 'synced'];
+  const size = weightLb ? formatWeight(weightLb, units) : length;
+  return (
+    <Pressable
+      role={onPress ? 'button' : 'listitem'}
+      aria-label={[species, size, lure?.name, timeLabel, syncBadge?.label]
+        .filter(Boolean)
+        .join(', ')}
+      pointerEvents={onPress ? 'auto' : 'none'}
+      onPress={onPress}
+      className="min-h-16 flex-row items-center gap-3 py-2 active:opacity-70"
+    >
+      <CatchThumbnail record={record} />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+          <View className="max-w-full flex-row flex-wrap items-baseline gap-x-2">
+            {weightLb ? (
+              <WeightText weightLb={weightLb} units={units} />
+            ) : (
+              <AppText variant="subheading" numberOfLines={1} className="max-w-full">
+                {species}
+              </AppText>
+            )}
+            <AppText variant="caption" color="muted" numberOfLines={1} className="max-w-full">
+              {weightLb ? record.species !== DEFAULT_SPECIES && species : length}
+            </AppText>
+          </View>
+          {syncBadge && <Badge {...syncBadge} />}
+        </View>
+        <View className="flex-row">
+          {lure && (
+            <AppText variant="caption" color="muted" numberOfLines={1} className="shrink">
+              {lure.name}
+            </AppText>
+          )}
+          <AppText variant="caption" color="muted">
+            {lure ? ` · ${timeLabel}` : timeLabel}
+          </AppText>
+        </View>
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} />)}
+    </Pressable>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useAccountMutation } from '@/hooks/useAccount';
+import { exportCatches, type ExportFormat } from '@/stores/catchExport';
+
+import { BottomSheet } from './BottomSheet';
+import { InlineMessage } from './InlineMessage';
+import { ListRow } from './ListRow';
+
+const EMPTY_MESSAGES: Record<ExportFormat, string> = {
+  csv: 'There is nothing to export yet. Log a catch first.',
+  gpx: 'None of your catches has a pin yet, so there are no waypoints.',
+};
+
+interface ExportSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+  /** Adds a row that starts an import. */
+  onImport?: () => void;
+}
+
+export function ExportSheet({ isVisible, onClose, onImport }: ExportSheetProps): ReactElement {
+  const exporting = useAccountMutation(exportCatches);
+
+  function startExport(format: ExportFormat): void {
+    if (!exporting.isPending) {
+      exporting.mutate(format);
+    }
+  }
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={onImport ? 'Import and export' : 'Export catches'}
+      subtitle="Your catches are yours. Free, even offline."
+      onClose={onClose}
+      onHidden={exporting.reset}
+    >
+      <ScrollView contentContainerClassName="gap-4 px-4 pb-5 pt-1">
+        {exporting.isPending && <InlineMessage tone="info" message="Preparing your file…" />}
+        {exporting.data === 'empty' && (
+          <InlineMessage tone="info" message={EMPTY_MESSAGES[exporting.variables]} />
+        )}
+        {exporting.isError && (
+          <InlineMessage
+            tone="error"
+            message="The file couldn’t be shared. Check that your phone has free space."
+            action={{ label: 'Retry', onPress: () => startExport(exporting.variables) }}
+          />
+        )}
+        <ListRow
+          icon="grid-outline"
+          label="Export spreadsheet (CSV)"
+          description="Every catch, with its notes, weather and exact spot"
+          onPress={() => startExport('csv')}
+        />
+        <ListRow
+          icon="navigate-outline"
+          label="Export waypoints (GPX)"
+          description="Your pins, for a chartplotter or fish finder"
+          onPress={() => startExport('gpx')}
+        />
+        {onImport && (
+          <View className="border-t border-border pt-4">
+            <ListRow
+              icon="download-outline"
+              label="Import catches"
+              description="From a spreadsheet, Anglers’ Log or Laydown"
+              onPress={onImport}
+            />
+          </View>
+        )}
+      </ScrollView>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { BrandGradient } from '@/components/BrandGradient';
+import { Chip } from '@/components/Chip';
+import { SearchField } from '@/components/SearchField';
+import { SEASON_LABELS } from '@/constants/labels';
+import type { SeasonBestFive } from '@/database/logbook';
+import { useUnits } from '@/hooks/usePreferences';
+import { DAY_MS, formatLocalDate, toTimeMs } from '@/utils/time';
+
+import { BestFiveCard } from './BestFiveCard';
+import { listQuickFilters, type QuickFilter } from './quickFilters';
+
+/** A season whose latest bass is older than this is named by its year. */
+const MAX_CURRENT_SEASON_AGE_MS = 14 * DAY_MS;
+
+interface LogbookListHeaderProps {
+  bestFive: SeasonBestFive | undefined;
+  nowMs: number;
+  query: string;
+  onQueryChange: (query: string) => void;
+  quickFilter: QuickFilter;
+  onQuickFilterChange: (quickFilter: QuickFilter) => void;
+}
+
+function formatBestFiveTitle({ season, localDate }: SeasonBestFive, nowMs: number): string {
+  const seasonName = SEASON_LABELS[season].toLowerCase();
+  return nowMs - toTimeMs(localDate) < MAX_CURRENT_SEASON_AGE_MS
+    ? `Best five this ${seasonName}`
+    : `Best five, ${seasonName} ${formatLocalDate(localDate, 'YYYY')}`;
+}
+
+export function LogbookListHeader({
+  bestFive,
+  nowMs,
+  query,
+  onQueryChange,
+  quickFilter,
+  onQuickFilterChange,
+}: LogbookListHeaderProps): ReactElement {
+  const units = useUnits();
+  // Above the keyboard there is room for the card or for results, not both.
+  const showsBestFive = bestFive !== undefined && query === '';
+  return (
+    <View>
+      <View className={`px-4 ${showsBestFive ? 'pb-14' : 'pb-4'}`}>
+        {/* Continues the screen's header, and reaches up far enough to cover a pull to refresh. */}
+        <View className="absolute inset-x-0 -top-[600px] bottom-0 overflow-hidden rounded-b-sheet">
+          <BrandGradient />
+        </View>
+        <SearchField label="Search catches" value={query} onChangeText={onQueryChange} />
+      </View>
+      {showsBestFive && (
+        <View className="-mt-11 px-4">
+          <BestFiveCard title={formatBestFiveTitle(bestFive, nowMs)} records={bestFive.records} />
+        </View>
+      )}
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Show"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-1.5 px-4 pt-3"
+      >
+        {listQuickFilters(units).map((option) => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            isSelected={option.label === quickFilter.label}
+            onPress={() => onQuickFilterChange(option)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

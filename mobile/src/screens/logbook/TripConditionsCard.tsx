@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { SectionCard } from '@/components/SectionCard';
+import { WeatherAttribution } from '@/components/WeatherAttribution';
+import { WeatherIcon } from '@/components/WeatherIcon';
+import { useUnits } from '@/hooks/usePreferences';
+import type { Units, WeatherSnapshot } from '@/types/api';
+import type { CatchRecord } from '@/types/records';
+import { hasPin } from '@/utils/catchPin';
+import {
+  formatPressureValue,
+  formatTemperature,
+  formatWindSpeed,
+  UNIT_SYMBOLS,
+} from '@/utils/units';
+import { describeSky, getCompassPoint } from '@/utils/weather';
+
+import { formatRange } from './tripSummary';
+
+interface Reading {
+  label: string;
+  value: string;
+  detail: string;
+}
+
+/** The angler's own readings replace the estimate. */
+function listWaterReading(records: CatchRecord[], units: Units): Reading[] {
+  const measuredTempsC = records.flatMap(({ waterTempC }) => waterTempC ?? []);
+  const isMeasured = measuredTempsC.length > 0;
+  const tempsC = isMeasured
+    ? measuredTempsC
+    : records.flatMap(({ weather }) => weather?.estimatedWaterTempC ?? []);
+  if (tempsC.length === 0) {
+    return [];
+  }
+  const value = formatRange(tempsC, (tempC) => formatTemperature(tempC, units));
+  return [{ label: 'Water', value, detail: isMeasured ? 'Your reading' : 'Estimated' }];
+}
+
+function listWeatherReadings(
+  snapshots: WeatherSnapshot[],
+  midTrip: WeatherSnapshot,
+  units: Units,
+): Reading[] {
+  const airTempsC = snapshots.map(({ airTempC }) => airTempC);
+  const windSpeedsMs = snapshots.map(({ windSpeedMs }) => windSpeedMs);
+  return [
+    {
+      label: 'Air',
+      value: formatRange(airTempsC, (tempC) => formatTemperature(tempC, units)),
+      detail: describeSky(midTrip),
+    },
+    {
+      label: 'Wind',
+      value: formatRange(windSpeedsMs, (speedMs) => formatWindSpeed(speedMs, units)),
+      detail: `From ${getCompassPoint(midTrip.windDirDeg)}`,
+    },
+    {
+      label: 'Pressure',
+      value: formatPressureValue(midTrip.pressureHpa, units),
+      detail: `${UNIT_SYMBOLS[units].pressure}, ${midTrip.pressureTrend}`,
+    },
+  ];
+}
+
+interface TripConditionsCardProps {
+  records: CatchRecord[];
+  subtitle: string;
+}
+
+export function TripConditionsCard({ records, subtitle }: TripConditionsCardProps): ReactElement {
+  const units = useUnits();
+  const snapshots = records.flatMap(({ weather }) => weather ?? []);
+  const midTrip = snapshots[Math.floor(snapshots.length / 2)];
+  const readings = [
+    ...listWaterReading(records, units),
+    ...(midTrip ? listWeatherReadings(snapshots, midTrip, units) : []),
+  ];
+  return (
+    <SectionCard
+      icon="thermometer-outline"
+      title="Conditions"
+      subtitle={subtitle}
+      trailing={
+        midTrip && <WeatherIcon weather={midTrip} position={records.find(hasPin)} size={40} />
+      }
+    >
+      {readings.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {readings.map(({ label, value, detail }) => (
+            <View
+              key={label}
+              accessible
+              className="grow basis-2/5 rounded-control bg-inset px-3 py-2"
+            >
+              <AppText variant="overline" color="muted">
+                {label}
+              </AppText>
+              <AppText variant="subheading">{value}</AppText>
+              <AppText variant="caption" color="muted">
+                {detail}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
+      {midTrip ? (
+        <WeatherAttribution attribution={midTrip.attribution} />
+      ) : (
+        <AppText color="muted">That day’s weather fills in after these catches sync.</AppText>
+      )}
+    </SectionCard>
+  );
+}
