@@ -3,12 +3,15 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const { copyTileset } = require('./copyTileset');
+
 /**
  * Returns the Metro configuration of an Expo project that renders the app.
  *
  * @param {string} projectRoot
  */
 function createMetroConfig(projectRoot) {
+  copyTileset();
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push('mbtiles');
   return withNativeWind(config, {
