@@ -15,3 +15,6 @@ export const MAX_NOTES_LENGTH = 4000;
 export const MAX_CUSTOM_SPOT_COUNT = 200;
 export const MAX_IMPORT_BYTES = 20_000_000;
 export const MAX_IMPORT_ROW_COUNT = 100_000;
+
+/** A catch takes no GPS fix that was measured later than this after it was logged. */
+export const GPS_TIMEOUT_MS = 15_000;

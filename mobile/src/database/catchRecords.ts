@@ -1,0 +1,87 @@
+import type { SqlValue } from '@/device/database';
+import type { CatchInput, CatchRecord, SyncState } from '@/types/records';
+import { groupItems } from '@/utils/groups';
+
+import { toStoredCatch, type CatchRow } from './catchRows';
+import type { SqlReader, TableName } from './database';
+import { listAttachedMedia } from './mediaRepository';
+import { getEntriesByRecordId, getSyncState } from './outboxRepository';
+import { getPreferences } from './preferenceRepository';
+
+/** The tables from which a CatchRecord is read. */
+export const CATCH_RECORD_TABLES: TableName[] = ['catches', 'media', 'outbox'];
+
+export type CatchPrefill = Pick<CatchInput, 'lureId' | 'color' | 'technique'>;
+
+function combineSyncStates(states: SyncState[]): SyncState {
+  if (states.includes('error')) {
+    return 'error';
+  }
+  return states.includes('local') ? 'local' : 'synced';
+}
+
+/** Runs `SELECT * FROM catches ${clauses}` and adds each catch's media and sync state. */
+export async function listCatchRecords(
+  reader: SqlReader,
+  clauses: string,
+  parameters: SqlValue[] = [],
+): Promise<CatchRecord[]> {
+  const rows = await reader.getRows<CatchRow>(`SELECT * FROM catches ${clauses}`, parameters);
+  const ids = rows.map((row) => row.id);
+  const entries = await getEntriesByRecordId(reader, 'catch', ids);
+  const mediaByCatchId = groupItems(await listAttachedMedia(reader, ids), (item) => item.catchId);
+
+  return rows.map((row) => {
+    const entry = entries.get(row.id);
+    const media = mediaByCatchId.get(row.id) ?? [];
+    return {
+      ...toStoredCatch(row),
+      media,
+      syncState: combineSyncStates([getSyncState(entry), ...media.map((item) => item.syncState)]),
+      syncErrorCode: entry?.errorCode ?? undefined,
+    };
+  });
+}
+
+/** Returns undefined for a missing or deleted catch. */
+export async function getCatchRecord(
+  reader: SqlReader,
+  id: string,
+): Promise<CatchRecord | undefined> {
+  const [record] = await listCatchRecords(reader, 'WHERE id = ? AND deleted_at_ms IS NULL', [id]);
+  return record;
+}
+
+export function listCatchesAwaitingPosition(reader: SqlReader): Promise<CatchRecord[]> {
+  return listCatchRecords(
+    reader,
+    `WHERE id IN (SELECT record_id FROM outbox WHERE state = 'awaiting_position')
+     ORDER BY caught_at_ms`,
+  );
+}
+
+/** Returns the `lastLureId` preference with the color and technique of its latest catch. */
+export async function getCatchPrefill(reader: SqlReader): Promise<CatchPrefill> {
+  const { lastLureId } = await getPreferences(reader);
+  const latest = await reader.getFirstRow<Omit<CatchPrefill, 'lureId'>>(
+    `SELECT color, technique FROM catches WHERE lure_id = ? AND deleted_at_ms IS NULL
+     ORDER BY caught_at_ms DESC LIMIT 1`,
+    [lastLureId],
+  );
+  return { lureId: lastLureId, color: '', technique: '', ...latest };
+}
+
+/** Returns the state of each catch that is not synced, by catch ID. */
+export async function getUnsyncedCatchStates(
+  reader: SqlReader,
+): Promise<Record<string, 'local' | 'error'>> {
+  const rows = await reader.getRows<{ id: string; is_failed: number }>(
+    `SELECT id, max(is_failed) AS is_failed FROM (
+       SELECT record_id AS id, state = 'rejected' AS is_failed
+       FROM outbox WHERE record_type = 'catch'
+       UNION ALL
+       SELECT catch_id, state = 'failed' FROM media WHERE state IN ('pending', 'failed')
+     ) GROUP BY id`,
+  );
+  return Object.fromEntries(rows.map((row) => [row.id, row.is_failed ? 'error' : 'local']));
+}

@@ -1,0 +1,15 @@
+import type { Catalog, Lure } from '@/types/api';
+
+import { useAccountSnapshot } from './useAccount';
+
+export function useCatalog(): Catalog {
+  return useAccountSnapshot((snapshot) => snapshot.catalog);
+}
+
+export function useLures(): Lure[] {
+  return useCatalog().lures;
+}
+
+export function useLure(lureId: string | undefined): Lure | undefined {
+  return useLures().find((lure) => lure.id === lureId);
+}

@@ -1,0 +1,54 @@
+import type { Transaction } from '@/database/database';
+import { getMetadata, removeMetadata, setMetadata } from '@/database/metadataRepository';
+import { enqueueAllRecords } from '@/database/outboxRepository';
+import { storePlans } from '@/database/planRepository';
+import { confirmUploads, requeueFinishedUploads } from '@/database/uploadQueue';
+import { storeUser } from '@/database/userRepository';
+import { hasErrorCode } from '@/services/errors';
+import { fetchPullPage } from '@/services/syncApi';
+import type { PullPage } from '@/types/api';
+
+import { mergeServerMedia } from './mergeServerMedia';
+import { mergeServerRecords } from './mergeServerRecords';
+import type { SyncContext } from './syncContext';
+
+const CURSOR_KEY = 'syncCursor';
+
+/** Makes the device push every record and file that it holds, and then pull everything. */
+export async function prepareFullResync(transaction: Transaction): Promise<void> {
+  await removeMetadata(transaction, CURSOR_KEY);
+  await enqueueAllRecords(transaction);
+  await requeueFinishedUploads(transaction);
+}
+
+async function storePage(transaction: Transaction, page: PullPage): Promise<void> {
+  await mergeServerRecords(transaction, page);
+  await mergeServerMedia(transaction, page.catches);
+  await storePlans(transaction, page.plans);
+  await storeUser(transaction, page.user);
+  await setMetadata(transaction, CURSOR_KEY, page.cursor);
+}
+
+/** Stores one page together with its cursor. Returns undefined if the sync epoch has changed. */
+export async function pullNextPage(
+  { api, database }: SyncContext,
+  signal?: AbortSignal,
+): Promise<PullPage | undefined> {
+  const cursor = await database.runTransaction(async (transaction) => {
+    await confirmUploads(transaction);
+    return getMetadata(transaction, CURSOR_KEY);
+  });
+  try {
+    const page = await fetchPullPage(api, cursor, signal);
+    await database.runTransaction((transaction) => storePage(transaction, page), {
+      isNotificationDeferred: true,
+    });
+    return page;
+  } catch (error) {
+    if (!hasErrorCode(error, 'sync_epoch_changed')) {
+      throw error;
+    }
+    await database.runTransaction(prepareFullResync);
+    return undefined;
+  }
+}

@@ -1,0 +1,76 @@
+import type { Transaction } from '@/database/database';
+import { discardMediaOfCatches } from '@/database/mediaRepository';
+import {
+  getEntriesByRecordId,
+  markEntryRejected,
+  removeEntries,
+} from '@/database/outboxRepository';
+import { revertPreference, storeServerPreferences } from '@/database/preferenceRepository';
+import type { ChangeResult } from '@/types/api';
+import type { RecordType } from '@/types/records';
+import { groupItems } from '@/utils/groups';
+
+import { mergeServerRecords } from './mergeServerRecords';
+import type { OutgoingChange } from './pushBatch';
+
+export interface AnsweredChange extends OutgoingChange {
+  result: ChangeResult;
+}
+
+/** A record keeps its rejection for the angler to resolve. A preference is undone instead. */
+async function applyRejection(
+  transaction: Transaction,
+  { entry, result }: AnsweredChange,
+): Promise<void> {
+  if (entry.recordType === 'preference') {
+    await revertPreference(transaction, entry.recordId);
+    await removeEntries(transaction, 'preference', [entry.recordId]);
+  } else {
+    await markEntryRejected(transaction, entry, result.error?.code ?? 'invalid_request');
+  }
+}
+
+/** Skips each record that was edited while its change was in flight, which stays pending. */
+async function settleEntries(
+  transaction: Transaction,
+  recordType: RecordType,
+  answers: AnsweredChange[],
+): Promise<void> {
+  const getRecordId = ({ entry }: AnsweredChange): string => entry.recordId;
+  const latest = await getEntriesByRecordId(transaction, recordType, answers.map(getRecordId));
+  const current = answers.filter(
+    ({ entry }) => latest.get(entry.recordId)?.mutationId === entry.mutationId,
+  );
+
+  const accepted = current.filter(({ result }) => result.status !== 'rejected');
+  await removeEntries(transaction, recordType, accepted.map(getRecordId));
+
+  const catchDeletions = current.filter(
+    ({ change, result }) => result.status === 'applied' && change.catch?.deletedAt,
+  );
+  await discardMediaOfCatches(transaction, catchDeletions.map(getRecordId));
+
+  for (const answer of current.filter(({ result }) => result.status === 'rejected')) {
+    await applyRejection(transaction, answer);
+  }
+}
+
+export async function applyPushResults(
+  transaction: Transaction,
+  answers: AnsweredChange[],
+): Promise<void> {
+  for (const [recordType, group] of groupItems(answers, ({ entry }) => entry.recordType)) {
+    await settleEntries(transaction, recordType, group);
+  }
+  const applied = answers.filter(({ result }) => result.status === 'applied');
+  await storeServerPreferences(
+    transaction,
+    applied.flatMap(({ change }) => change.preference ?? []),
+  );
+  await mergeServerRecords(transaction, {
+    catches: answers.flatMap(({ result }) => result.catch ?? []),
+    lakes: answers.flatMap(({ result }) => result.lake ?? []),
+    confidenceBaits: answers.flatMap(({ result }) => result.confidenceBait ?? []),
+    preferences: answers.flatMap(({ result }) => result.preference ?? []),
+  });
+}
