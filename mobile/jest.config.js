@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'kdbush',
   'nativewind',
   'pbf',
+  'quick-lru',
   'react-native',
   'standard-navigation',
   'suncalc',

@@ -1,13 +1,14 @@
 import { connectivity } from '@/device/expo/connectivity';
-import { databases } from '@/device/expo/database';
 import { clock, lifecycle } from '@/device/expo/system';
 import type { DeviceServices } from '@/device/deviceServices';
 
 import { createFakeBilling } from '../common/createFakeBilling';
+import { createBrowserDatabases } from './standIns/databases';
 import { DatePicker } from './standIns/DatePicker';
 import { documents } from './standIns/documents';
 import { files } from './standIns/files';
 import { location } from './standIns/location';
+import { MapView } from './standIns/map/MapView';
 import { mediaPicker } from './standIns/mediaPicker';
 import { createBrowserStorage } from './standIns/storage';
 import { transport } from './standIns/transport';
@@ -19,12 +20,13 @@ export function createPreviewServices(apiUrl: string): DeviceServices {
     clock,
     connectivity,
     createUuid: () => crypto.randomUUID(),
-    databases,
+    databases: createBrowserDatabases(),
     DatePicker,
     documents,
     files,
     lifecycle,
     location,
+    MapView,
     mediaPicker,
     secureStorage: createBrowserStorage('secure'),
     settingsStorage: createBrowserStorage('settings'),

@@ -70,12 +70,22 @@ export const SEASON_COLORS: Record<Season, string> = {
   fall: '#C2410C',
 };
 
+type MapColorRole =
+  | 'land'
+  | 'bank'
+  | 'water'
+  | 'shallows'
+  | 'shoreline'
+  | 'boundary'
+  | 'accuracyFill'
+  | 'accuracyStroke';
+
 export interface Theme {
   isDark: boolean;
   colors: Record<ColorRole, string>;
   /** One color per entry of GRADIENT_LOCATIONS. White text stays within the first two. */
   gradient: readonly [string, string, string, string];
-  map: { land: string; bank: string; water: string; shoreline: string; boundary: string };
+  map: Record<MapColorRole, string>;
   seasonBadges: Record<Season, { text: string; fill: string }>;
 }
 
@@ -91,6 +101,9 @@ export const LIGHT_THEME: Theme = {
     water: '#74B9F2',
     shoreline: '#4A90CF',
     boundary: '#A3B392',
+    shallows: 'rgba(255, 255, 255, 0.2)',
+    accuracyFill: 'rgba(0, 87, 255, 0.16)',
+    accuracyStroke: 'rgba(0, 87, 255, 0.4)',
   },
   seasonBadges: {
     winter: { text: '#334155', fill: '#E2E8F0' },
@@ -112,6 +125,9 @@ export const DARK_THEME: Theme = {
     water: '#16406B',
     shoreline: '#2F6AA3',
     boundary: '#3E4F47',
+    shallows: 'rgba(125, 178, 255, 0.06)',
+    accuracyFill: 'rgba(125, 178, 255, 0.16)',
+    accuracyStroke: 'rgba(125, 178, 255, 0.5)',
   },
   seasonBadges: {
     winter: { text: '#CBD5E1', fill: '#273449' },
@@ -126,6 +142,7 @@ export const DARK_THEME: Theme = {
 export const SHADOWS = {
   card: { boxShadow: '0 1px 3px rgba(15, 23, 42, 0.06)' },
   floating: { boxShadow: '0 4px 14px rgba(15, 23, 42, 0.14)' },
+  pin: { boxShadow: '0 2px 4px rgba(15, 23, 42, 0.3)' },
   action: { boxShadow: '0 6px 14px rgba(0, 87, 255, 0.26)' },
 } as const;
 

@@ -9,6 +9,7 @@ import { DatePicker } from './DatePicker';
 import { documents } from './documents';
 import { files } from './files';
 import { location } from './location';
+import { MapView } from './map/MapView';
 import { mediaPicker } from './mediaPicker';
 import { secureStorage } from './secureStorage';
 import { clock, lifecycle } from './system';
@@ -30,6 +31,7 @@ export function createDeviceServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): 
     files,
     lifecycle,
     location,
+    MapView,
     mediaPicker,
     secureStorage,
     settingsStorage: AsyncStorage,

@@ -1,8 +1,9 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { DatabaseOpener, SqlConnection } from '../database';
+import { openTileset } from './map/openTileset';
 
-function createSqlConnection(database: SQLiteDatabase): SqlConnection {
+export function createSqlConnection(database: SQLiteDatabase): SqlConnection {
   return {
     executeScript: (script) => database.execAsync(script),
     async runStatement(sql, parameters = []) {
@@ -17,4 +18,5 @@ function createSqlConnection(database: SQLiteDatabase): SqlConnection {
 export const databases: DatabaseOpener = {
   openDatabase: async (fileName) => createSqlConnection(await openDatabaseAsync(fileName)),
   deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
+  openTileset: async () => createSqlConnection(await openTileset()),
 };

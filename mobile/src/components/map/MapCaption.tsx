@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { InlineMessage } from '@/components/InlineMessage';
+import type { Coordinates } from '@/types/geo';
+import { containsPosition } from '@/utils/map/bounds';
+
+import { useBaseMap } from './useBaseMap';
+import { useTileset } from './useTileset';
+
+interface MapCaptionProps {
+  center: Coordinates;
+  showsAttribution?: boolean;
+}
+
+/** The bundled tileset's attribution, or the reason that it shows no water at `center`. */
+export function MapCaption({ center, showsAttribution = true }: MapCaptionProps): ReactNode {
+  const { data: tileset, isError, refetch } = useTileset();
+  if (useBaseMap() === 'platform') {
+    return null;
+  }
+  if (isError) {
+    return (
+      <InlineMessage
+        tone="error"
+        message="Shorelines didn’t load. Pins still work."
+        action={{ label: 'Retry', onPress: () => void refetch() }}
+      />
+    );
+  }
+  if (tileset && !containsPosition(tileset.bounds, center)) {
+    return (
+      <InlineMessage
+        tone="info"
+        message="The offline map doesn’t cover this area. Pins still work."
+      />
+    );
+  }
+  return (
+    tileset &&
+    showsAttribution && (
+      <View
+        pointerEvents="none"
+        className="max-w-full self-start rounded-full bg-surface px-2 opacity-90"
+      >
+        <AppText
+          variant="caption"
+          weight="regular"
+          color="muted"
+          numberOfLines={1}
+          allowFontScaling={false}
+        >
+          {tileset.attribution}
+        </AppText>
+      </View>
+    )
+  );
+}
