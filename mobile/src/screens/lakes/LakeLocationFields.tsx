@@ -1,0 +1,116 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { FieldError } from '@/components/FieldError';
+import { LocateButton } from '@/components/map/LocateButton';
+import { MapCaption } from '@/components/map/MapCaption';
+import { MapStyleButton } from '@/components/map/MapStyleButton';
+import { PinPicker } from '@/components/map/PinPicker';
+import { OptionSheet } from '@/components/OptionSheet';
+import { SelectField } from '@/components/SelectField';
+import { REGION_LABELS } from '@/constants/labels';
+import { COUNTRY_ZOOM } from '@/constants/map';
+import { useWarmPosition } from '@/hooks/useWarmPosition';
+import type { Coordinates } from '@/types/geo';
+import { DEFAULT_MAP_CENTER } from '@/utils/geo';
+import { listOptions } from '@/utils/options';
+import { findStateName, getRegion } from '@/utils/region';
+
+import type { LakeFormValues } from './lakeForm';
+
+/** Shows about 90 km across, enough to recognize a lake by its shape. */
+const AREA_ZOOM = 9;
+const MAP_HEIGHT_FRACTION = 0.42;
+
+function describePosition(position: Coordinates): string {
+  const { lat, lng } = position;
+  return (
+    findStateName(position) ??
+    `${Math.abs(lat).toFixed(2)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lng).toFixed(2)}° ${lng < 0 ? 'W' : 'E'}`
+  );
+}
+
+function RegionField({ center }: { center: Coordinates | null }): ReactElement {
+  const { field } = useController<LakeFormValues, 'selectedRegion'>({ name: 'selectedRegion' });
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const pinRegion = useMemo(() => (center ? getRegion(center) : undefined), [center]);
+  const region = field.value ?? pinRegion;
+  return (
+    <>
+      <SelectField
+        label="Region"
+        value={region && REGION_LABELS[region]}
+        placeholder="Set by the pin"
+        source={pinRegion && !field.value ? { label: 'From pin', icon: 'location' } : undefined}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <OptionSheet
+        isVisible={isSheetVisible}
+        title="Region"
+        options={listOptions(REGION_LABELS)}
+        value={region}
+        onChange={(selectedRegion) =>
+          field.onChange(selectedRegion === pinRegion ? null : selectedRegion)
+        }
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+/** The lake's pin, and the region that follows from it. */
+export function LakeLocationFields(): ReactElement {
+  const { height } = useWindowDimensions();
+  const { resetField } = useFormContext<LakeFormValues>();
+  const { field, fieldState } = useController<LakeFormValues, 'center'>({ name: 'center' });
+  const { value: center, onChange } = field;
+  const { fix } = useWarmPosition(useIsFocused());
+  const [zoom, setZoom] = useState(center ? AREA_ZOOM : COUNTRY_ZOOM);
+  const positionLabel = useMemo(() => center && describePosition(center), [center]);
+
+  const startAtOwnPosition = useEffectEvent(() => {
+    if (fix && !center) {
+      // As a default value, the position does not count as an unsaved change.
+      resetField('center', { defaultValue: { lat: fix.lat, lng: fix.lng } });
+      setZoom(AREA_ZOOM);
+    }
+  });
+  useEffect(() => startAtOwnPosition(), [fix]);
+
+  return (
+    <>
+      <View className="gap-1.5">
+        <AppText variant="overline" color="muted">
+          Location
+        </AppText>
+        {fieldState.error?.message !== undefined && (
+          <FieldError message={fieldState.error.message} />
+        )}
+        <PinPicker
+          position={center ?? DEFAULT_MAP_CENTER}
+          onChange={onChange}
+          icon="water"
+          zoom={zoom}
+          badge={positionLabel ? { label: positionLabel, icon: 'location' } : undefined}
+          hint="Drag to your lake"
+          height={Math.round(height * MAP_HEIGHT_FRACTION)}
+        >
+          <View className="absolute bottom-2 left-2 flex-row gap-2">
+            <LocateButton
+              onLocate={(position) => {
+                onChange(position);
+                setZoom(AREA_ZOOM);
+              }}
+            />
+            <MapStyleButton />
+          </View>
+        </PinPicker>
+        <MapCaption center={center ?? DEFAULT_MAP_CENTER} />
+      </View>
+      <RegionField center={center} />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Skeleton } from '@/components/Skeleton';
+import { TONES } from '@/components/tones';
+import { WeatherIcon } from '@/components/WeatherIcon';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
+import { useUnits } from '@/hooks/usePreferences';
+import { useCurrentWeather } from '@/hooks/useWeather';
+import type { LakeRecord } from '@/types/records';
+import { getLakeCenter } from '@/utils/geo';
+import { formatAge, HOUR_MS } from '@/utils/time';
+import { formatTemperature } from '@/utils/units';
+import { formatWind } from '@/utils/windText';
+
+/** An older forecast shows its age. */
+const MAX_UNLABELED_AGE_MS = 2 * HOUR_MS;
+
+function Chips({ lake }: { lake: LakeRecord }): ReactNode {
+  const units = useUnits();
+  const nowMs = useCurrentTimeMs();
+  const { weather, fetchedAtMs = nowMs, isLoading } = useCurrentWeather(lake);
+  const tone = lake.isActive ? 'surface' : 'neutral';
+  if (!weather) {
+    return isLoading ? (
+      <Skeleton className="h-7 w-36" />
+    ) : (
+      <Badge label="No weather yet" icon="cloud-offline" tone={tone} />
+    );
+  }
+  return (
+    <>
+      <View
+        className={`min-h-7 flex-row items-center gap-1 rounded-full pl-2 pr-2.5 ${TONES[tone].className}`}
+      >
+        <WeatherIcon weather={weather} size={20} position={getLakeCenter(lake)} />
+        <AppText variant="caption" weight="semibold" color={TONES[tone].color}>
+          {formatTemperature(weather.airTempC, units)}
+        </AppText>
+      </View>
+      <Badge label={formatWind(weather, units)} icon="flag" tone={tone} />
+      {lake.isActive && weather.estimatedWaterTempC !== undefined && (
+        <Badge
+          label={`Water about ${formatTemperature(weather.estimatedWaterTempC, units)}`}
+          icon="thermometer"
+          tone={tone}
+        />
+      )}
+      {nowMs - fetchedAtMs > MAX_UNLABELED_AGE_MS && (
+        <Badge label={formatAge(fetchedAtMs, nowMs)} icon="time" tone="warning" />
+      )}
+    </>
+  );
+}
+
+export function WeatherChips({ lake }: { lake: LakeRecord }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      <Chips lake={lake} />
+    </View>
+  );
+}

@@ -1,0 +1,150 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type LayoutRectangle, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LocateButton } from '@/components/map/LocateButton';
+import { MapCanvas } from '@/components/map/MapCanvas';
+import { MapCaption } from '@/components/map/MapCaption';
+import { createSpotMarkers } from '@/components/map/SpotPin';
+import { useMapController } from '@/components/map/useMapController';
+import { COUNTRY_ZOOM, LAKE_ZOOM } from '@/constants/map';
+import { useLakes } from '@/hooks/useLakes';
+import { useWarmPosition } from '@/hooks/useWarmPosition';
+import type { Coordinates, Size } from '@/types/geo';
+import { DEFAULT_MAP_CENTER, getLakeCenter } from '@/utils/geo';
+import { isInPaddedView, type Padding } from '@/utils/map/mercator';
+import { canSplitCluster, getExpansionCamera, type PinCluster } from '@/utils/map/pinClusters';
+
+import { ClusterSheet } from './ClusterSheet';
+import { createOwnPositionMarker } from './dashboardMarkers';
+import { useCatchMarkers } from './useCatchMarkers';
+import type { MapScope } from './useMapScope';
+import { useNewPinListener } from './useNewPinListener';
+import { useScopeFraming } from './useScopeFraming';
+
+/** Keeps a framed pin clear of the screen's edges and the floating controls. */
+const FRAME_MARGIN = 28;
+/** Farther out, a lake's spot labels would cover one another. */
+const MIN_SPOT_ZOOM = 8;
+
+/** The controls arrive as elements, so that a camera change does not render them again. */
+interface DashboardMapProps {
+  scope: MapScope;
+  header: ReactNode;
+  topControls: ReactNode;
+  legend: ReactNode;
+  footer: ReactNode;
+}
+
+function getFramePadding(mapSize: Size, openArea: LayoutRectangle): Padding {
+  return {
+    top: openArea.y + FRAME_MARGIN,
+    // The legend and the locate button float along the bottom of the open area.
+    bottom: mapSize.height - openArea.y - openArea.height + 2 * FRAME_MARGIN,
+    horizontal: FRAME_MARGIN,
+  };
+}
+
+export function DashboardMap({
+  scope,
+  header,
+  topControls,
+  legend,
+  footer,
+}: DashboardMapProps): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const lakes = useLakes();
+  const { fix } = useWarmPosition(useIsFocused());
+  const controller = useMapController(
+    scope.lake
+      ? { center: getLakeCenter(scope.lake), zoom: LAKE_ZOOM }
+      : { center: DEFAULT_MAP_CENTER, zoom: COUNTRY_ZOOM },
+  );
+  const { camera, viewport, moveCamera } = controller;
+  const [openArea, setOpenArea] = useState<LayoutRectangle>();
+  const [hasMovedMap, setHasMovedMap] = useState(false);
+  const [listedCluster, setListedCluster] = useState<PinCluster>();
+  const padding = viewport && openArea && getFramePadding(viewport.size, openArea);
+
+  function centerOnPosition({ lat, lng }: Coordinates): void {
+    moveCamera({ center: { lat, lng }, zoom: Math.max(camera.zoom, LAKE_ZOOM) });
+  }
+
+  function handleClusterPress(cluster: PinCluster): void {
+    if (cluster.catchCount === 1) {
+      navigation.navigate('CatchDetail', { catchId: cluster.catchId });
+    } else if (viewport && canSplitCluster(cluster, viewport.zoom)) {
+      moveCamera(getExpansionCamera(cluster, viewport, padding));
+    } else {
+      setListedCluster(cluster);
+    }
+  }
+
+  useScopeFraming({ controller, scope, padding, ownPosition: fix });
+  // A catch that is saved out of sight would look lost.
+  useNewPinListener((pin) => {
+    if (scope.lake && pin.lakeId !== scope.lake.id) {
+      scope.selectAllWaters(true);
+    } else if (viewport && padding && !isInPaddedView(pin, viewport, padding)) {
+      centerOnPosition(pin);
+    }
+  });
+
+  const catchMarkers = useCatchMarkers(scope.filter, viewport, handleClusterPress);
+  const spots = (scope.lake ? [scope.lake] : lakes).flatMap((lake) => lake.customSpots ?? []);
+  const markers = [
+    ...(camera.zoom >= MIN_SPOT_ZOOM ? createSpotMarkers(spots) : []),
+    ...(fix ? [createOwnPositionMarker(fix)] : []),
+    ...catchMarkers,
+  ];
+
+  return (
+    <>
+      <MapCanvas
+        controller={controller}
+        markers={markers}
+        accuracyCircle={fix?.accuracyM ? { center: fix, radiusM: fix.accuracyM } : undefined}
+        onGestureEnd={() => setHasMovedMap(true)}
+      />
+      {/* The bottom padding includes the 16 pt that the tab bar overlaps. */}
+      <View
+        pointerEvents="box-none"
+        style={{ paddingTop: insets.top + 6 }}
+        className="flex-1 px-3 pb-6"
+      >
+        {header}
+        <View
+          pointerEvents="box-none"
+          onLayout={(event) => setOpenArea(event.nativeEvent.layout)}
+          className="flex-1 justify-between"
+        >
+          <View pointerEvents="box-none" className="flex-row">
+            {topControls}
+          </View>
+          <View pointerEvents="box-none" className="gap-1.5">
+            <MapCaption center={camera.center} showsAttribution={!hasMovedMap} />
+            <View
+              pointerEvents="box-none"
+              className="flex-row flex-wrap-reverse items-center gap-2"
+            >
+              {legend}
+              <View className="ml-auto">
+                <LocateButton onLocate={centerOnPosition} />
+              </View>
+            </View>
+          </View>
+        </View>
+        <View className="gap-2 pt-2">{footer}</View>
+      </View>
+      {listedCluster && (
+        <ClusterSheet
+          cluster={listedCluster}
+          filter={scope.filter}
+          onHidden={() => setListedCluster(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+
+import { CatchPin, type UnsyncedState } from '@/components/map/CatchPin';
+import { SEASON_LABELS } from '@/constants/labels';
+import { MARKER_Z_INDEXES } from '@/constants/map';
+import { SEASONS } from '@/constants/seasons';
+import { SHADOWS } from '@/constants/theme';
+import type { MapMarker } from '@/device/mapView';
+import type { Coordinates } from '@/types/geo';
+import type { PinCluster } from '@/utils/map/pinClusters';
+import { getSpeciesLabel } from '@/utils/species';
+
+import { ClusterPin } from './ClusterPin';
+
+const SYNC_DESCRIPTIONS = { local: 'on this phone', error: 'sync failed', synced: 'synced' };
+
+export function createClusterMarker(
+  cluster: PinCluster,
+  unsyncedState: UnsyncedState | undefined,
+  onPress: () => void,
+): MapMarker {
+  const marker = {
+    position: { lat: cluster.lat, lng: cluster.lng },
+    zIndex: MARKER_Z_INDEXES.catch,
+    onPress,
+  };
+  if (cluster.catchCount > 1) {
+    return {
+      ...marker,
+      id: [cluster.catchId, ...SEASONS.map((season) => cluster[season])].join('/'),
+      label: `Group of ${cluster.catchCount} catches`,
+      content: <ClusterPin catchCount={cluster.catchCount} seasonCounts={cluster} />,
+    };
+  }
+  const season = SEASONS.reduce((found, candidate) => (cluster[candidate] > 0 ? candidate : found));
+  const syncDescription = SYNC_DESCRIPTIONS[unsyncedState ?? 'synced'];
+  return {
+    ...marker,
+    id: [cluster.catchId, season, unsyncedState].join('/'),
+    label: `Catch pin: ${getSpeciesLabel(cluster.species)}, ${SEASON_LABELS[season]}, ${syncDescription}`,
+    content: <CatchPin season={season} unsyncedState={unsyncedState} />,
+  };
+}
+
+export function createOwnPositionMarker(position: Coordinates): MapMarker {
+  return {
+    id: 'ownPosition',
+    position,
+    label: 'Your position',
+    zIndex: MARKER_Z_INDEXES.ownPosition,
+    content: (
+      <View className="size-9 items-center justify-center">
+        <View
+          style={SHADOWS.pin}
+          className="size-[22px] rounded-full border-[3px] border-on-action bg-action"
+        />
+      </View>
+    ),
+  };
+}

@@ -1,0 +1,53 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useCatchFilter } from '@/hooks/useCatchFilter';
+import { useActiveLake, useLake } from '@/hooks/useLakes';
+import type { TabParamList } from '@/navigation/routes';
+import type { CatchFilter } from '@/types/catchFilter';
+import type { LakeRecord } from '@/types/records';
+
+export type MapHighlight = NonNullable<NonNullable<TabParamList['Map']>['highlight']>;
+
+/** The catches that the dashboard shows. */
+export interface MapScope {
+  /** Undefined in the "All waters" view. */
+  lake: LakeRecord | undefined;
+  highlight: MapHighlight | undefined;
+  filter: CatchFilter;
+  selectAllWaters: (isAllWaters: boolean) => void;
+  clearHighlight: () => void;
+}
+
+export function useMapScope(): MapScope {
+  const navigation = useNavigation<BottomTabNavigationProp<TabParamList, 'Map'>>();
+  const highlight = useRoute<RouteProp<TabParamList, 'Map'>>().params?.highlight;
+  const highlightLake = useLake(highlight?.filter.lakeId);
+  const activeLake = useActiveLake();
+  const { filter: sharedFilter } = useCatchFilter();
+  const [isAllWaters, setIsAllWaters] = useState(false);
+
+  // Switching lakes on another tab also leaves "All waters".
+  const [previousLakeId, setPreviousLakeId] = useState(activeLake?.id);
+  if (previousLakeId !== activeLake?.id) {
+    setPreviousLakeId(activeLake?.id);
+    setIsAllWaters(false);
+  }
+
+  function clearHighlight(): void {
+    navigation.setParams({ highlight: undefined });
+  }
+
+  const selectedLake = isAllWaters ? undefined : activeLake;
+  return {
+    lake: highlight ? highlightLake : selectedLake,
+    highlight,
+    filter: highlight?.filter ?? { ...sharedFilter, lakeId: selectedLake?.id },
+    selectAllWaters: (isSelected) => {
+      clearHighlight();
+      setIsAllWaters(isSelected);
+    },
+    clearHighlight,
+  };
+}
