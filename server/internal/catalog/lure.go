@@ -148,6 +148,8 @@ type Lure struct {
 	Trailers    Trailers                    `json:"trailers"`
 	Gear        Gear                        `json:"gear"`
 	Retrieves   []Retrieve                  `json:"retrieves"`
+	// SignatureColor is listed first in GET /catalog, and the app draws the lure in it by default.
+	SignatureColor string `json:"signatureColor"`
 }
 
 // HasTrait reports whether the lure has trait.

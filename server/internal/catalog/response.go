@@ -70,7 +70,7 @@ func (c *Catalog) buildLureResponse(lure *Lure) api.Lure {
 
 // buildColors groups a lure's color table by color name.
 func (c *Catalog) buildColors(lure *Lure) []api.LureColor {
-	var colors []api.LureColor
+	colors := []api.LureColor{{Name: lure.SignatureColor, Palette: c.palettes[lure.SignatureColor]}}
 	for _, use := range listColorUses(lure.Colors) {
 		index := slices.IndexFunc(colors, func(color api.LureColor) bool { return color.Name == use.name })
 		if index < 0 {

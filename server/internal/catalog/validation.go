@@ -29,7 +29,7 @@ func validateLure(lure *Lure, palettes map[string]api.LurePalette) error {
 		requireRatings("ratings.clarities", Clarities, lure.Ratings.Clarities),
 		requireRating("ratings.smallmouth", lure.Ratings.Smallmouth),
 		validateTechniques(lure.Techniques),
-		validateColors(lure.Colors, palettes),
+		validateColors(lure, palettes),
 		validateTrailers(lure.Trailers),
 		validateRetrieves(lure.Retrieves),
 	)
@@ -49,13 +49,15 @@ func validateTechniques(techniques []Technique) error {
 	return errors.Join(errs...)
 }
 
-func validateColors(choices map[api.Clarity]ColorChoice, palettes map[string]api.LurePalette) error {
-	for _, use := range listColorUses(choices) {
+func validateColors(lure *Lure, palettes map[string]api.LurePalette) error {
+	var names []string
+	for _, use := range listColorUses(lure.Colors) {
 		if _, ok := palettes[use.name]; !ok {
 			return fmt.Errorf("colors.%s must name colors of colors.yaml, got %q", use.clarity, use.name)
 		}
+		names = appendUnique(names, use.name)
 	}
-	return nil
+	return requireOneOf("signatureColor", names, lure.SignatureColor)
 }
 
 func validateTrailers(trailers Trailers) error {

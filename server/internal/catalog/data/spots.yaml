@@ -60,7 +60,7 @@
   detail: The heaviest canopy, where two kinds of plant mix
   maxDepthFt: 7
   isShaded: true
-  seasons: { winter: 6, pre_spawn: 6, spawn: 5, post_spawn: 7, summer: 10, fall: 8 }
+  seasons: { winter: 9, pre_spawn: 7, spawn: 5, post_spawn: 7, summer: 10, fall: 8 }
 
 - title: Mat edges
   structure: matted_vegetation
@@ -297,7 +297,7 @@
   detail: Firm bottom with any lone stump, rock or weed clump
   seasons: { winter: 1, pre_spawn: 7, spawn: 10, post_spawn: 7, summer: 4, fall: 8 }
 
-- title: Ditches in flats
+- title: Ditches across flats
   structure: flats
   zone: middle
   detail: Slight troughs that lead toward the bank

@@ -18,7 +18,8 @@ var (
 func estimateActivity(current conditions) float64 {
 	activity := activityByWaterTempC.interpolate(current.waterTempC) +
 		activityChangeByWind.interpolate(current.weather.WindSpeedMs) +
-		activityChangeByStage[current.stage.Season]
+		activityChangeByStage[current.stage.Season] +
+		estimateLightEffect(current)
 
 	switch {
 	case current.isPostFront():
@@ -27,20 +28,28 @@ func estimateActivity(current conditions) float64 {
 		activity += 0.12
 	}
 
-	// Dim light helps only in mild water. In cold water the sun's warmth offsets its glare.
-	switch {
-	case current.isColdWater() && current.clarity == api.ClarityMuddy:
+	if current.isColdWater() && current.clarity == api.ClarityMuddy {
 		activity -= 0.12
-	case current.isColdWater():
-	case current.isRaining():
-		activity += 0.14
-	case current.isLowLight():
-		activity += 0.1
-	case current.isSunny():
-		activity -= 0.05
 	}
 	if current.isBiteSlow {
 		activity = min(activity, slowBiteActivity)
 	}
 	return min(1, max(0, activity))
+}
+
+// estimateLightEffect returns the change in activity from the sky and the time of day. Cold water
+// improves as the day warms it, and mild water improves as the light fades.
+func estimateLightEffect(current conditions) float64 {
+	switch {
+	case current.isColdWater():
+		return current.dayPart.warming
+	case current.isRaining():
+		return 0.14 - current.dayPart.glare
+	case current.isLowLight():
+		return 0.1 - current.dayPart.glare
+	case current.isSunny():
+		return -0.05 - current.dayPart.glare
+	default:
+		return -current.dayPart.glare
+	}
 }

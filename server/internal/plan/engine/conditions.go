@@ -35,7 +35,8 @@ type conditions struct {
 	isClarityAssumed     bool
 	weather              api.WeatherSnapshot
 	isColdSnap           bool
-	isSunLow             bool
+	// dayPart is set only for a block of the progression.
+	dayPart dayPart
 	// isBiteSlow is the angler's report that neither card gets bites.
 	isBiteSlow bool
 }
@@ -85,7 +86,7 @@ func (c *conditions) isCalm() bool      { return c.weather.WindSpeedMs < calmMax
 func (c *conditions) isWindy() bool     { return c.weather.WindSpeedMs >= windyMinWindMs }
 func (c *conditions) isRaining() bool   { return c.weather.PrecipMm >= rainMinMm }
 func (c *conditions) isCloudy() bool    { return c.weather.CloudCode >= cloudyMinOktas || c.isRaining() }
-func (c *conditions) isLowLight() bool  { return c.isCloudy() || c.isSunLow }
+func (c *conditions) isLowLight() bool  { return c.isCloudy() || c.dayPart.isSunLow }
 func (c *conditions) isSunny() bool     { return c.weather.CloudCode <= sunnyMaxOktas && !c.isLowLight() }
 func (c *conditions) isPreFront() bool  { return c.weather.PressureTrend == api.PressureTrendFalling }
 
@@ -103,4 +104,9 @@ func (c *conditions) isBeforePostSpawn() bool {
 // isSpawnInterrupted reports whether a cold snap has pushed spawning bass off their beds.
 func (c *conditions) isSpawnInterrupted() bool {
 	return c.stage.Season == api.SeasonSpawn && c.isColdSnap
+}
+
+// isCanopyDormant reports whether pads and mats have died back for the cold months.
+func (c *conditions) isCanopyDormant() bool {
+	return !c.lake.isSubtropical && (c.stage.Season == api.SeasonWinter || c.stage.Season == api.SeasonPreSpawn)
 }

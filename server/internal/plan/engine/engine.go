@@ -3,6 +3,7 @@
 package engine
 
 import (
+	"slices"
 	"time"
 
 	"laydown/server/internal/api"
@@ -37,12 +38,12 @@ type Input struct {
 func BuildPlan(data *catalog.Catalog, input Input) api.Plan {
 	period := data.GetSeasonPeriod(input.Lake.Region, input.Date)
 	current := deriveConditions(input, period)
-	planner := planner{data: data, input: input, units: unitFormatter{input.Units}}
+	planner := newPlanner(data, input, current.lake)
 
 	ranking := planner.rankPatterns(current, preferNone)
 	primary := planner.selectPrimary(current, ranking)
 	pivot := planner.selectPivot(current, primary)
-	targets := selectTargets(locateFish(data.Spots, current), primary, pivot)
+	targets := selectTargets(locateFish(planner.spots, current), primary, pivot)
 
 	plan := NewEmptyPlan(input, period)
 	plan.Status = api.PlanStatusReady
@@ -88,7 +89,24 @@ func NewEmptyPlan(input Input, period api.SeasonPeriod) api.Plan {
 
 // planner carries the values that stay constant while one plan is built.
 type planner struct {
-	data  *catalog.Catalog
 	input Input
 	units unitFormatter
+	lures []*catalog.Lure
+	// spots holds the spots of the lake's structures.
+	spots []*catalog.Spot
+	// structureRatings holds each lure's rating for each of spots, by index. Every ranking reads it.
+	structureRatings map[*catalog.Lure][]catalog.Rating
+}
+
+func newPlanner(data *catalog.Catalog, input Input, lake lakeProfile) *planner {
+	spots := slices.DeleteFunc(slices.Clone(data.Spots), func(spot *catalog.Spot) bool { return !lake.hasAnyStructure(spot.Structure) })
+	structureRatings := make(map[*catalog.Lure][]catalog.Rating, len(data.Lures))
+	for _, lure := range data.Lures {
+		ratings := make([]catalog.Rating, len(spots))
+		for index, spot := range spots {
+			_, ratings[index] = lure.FindTechnique(spot.Structure)
+		}
+		structureRatings[lure] = ratings
+	}
+	return &planner{input: input, units: unitFormatter{input.Units}, lures: data.Lures, spots: spots, structureRatings: structureRatings}
 }

@@ -8,8 +8,10 @@ import (
 	"laydown/server/internal/catalog"
 )
 
-// stageTexts holds each season's name, the adjective for its bass, and what they are doing.
-var stageTexts = map[api.Season]struct{ name, adjective, behavior string }{
+// stageText holds a season's name, the adjective for its bass, and what they are doing.
+type stageText struct{ name, adjective, behavior string }
+
+var stageTexts = map[api.Season]stageText{
 	api.SeasonWinter:    {"winter", "wintering", "saving energy close to deeper water"},
 	api.SeasonPreSpawn:  {"pre-spawn", "staging", "feeding on their way to the spawning flats"},
 	api.SeasonSpawn:     {"spawn", "spawning", "on or near their beds"},
@@ -18,19 +20,22 @@ var stageTexts = map[api.Season]struct{ name, adjective, behavior string }{
 	api.SeasonFall:      {"fall", "fall", "following baitfish to fatten up for winter"},
 }
 
+func getStageText(current conditions) stageText {
+	if current.isSpawnInterrupted() {
+		return stageText{"spawn", "chilled", "backing off the beds until it warms up"}
+	}
+	return stageTexts[current.stage.Season]
+}
+
 // describeConditions says where the fish are, how active they are and what the plan assumed.
 func (p *planner) describeConditions(current conditions, calendar api.SeasonPeriod, best location) string {
-	stage := stageTexts[current.stage.Season]
-	behavior := stage.behavior
-	if current.isSpawnInterrupted() {
-		behavior = "backing off the beds until it warms up"
-	}
+	stage := getStageText(current)
 	sentences := []string{
-		fmt.Sprintf("Bass are %s, with the best odds in %s.", behavior, p.units.formatDepth(best.depthFt)),
+		fmt.Sprintf("Bass are %s, with the best odds in %s.", stage.behavior, p.units.formatDepth(best.depthFt)),
 		describeActivity(estimateActivity(current)),
 	}
-	if current.stage.Season != calendar.Season {
-		sentences = append(sentences, fmt.Sprintf("The calendar says %s, but %s water calls for a %s approach.",
+	if current.stage.Season != calendar.Season && !current.isSpawnInterrupted() {
+		sentences = append(sentences, fmt.Sprintf("The calendar says %s, but %s water says %s.",
 			stageTexts[calendar.Season].name, p.units.formatTemp(current.waterTempC), stage.name))
 	}
 	if current.isClarityAssumed {
@@ -44,7 +49,7 @@ func describeActivity(activity float64) string {
 	case activity >= activeMinActivity:
 		return "Expect them to roam and chase."
 	case activity <= inactiveMaxActivity:
-		return "Expect few, light bites, so slow down."
+		return "They won’t chase far, so take your time."
 	default:
 		return "They should eat a bait that comes close."
 	}
@@ -52,7 +57,7 @@ func describeActivity(activity float64) string {
 
 // explainPrimary names the conditions that call for the lure's pace.
 func (p *planner) explainPrimary(current conditions, lure *catalog.Lure) string {
-	stage, waterTemp := stageTexts[current.stage.Season], p.units.formatTemp(current.waterTempC)
+	stage, waterTemp := getStageText(current), p.units.formatTemp(current.waterTempC)
 	causes, effect := p.listFeedingCauses(current), "will move for a meal"
 	if lure.Pace == catalog.PaceSlow {
 		causes, effect = listCautionCauses(current), "are slow to chase"

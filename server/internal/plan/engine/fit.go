@@ -18,12 +18,16 @@ var (
 	windSensitiveFactorByWind = curve{{3, 1}, {5, 0.85}, {7, 0.5}, {7.5, 0}}
 	surfaceFactorByWind       = curve{{4.5, 1}, {7, 0.7}, {9, 0}}
 
-	// riseFtByClarity is how far bass come up to a lure that has catalog.TraitDrawsFishUp.
-	riseFtByClarity = map[api.Clarity]float64{api.ClarityClear: 12, api.ClarityStained: 2}
+	// drawDepthFtByClarity is the depth from which bass rise to a lure with catalog.TraitDrawsFishUp.
+	drawDepthFtByClarity = map[api.Clarity]float64{api.ClarityClear: 16, api.ClarityStained: 8}
 )
 
-// surfaceReachFt is the depth of water over which any surface lure draws strikes.
-const surfaceReachFt = 6
+const (
+	// surfaceReachFt is the depth of water over which any surface lure draws strikes.
+	surfaceReachFt = 6
+	// downsizingFactor favors finesse lures after a front, or when nothing else gets bites.
+	downsizingFactor = 1.12
+)
 
 // fit holds the factors by which the conditions scale a lure's score. Each is near 1 when good.
 type fit struct {
@@ -36,9 +40,9 @@ func rateFit(lure *catalog.Lure, current conditions) fit {
 	return fit{
 		season:    lure.Ratings.Seasons[current.stage.Season].ToFactor(),
 		waterTemp: curve{{temp.Min, 0}, {temp.IdealMin, 1}, {temp.IdealMax, 1}, {temp.Max, 0}}.interpolate(current.waterTempC),
-		clarity:   lure.Ratings.Clarities[current.clarity].ToFactor(),
+		clarity:   rateClarity(lure, current),
 		species:   1 - current.lake.smallmouthShare*smallmouthPenalty,
-		pace:      paceFactorByActivity[lure.Pace].interpolate(estimateActivity(current)),
+		pace:      ratePace(lure, current),
 		wind:      rateWind(lure, current.weather.WindSpeedMs),
 		light:     rateLight(lure, current),
 	}
@@ -50,6 +54,23 @@ func (f fit) multiplyFactors() float64 {
 		product *= max(minFactor, factor)
 	}
 	return product
+}
+
+// rateClarity lets a chop make clear water fish partly like stained water for loud lures.
+func rateClarity(lure *catalog.Lure, current conditions) float64 {
+	rating := lure.Ratings.Clarities[current.clarity]
+	if current.clarity == api.ClarityClear && current.isWindy() && lure.HasTrait(catalog.TraitWindFavored) {
+		rating = max(rating, (rating+lure.Ratings.Clarities[api.ClarityStained])/2)
+	}
+	return rating.ToFactor()
+}
+
+func ratePace(lure *catalog.Lure, current conditions) float64 {
+	factor := paceFactorByActivity[lure.Pace].interpolate(estimateActivity(current))
+	if lure.Category == api.LureCategoryFinesse && (current.isPostFront() || current.isBiteSlow) {
+		return factor * downsizingFactor
+	}
+	return factor
 }
 
 func rateWind(lure *catalog.Lure, windSpeedMs float64) float64 {
@@ -90,7 +111,7 @@ func findFishableDepth(lure *catalog.Lure, depthFt catalog.DepthRange, clarity a
 		reachFt = surfaceReachFt
 	}
 	if lure.HasTrait(catalog.TraitDrawsFishUp) {
-		reachFt += riseFtByClarity[clarity]
+		reachFt = max(reachFt, drawDepthFtByClarity[clarity])
 	}
 	overlap := catalog.DepthRange{Min: max(depthFt.Min, lure.DepthFt.Min), Max: min(depthFt.Max, reachFt)}
 	if overlap.Min >= overlap.Max {

@@ -88,6 +88,8 @@ func (p lakeProfile) hasAnyStructure(tags ...api.StructureTag) bool {
 	return slices.ContainsFunc(tags, func(tag api.StructureTag) bool { return slices.Contains(p.structureTags, tag) })
 }
 
-func isVegetation(tag api.StructureTag) bool {
-	return tag == api.StructureTagGrass || tag == api.StructureTagLilyPads || tag == api.StructureTagMattedVegetation
+func isVegetation(tag api.StructureTag) bool { return tag == api.StructureTagGrass || isCanopy(tag) }
+
+func isCanopy(tag api.StructureTag) bool {
+	return tag == api.StructureTagLilyPads || tag == api.StructureTagMattedVegetation
 }

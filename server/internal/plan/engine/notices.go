@@ -101,7 +101,7 @@ func (p *planner) describePoorFit(current conditions, best, primary pattern) str
 		{factors.pace, "its speed doesn’t match the mood of the fish"},
 		{factors.species, "this looks like smallmouth water"},
 		{structureRating.ToFactor(), "it doesn’t suit this lake’s cover"},
-		{rateDepth(primary.lure, primary.location, current) * primary.location.weight, "it misses the depth where most bass are"},
+		{rateDepth(primary.lure, primary.location, current.clarity) * primary.location.weight, "it misses the depth where most bass are"},
 	}, func(a, b cause) int { return cmp.Compare(a.factor, b.factor) })
 	return fmt.Sprintf("Your confidence bait is a long shot: %s. Go to the pivot early if it doesn’t produce.", weakest.text)
 }

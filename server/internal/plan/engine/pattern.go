@@ -28,9 +28,9 @@ var depthFactorByCoverage = curve{{0, minFactor}, {0.3, 0.6}, {0.65, 1}}
 // rankPatterns returns each lure that suits a structure of the lake at its best location, best
 // first.
 func (p *planner) rankPatterns(current conditions, prefer preference) []pattern {
-	locations := locateFish(p.data.Spots, current)
-	patterns := make([]pattern, 0, len(p.data.Lures))
-	for _, lure := range p.data.Lures {
+	locations := locateFish(p.spots, current)
+	patterns := make([]pattern, 0, len(p.lures))
+	for _, lure := range p.lures {
 		if best, ok := p.findBestPattern(lure, locations, current, prefer); ok {
 			patterns = append(patterns, best)
 		}
@@ -43,12 +43,13 @@ func (p *planner) rankPatterns(current conditions, prefer preference) []pattern 
 func (p *planner) findBestPattern(lure *catalog.Lure, locations []location, current conditions, prefer preference) (pattern, bool) {
 	best := pattern{lure: lure}
 	var bestScore, secondScore float64
+	ratings := p.structureRatings[lure]
 	for _, location := range locations {
-		_, rating := lure.FindTechnique(location.spot.Structure)
+		rating := ratings[location.spotIndex]
 		if rating == 0 {
 			continue
 		}
-		score := location.weight * rating.ToFactor() * rateDepth(lure, location, current) * prefer(lure, location)
+		score := location.weight * rating.ToFactor() * rateDepth(lure, location, current.clarity) * prefer(lure, location)
 		if score > bestScore {
 			best.location, bestScore, secondScore = location, score, bestScore
 		} else {
@@ -60,7 +61,7 @@ func (p *planner) findBestPattern(lure *catalog.Lure, locations []location, curr
 	return best, bestScore > 0
 }
 
-func rateDepth(lure *catalog.Lure, location location, current conditions) float64 {
-	_, coverage := findFishableDepth(lure, location.depthFt, current.clarity)
+func rateDepth(lure *catalog.Lure, location location, clarity api.Clarity) float64 {
+	_, coverage := findFishableDepth(lure, location.depthFt, clarity)
 	return depthFactorByCoverage.interpolate(coverage)
 }

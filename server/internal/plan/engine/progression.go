@@ -10,30 +10,35 @@ import (
 	"laydown/server/internal/catalog"
 )
 
-// dayParts holds each block's label and the fraction of the daylight at which it ends.
-var dayParts = []struct {
-	label       string
+// dayPart is one block of the progression.
+type dayPart struct {
+	label string
+	// endFraction is the fraction of the daylight at which the block ends.
 	endFraction float64
 	isSunLow    bool
-}{
-	{"Dawn", 1.0 / 6, true},
-	{"Morning", 5.0 / 12, false},
-	{"Midday", 3.0 / 4, false},
-	{"Evening", 1, true},
+	// warming raises activity and shallow bias in cold water. glare lowers activity in mild water.
+	warming, glare float64
 }
+
+var dayParts = []dayPart{
+	{label: "Dawn", endFraction: 1.0 / 6, isSunLow: true, warming: -0.08},
+	{label: "Morning", endFraction: 5.0 / 12, warming: -0.03, glare: 0.01},
+	{label: "Midday", endFraction: 3.0 / 4, warming: 0.06, glare: 0.05},
+	{label: "Evening", endFraction: 1, isSunLow: true, warming: 0.04},
+}
+
+// minPivotRatios holds the fraction of the primary's score that the pivot needs to take its best
+// block and its second-best block. The primary keeps the others.
+var minPivotRatios = []float64{0.45, 0.95}
 
 const (
 	boundaryInterval = 15 * time.Minute
 	// minRoundedDaylight is the shortest day on which rounding cannot make a block empty.
 	minRoundedDaylight = 3 * time.Hour
-	// minPivotRatio is the fraction of the primary's score that the pivot needs to take a block.
-	minPivotRatio = 0.85
-	// repeatedSpotFactor moves the angler on when another target is nearly as good.
-	repeatedSpotFactor = 0.85
+	// revisitFactor applies once per earlier visit, so the angler rotates through the targets.
+	revisitFactor = 0.75
 )
 
-// buildProgression gives a block to the pivot if that block's weather suits it better, relative to
-// the primary, than the day does on average. The primary therefore keeps at least one block.
 func (p *planner) buildProgression(current conditions, primary, pivot pattern, targets []location) []api.ProgressionBlock {
 	blocks := splitDaylight(*p.input.SunTimes)
 	blockConditions := make([]conditions, len(blocks))
@@ -41,40 +46,50 @@ func (p *planner) buildProgression(current conditions, primary, pivot pattern, t
 	for index, block := range blocks {
 		during := current
 		during.weather = summarizeHours(p.input.Hours, block.StartTime, block.EndTime)
-		during.isSunLow = dayParts[index].isSunLow
+		during.dayPart = dayParts[index]
 		blockConditions[index] = during
 		pivotRatios[index] = p.relocatePattern(pivot, during, targets, nil).score / p.relocatePattern(primary, during, targets, nil).score
 	}
-	midrangeRatio := (slices.Min(pivotRatios) + slices.Max(pivotRatios)) / 2
 
-	var previousSpot *catalog.Spot
+	isPivotBlock := selectPivotBlocks(pivotRatios)
+	visitCounts := map[*catalog.Spot]int{}
 	for index := range blocks {
 		techniqueRef, chosen := api.TechniqueRefPrimary, primary
-		if pivotRatios[index] > max(minPivotRatio, midrangeRatio) {
+		if isPivotBlock[index] {
 			techniqueRef, chosen = api.TechniqueRefPivot, pivot
 		}
-		previousSpot = p.relocatePattern(chosen, blockConditions[index], targets, previousSpot).location.spot
-		blocks[index].TechniqueRef, blocks[index].Target = techniqueRef, previousSpot.Title
+		spot := p.relocatePattern(chosen, blockConditions[index], targets, visitCounts).location.spot
+		visitCounts[spot]++
+		blocks[index].TechniqueRef, blocks[index].Target = techniqueRef, spot.Title
 	}
 	return blocks
 }
 
-// relocatePattern moves a pattern to the best of targets under the conditions of a block.
-func (p *planner) relocatePattern(original pattern, during conditions, targets []location, previousSpot *catalog.Spot) pattern {
-	relocated, ok := p.findBestPattern(original.lure, locateFish(p.data.Spots, during), during, func(_ *catalog.Lure, candidate location) float64 {
-		switch {
-		case !containsSpot(targets, candidate.spot):
-			return 0
-		case candidate.spot == previousSpot:
-			return repeatedSpotFactor
-		default:
-			return 1
+// selectPivotBlocks takes, per block, the pivot's score divided by the primary's.
+func selectPivotBlocks(pivotRatios []float64) []bool {
+	isPivotBlock := make([]bool, len(pivotRatios))
+	remainingRatios := slices.Clone(pivotRatios)
+	for _, minRatio := range minPivotRatios {
+		if bestRatio := slices.Max(remainingRatios); bestRatio >= minRatio {
+			index := slices.Index(remainingRatios, bestRatio)
+			isPivotBlock[index], remainingRatios[index] = true, 0
 		}
-	})
-	if !ok {
-		return original
 	}
-	return relocated
+	return isPivotBlock
+}
+
+// relocatePattern moves a pattern to the best of targets under the conditions of a block.
+func (p *planner) relocatePattern(original pattern, during conditions, targets []location, visitCounts map[*catalog.Spot]int) pattern {
+	preferFreshTarget := func(_ *catalog.Lure, candidate location) float64 {
+		if !containsSpot(targets, candidate.spot) {
+			return 0
+		}
+		return math.Pow(revisitFactor, float64(visitCounts[candidate.spot]))
+	}
+	if relocated, ok := p.findBestPattern(original.lure, locateFish(p.spots, during), during, preferFreshTarget); ok {
+		return relocated
+	}
+	return original
 }
 
 // splitDaylight returns contiguous blocks from exactly sunrise to exactly sunset.

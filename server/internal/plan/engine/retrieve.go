@@ -21,11 +21,15 @@ const (
 func selectRetrieve(lure *catalog.Lure, structure api.StructureTag, depthFt catalog.DepthRange, current conditions) catalog.Retrieve {
 	activity := estimateActivity(current)
 	cues := evaluateCues(depthFt, current)
+	season := current.stage.Season
+	if current.isSpawnInterrupted() {
+		season = api.SeasonPreSpawn
+	}
 	var best catalog.Retrieve
 	bestScore := math.Inf(-1)
 	for _, retrieve := range lure.Retrieves {
 		hasUnmetCue := slices.ContainsFunc(retrieve.Cues, func(cue catalog.Cue) bool { return !cues[cue] })
-		if hasUnmetCue || !isAllowed(retrieve.Structures, structure) || !isAllowed(retrieve.Seasons, current.stage.Season) {
+		if hasUnmetCue || !isAllowed(retrieve.Structures, structure) || !isAllowed(retrieve.Seasons, season) {
 			continue
 		}
 		if score := rateSpecificity(retrieve) - math.Abs(activity-idealActivityByPace[retrieve.Pace]); score > bestScore {

@@ -20,7 +20,7 @@ func (p *planner) selectPrimary(current conditions, ranking []pattern) pattern {
 		}
 	}
 	var unranked []pattern
-	for _, lure := range p.data.Lures {
+	for _, lure := range p.lures {
 		if p.findConfidenceBait(lure) != nil {
 			unranked = append(unranked, buildOpenWaterPatterns(lure, ranking[0].location.spot.Structure, current)...)
 		}
@@ -38,7 +38,7 @@ func buildOpenWaterPatterns(lure *catalog.Lure, structure api.StructureTag, curr
 	for _, zone := range catalog.Zones {
 		spot := &catalog.Spot{Title: "Open water nearby", Detail: "Clean lanes just off the other targets", Structure: structure, Zone: zone}
 		openWater := location{spot: spot, depthFt: getSpotDepth(spot, current)}
-		score := minFactor * rateDepth(lure, openWater, current) * rateFit(lure, current).multiplyFactors()
+		score := minFactor * rateDepth(lure, openWater, current.clarity) * rateFit(lure, current).multiplyFactors()
 		patterns = append(patterns, pattern{lure, openWater, score})
 	}
 	return patterns
@@ -81,8 +81,13 @@ func findContrast(primary pattern, lure *catalog.Lure, location location) contra
 	}
 }
 
-// selectPivot returns the best pattern at another speed or, failing that, at another depth.
+// sameSpeedFactorByActivity discounts a pivot that differs only in depth. The discount vanishes for
+// inactive fish, for which a second slow lure is a better answer than a fast one.
+var sameSpeedFactorByActivity = curve{{0.2, 1}, {0.45, 0.8}, {0.7, 0.6}}
+
+// selectPivot returns the best pattern at another speed or another depth.
 func (p *planner) selectPivot(current conditions, primary pattern) pattern {
+	sameSpeedFactor := sameSpeedFactorByActivity.interpolate(estimateActivity(current))
 	return p.rankPatterns(current, func(lure *catalog.Lure, location location) float64 {
 		if lure == primary.lure || lure.IsSurface() && primary.lure.IsSurface() {
 			return 0
@@ -91,7 +96,7 @@ func (p *planner) selectPivot(current conditions, primary pattern) pattern {
 		case contrastSlower, contrastFaster:
 			return 1
 		case contrastDeeper, contrastShallower:
-			return 0.85
+			return sameSpeedFactor
 		default:
 			return 0
 		}

@@ -18,8 +18,9 @@ const (
 
 var compassPoints = []string{"north", "northeast", "east", "southeast", "south", "southwest", "west", "northwest"}
 
-// selectTargets returns the locations of both cards, then strong locations on other structures,
-// then whatever is needed to reach minTargetCount. locations is ordered by weight.
+// selectTargets returns the locations of both cards, a location at a second depth, strong locations
+// on other structures, and whatever is needed to reach minTargetCount. locations is ordered by
+// weight, and so are the targets that follow those of the cards.
 func selectTargets(locations []location, primary, pivot pattern) []location {
 	targets := []location{primary.location}
 	addTarget := func(candidate location) {
@@ -28,6 +29,12 @@ func selectTargets(locations []location, primary, pivot pattern) []location {
 		}
 	}
 	addTarget(pivot.location)
+	cardTargetCount := len(targets)
+
+	isOtherZone := func(candidate location) bool { return candidate.spot.Zone != primary.location.spot.Zone }
+	if index := slices.IndexFunc(locations, isOtherZone); index >= 0 && !isOtherZone(pivot.location) {
+		addTarget(locations[index])
+	}
 	for _, candidate := range locations {
 		isNewStructure := !slices.ContainsFunc(targets, func(target location) bool { return target.spot.Structure == candidate.spot.Structure })
 		if len(targets) < maxTargetCount && isNewStructure && candidate.weight >= minExtraTargetShare*locations[0].weight {
@@ -39,6 +46,7 @@ func selectTargets(locations []location, primary, pivot pattern) []location {
 			addTarget(candidate)
 		}
 	}
+	sortByWeight(targets[cardTargetCount:])
 	return targets
 }
 

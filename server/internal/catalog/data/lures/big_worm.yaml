@@ -36,6 +36,7 @@ techniques:
     structures: { brush_piles: 10, standing_timber: 9.5, grass: 8.5, laydowns: 7, docks: 6 }
 
 sizes: { shallow: 10 in on 1/4 oz, middle: 10 in on 3/8 oz, deep: 10 in on 1/2 oz }
+signatureColor: Plum
 colors:
   clear: { bright: Watermelon red, low: Green pumpkin }
   stained: { bright: Plum, low: Red bug }

@@ -21,12 +21,12 @@ aliases:
   - little george
 
 waterColumn: bottom
-pace: medium
+pace: slow
 depthFt: { min: 10, max: 45 }
-waterTempC: { min: -8, idealMin: 0, idealMax: 9, max: 17 }
+waterTempC: { min: -8, idealMin: 0, idealMax: 7.5, max: 16 }
 traits: [exposed_hooks]
 ratings:
-  seasons: { winter: 10, pre_spawn: 6.5, spawn: 1, post_spawn: 1, summer: 1.5, fall: 8 }
+  seasons: { winter: 9.5, pre_spawn: 6.5, spawn: 1, post_spawn: 1, summer: 1.5, fall: 8 }
   clarities: { clear: 10, stained: 7.5, muddy: 2.5 }
   smallmouth: 10
 techniques:
@@ -43,6 +43,7 @@ techniques:
       riprap: 7
 
 sizes: { shallow: 3/8 oz, middle: 1/2 oz, deep: 1/2 oz }
+signatureColor: Gold
 colors:
   clear: { bright: Chrome, low: Gold }
   stained: { bright: Gold, low: Perch }

@@ -37,6 +37,7 @@ techniques:
     structures: { flats: 8.5, riprap: 7, points: 6.5, creek_channels: 7, rock: 5.5, bridges: 5 }
 
 sizes: { shallow: 3/8 oz, middle: 1/2 oz, deep: 3/4 oz }
+signatureColor: Fire craw
 colors:
   clear: { bright: Green pumpkin, low: Natural shad }
   stained: { bright: Green pumpkin, low: Chartreuse and white, preSpawn: Fire craw }

@@ -39,6 +39,7 @@ techniques:
       points: 6.5
 
 sizes: { shallow: 3/8 oz, middle: 1/2 oz, deep: 1/2 oz }
+signatureColor: Black
 colors:
   clear: { bright: Natural shad, low: White }
   stained: { bright: White, low: Black }

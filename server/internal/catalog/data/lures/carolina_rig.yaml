@@ -36,6 +36,7 @@ techniques:
       grass: 6
 
 sizes: { shallow: 1/2 oz, middle: 3/4 oz, deep: 1 oz }
+signatureColor: Watermelon red
 colors:
   clear: { bright: Watermelon red, low: Green pumpkin }
   stained: { bright: Green pumpkin, low: Junebug }

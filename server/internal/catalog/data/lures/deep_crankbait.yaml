@@ -48,6 +48,7 @@ techniques:
       grass: 6
 
 sizes: { shallow: 5/8 oz, middle: 3/4 oz, deep: 1 oz }
+signatureColor: Chartreuse and blue
 colors:
   clear: { bright: Ghost minnow, low: Gizzard shad }
   stained: { bright: Sexy shad, low: Chartreuse and blue }
@@ -94,6 +95,7 @@ retrieves:
     diagram: { motion: stop_and_go, waterColumn: bottom, cover: open }
     pace: medium
     structures: [ledges, creek_channels, flats]
+    cues: [calm]
 
   - id: deep_crankbait_mow_the_deep_weeds
     name: Mow the deep weeds

@@ -42,9 +42,10 @@ techniques:
       creek_channels: 8
       riprap: 7.5
       flats: 7.5
-      grass: 7
+      grass: 6.5
 
 sizes: { shallow: 3/16 oz, middle: 1/4 oz, deep: 3/8 oz }
+signatureColor: Morning dawn
 colors:
   clear: { bright: Morning dawn, low: Green pumpkin }
   stained: { bright: Morning dawn, low: Oxblood }

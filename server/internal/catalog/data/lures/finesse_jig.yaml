@@ -42,6 +42,7 @@ techniques:
     structures: { docks: 8.5 }
 
 sizes: { shallow: 1/4 oz, middle: 5/16 oz, deep: 3/8 oz }
+signatureColor: Peanut butter and jelly
 colors:
   clear: { bright: Green pumpkin, low: Peanut butter and jelly }
   stained: { bright: Brown and orange, low: Black and blue }

@@ -36,6 +36,7 @@ techniques:
     structures: { creek_channels: 8.5, flats: 7, grass: 5.5 }
 
 sizes: { shallow: 1/4 oz, middle: 3/8 oz, deep: 3/8 oz }
+signatureColor: Firetiger
 colors:
   clear: { bright: Natural shad, low: Gizzard shad, preSpawn: Brown craw }
   stained: { bright: Sexy shad, low: Brown craw, preSpawn: Red craw }

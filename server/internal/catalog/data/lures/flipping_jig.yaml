@@ -30,7 +30,7 @@ depthFt: { min: 1, max: 15 }
 waterTempC: { min: -6, idealMin: 6, idealMax: 28, max: 42 }
 ratings:
   seasons: { winter: 8.5, pre_spawn: 9, spawn: 8, post_spawn: 7.5, summer: 8, fall: 8.5 }
-  clarities: { clear: 6.5, stained: 9.5, muddy: 10 }
+  clarities: { clear: 7.5, stained: 9.5, muddy: 10 }
   smallmouth: 4
 techniques:
   - name: Flipping and pitching
@@ -50,6 +50,7 @@ techniques:
     structures: { rock: 6.5, creek_channels: 7, points: 5 }
 
 sizes: { shallow: 3/8 oz, middle: 1/2 oz, deep: 3/4 oz }
+signatureColor: Black and blue
 colors:
   clear: { bright: Green pumpkin, low: Brown }
   stained: { bright: Green pumpkin, low: Black and blue }

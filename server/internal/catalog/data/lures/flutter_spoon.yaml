@@ -23,20 +23,21 @@ waterTempC: { min: 12, idealMin: 20, idealMax: 31, max: 40 }
 traits: [exposed_hooks]
 ratings:
   seasons: { winter: 2.5, pre_spawn: 1, spawn: 0.5, post_spawn: 8, summer: 8.5, fall: 6.5 }
-  clarities: { clear: 10, stained: 8.5, muddy: 2 }
+  clarities: { clear: 8, stained: 8.5, muddy: 2 }
   smallmouth: 4.5
 techniques:
   - name: Hopping bottom
     structures:
       ledges: 10
-      humps: 8.5
-      points: 7.5
+      humps: 7.5
+      points: 6.5
       creek_channels: 8
       bridges: 7
       docks: 6.5
       standing_timber: 5
 
 sizes: { shallow: 4 in, middle: 5 in, deep: 6 in }
+signatureColor: Chrome
 colors:
   clear: { bright: Chrome, low: Gizzard shad }
   stained: { bright: Chrome, low: Gold }

@@ -19,7 +19,7 @@ aliases:
 
 waterColumn: bottom
 pace: slow
-depthFt: { min: 8, max: 40 }
+depthFt: { min: 9, max: 40 }
 waterTempC: { min: -6, idealMin: 7, idealMax: 29, max: 42 }
 ratings:
   seasons: { winter: 8.5, pre_spawn: 7.5, spawn: 3, post_spawn: 8.5, summer: 9, fall: 8 }
@@ -40,6 +40,7 @@ techniques:
     structures: { bluffs: 8.5, brush_piles: 7, standing_timber: 7 }
 
 sizes: { shallow: 3/8 oz, middle: 1/2 oz, deep: 3/4 oz }
+signatureColor: Brown and orange
 colors:
   clear: { bright: Green pumpkin, low: Peanut butter and jelly }
   stained: { bright: Peanut butter and jelly, low: Brown and orange }

@@ -26,7 +26,7 @@ depthFt: { min: 1, max: 8 }
 waterTempC: { min: 6, idealMin: 11, idealMax: 23, max: 32 }
 traits: [exposed_hooks, draws_fish_up]
 ratings:
-  seasons: { winter: 4, pre_spawn: 8, spawn: 7, post_spawn: 8, summer: 3.5, fall: 7 }
+  seasons: { winter: 4, pre_spawn: 8, spawn: 7, post_spawn: 7.5, summer: 3.5, fall: 7 }
   clarities: { clear: 10, stained: 6, muddy: 1 }
   smallmouth: 5
 techniques:
@@ -36,6 +36,7 @@ techniques:
     structures: { points: 8.5, bluffs: 8, bridges: 8, rock: 7, flats: 6, riprap: 6.5 }
 
 sizes: { shallow: 7 in, middle: 8 in, deep: 8 in }
+signatureColor: Golden shiner
 colors:
   clear: { bright: Gizzard shad, low: Bone }
   stained: { bright: Golden shiner, low: Bone }

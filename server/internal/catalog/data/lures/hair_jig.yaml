@@ -17,19 +17,19 @@ aliases:
   - fly
 
 waterColumn: middle
-pace: slow
+pace: medium
 depthFt: { min: 2, max: 20 }
 waterTempC: { min: -6, idealMin: 3, idealMax: 21, max: 32 }
 traits: [exposed_hooks, wind_sensitive]
 ratings:
-  seasons: { winter: 7, pre_spawn: 6.5, spawn: 6, post_spawn: 6, summer: 4.5, fall: 4.5 }
+  seasons: { winter: 7, pre_spawn: 7.5, spawn: 7, post_spawn: 7.5, summer: 4.5, fall: 4.5 }
   clarities: { clear: 9, stained: 5, muddy: 1 }
   smallmouth: 10
 techniques:
   - name: Swimming open water
     structures:
       rock: 9
-      flats: 9
+      flats: 10
       points: 8
       humps: 8
       bluffs: 8
@@ -39,6 +39,7 @@ techniques:
       creek_channels: 6
 
 sizes: { shallow: 3/32 oz, middle: 1/8 oz, deep: 1/4 oz }
+signatureColor: Black
 colors:
   clear: { bright: Black, low: Olive }
   stained: { bright: Brown, low: White }

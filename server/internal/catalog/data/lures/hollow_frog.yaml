@@ -37,6 +37,7 @@ techniques:
     structures: { docks: 5 }
 
 sizes: { shallow: 1/2 oz, middle: 5/8 oz, deep: 5/8 oz }
+signatureColor: Leopard frog
 colors:
   clear: { bright: Leopard frog, low: Bluegill }
   stained: { bright: White, low: Black }

@@ -52,6 +52,7 @@ techniques:
       ledges: 6
 
 sizes: { shallow: 3.5 in, middle: 4.5 in, deep: 4.5 in deep diver }
+signatureColor: Gold and black
 colors:
   clear: { bright: Ghost minnow, low: Pearl white }
   stained: { bright: Chrome and blue, low: Gold and black }

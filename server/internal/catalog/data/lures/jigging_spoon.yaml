@@ -20,12 +20,12 @@ aliases:
   - jigging rap
 
 waterColumn: bottom
-pace: medium
+pace: slow
 depthFt: { min: 15, max: 55 }
 waterTempC: { min: -6, idealMin: 3, idealMax: 13, max: 38 }
 traits: [exposed_hooks]
 ratings:
-  seasons: { winter: 9.5, pre_spawn: 4, spawn: 0.5, post_spawn: 2.5, summer: 5.5, fall: 7.5 }
+  seasons: { winter: 8.5, pre_spawn: 4, spawn: 0.5, post_spawn: 2.5, summer: 5.5, fall: 7.5 }
   clarities: { clear: 10, stained: 7.5, muddy: 2 }
   smallmouth: 7
 techniques:
@@ -41,6 +41,7 @@ techniques:
       docks: 7
 
 sizes: { shallow: 1/2 oz, middle: 1/2 oz, deep: 3/4 oz }
+signatureColor: Gold
 colors:
   clear: { bright: Chrome, low: White }
   stained: { bright: Gold, low: White }

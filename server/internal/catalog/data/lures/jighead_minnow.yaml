@@ -27,7 +27,7 @@ depthFt: { min: 8, max: 45 }
 waterTempC: { min: -6, idealMin: 2, idealMax: 24, max: 36 }
 traits: [exposed_hooks]
 ratings:
-  seasons: { winter: 9.5, pre_spawn: 7.5, spawn: 3, post_spawn: 6.5, summer: 7, fall: 7.5 }
+  seasons: { winter: 9, pre_spawn: 7.5, spawn: 3, post_spawn: 6.5, summer: 7, fall: 7.5 }
   clarities: { clear: 10, stained: 6.5, muddy: 1 }
   smallmouth: 9
 techniques:
@@ -45,6 +45,7 @@ techniques:
       flats: 7
 
 sizes: { shallow: 4 in on 1/8 oz, middle: 4 in on 3/16 oz, deep: 4 in on 3/8 oz }
+signatureColor: Natural shad
 colors:
   clear: { bright: Ghost minnow, low: Natural shad }
   stained: { bright: Natural shad, low: Pearl white }

@@ -46,6 +46,7 @@ techniques:
       rock: 5.5
 
 sizes: { shallow: 1/2 oz, middle: 1/2 oz, deep: 3/4 oz }
+signatureColor: Red craw
 colors:
   clear: { bright: Chrome and blue, low: Natural shad, preSpawn: Brown craw }
   stained: { bright: Chrome and blue, low: Gold and black, preSpawn: Red craw }

@@ -33,7 +33,7 @@ depthFt: { min: 5, max: 12 }
 waterTempC: { min: 4, idealMin: 9, idealMax: 26, max: 36 }
 traits: [exposed_hooks, wind_favored]
 ratings:
-  seasons: { winter: 5.5, pre_spawn: 8.5, spawn: 4, post_spawn: 7.5, summer: 6.5, fall: 8.5 }
+  seasons: { winter: 5.5, pre_spawn: 8.5, spawn: 4, post_spawn: 7.5, summer: 6.5, fall: 8 }
   clarities: { clear: 7.5, stained: 10, muddy: 5.5 }
   smallmouth: 7
 techniques:
@@ -52,6 +52,7 @@ techniques:
     structures: { brush_piles: 6, standing_timber: 6, laydowns: 5.5 }
 
 sizes: { shallow: 3/8 oz, middle: 1/2 oz, deep: 5/8 oz }
+signatureColor: Brown craw
 colors:
   clear: { bright: Ghost minnow, low: Natural shad, preSpawn: Brown craw }
   stained: { bright: Sexy shad, low: Chartreuse and blue, preSpawn: Red craw }

@@ -42,6 +42,7 @@ techniques:
       grass: 6
 
 sizes: { shallow: 1/10 oz, middle: 1/6 oz, deep: 1/4 oz }
+signatureColor: Green pumpkin
 colors:
   clear: { bright: Green pumpkin, low: Peanut butter and jelly }
   stained: { bright: Green pumpkin, low: Junebug }

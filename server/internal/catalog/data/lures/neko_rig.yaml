@@ -44,6 +44,7 @@ techniques:
     structures: { docks: 9.5 }
 
 sizes: { shallow: 6 in on 1/32 oz, middle: 6 in on 1/16 oz, deep: 6 in on 1/8 oz }
+signatureColor: Red bug
 colors:
   clear: { bright: Watermelon red, low: Green pumpkin }
   stained: { bright: Green pumpkin, low: Red bug }

@@ -48,6 +48,7 @@ techniques:
     structures: { grass: 8, lily_pads: 6, docks: 6.5 }
 
 sizes: { shallow: 3.8 in on 1/8 oz, middle: 3.8 in on 1/4 oz, deep: 4.3 in on 1/2 oz }
+signatureColor: Sexy shad
 colors:
   clear: { bright: Ghost minnow, low: Ayu }
   stained: { bright: Sexy shad, low: Pearl white }

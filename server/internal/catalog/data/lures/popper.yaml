@@ -30,12 +30,12 @@ ratings:
 techniques:
   - name: Popping the surface
     structures:
-      docks: 8.5
+      docks: 9
       laydowns: 8.5
       grass: 8
-      rock: 8
+      rock: 9
       riprap: 8
-      flats: 8
+      flats: 9
       brush_piles: 8
       points: 7
       bluffs: 7
@@ -43,6 +43,7 @@ techniques:
       humps: 6
 
 sizes: { shallow: 2.5 in, middle: 3 in, deep: 3 in }
+signatureColor: Bluegill
 colors:
   clear: { bright: Ghost minnow, low: Bone }
   stained: { bright: Bluegill, low: Bone }

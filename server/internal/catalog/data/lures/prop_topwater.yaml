@@ -43,6 +43,7 @@ techniques:
       humps: 6.5
 
 sizes: { shallow: 3.5 in, middle: 4.5 in, deep: 5 in }
+signatureColor: Bluegill
 colors:
   clear: { bright: Ghost minnow, low: Bone }
   stained: { bright: Bluegill, low: Black }

@@ -21,7 +21,7 @@ pace: slow
 depthFt: { min: 2, max: 10 }
 waterTempC: { min: 6, idealMin: 13, idealMax: 34, max: 44 }
 ratings:
-  seasons: { winter: 6.5, pre_spawn: 6.5, spawn: 7, post_spawn: 8, summer: 10, fall: 8.5 }
+  seasons: { winter: 8, pre_spawn: 8, spawn: 8.5, post_spawn: 8.5, summer: 10, fall: 8.5 }
   clarities: { clear: 8, stained: 10, muddy: 8 }
   smallmouth: 1
 techniques:
@@ -29,6 +29,7 @@ techniques:
     structures: { matted_vegetation: 10, lily_pads: 7, grass: 6 }
 
 sizes: { shallow: 1 oz, middle: 1 1/2 oz, deep: 1 1/2 oz }
+signatureColor: Junebug
 colors:
   clear: { bright: Green pumpkin, low: Watermelon red }
   stained: { bright: Junebug, low: Black and blue }

@@ -44,6 +44,7 @@ techniques:
     structures: { docks: 9 }
 
 sizes: { shallow: 1/8 oz, middle: 3/16 oz, deep: 1/4 oz }
+signatureColor: Green pumpkin
 colors:
   clear: { bright: Watermelon red, low: Green pumpkin }
   stained: { bright: Green pumpkin, low: Junebug }

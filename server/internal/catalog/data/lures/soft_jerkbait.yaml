@@ -46,6 +46,7 @@ techniques:
       creek_channels: 6
 
 sizes: { shallow: 5 in, middle: 5 in, deep: 6 in }
+signatureColor: Pearl white
 colors:
   clear: { bright: Ghost minnow, low: Pearl white }
   stained: { bright: Watermelon red, low: Pearl white }

@@ -49,6 +49,7 @@ techniques:
       ledges: 5
 
 sizes: { shallow: 3/8 oz, middle: 1/2 oz, deep: 3/4 oz }
+signatureColor: Chartreuse and white
 colors:
   clear: { bright: Natural shad, low: White }
   stained: { bright: Golden shiner, low: Chartreuse and white }

@@ -37,6 +37,7 @@ techniques:
     structures: { flats: 8, creek_channels: 8.5, grass: 6 }
 
 sizes: { shallow: 3/8 oz, middle: 1/2 oz, deep: 1/2 oz }
+signatureColor: Chartreuse and black
 colors:
   clear: { bright: Ghost minnow, low: Bluegill, preSpawn: Brown craw }
   stained: { bright: Sexy shad, low: Chartreuse and blue, preSpawn: Red craw }

@@ -50,6 +50,7 @@ techniques:
     structures: { docks: 10 }
 
 sizes: { shallow: 5 in, middle: 5 in, deep: 6 in }
+signatureColor: Watermelon red
 colors:
   clear: { bright: Watermelon red, low: Green pumpkin }
   stained: { bright: Green pumpkin, low: Junebug }

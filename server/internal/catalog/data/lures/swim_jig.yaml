@@ -36,6 +36,7 @@ techniques:
     structures: { docks: 8 }
 
 sizes: { shallow: 1/4 oz, middle: 3/8 oz, deep: 1/2 oz }
+signatureColor: Bluegill
 colors:
   clear: { bright: Bluegill, low: Green pumpkin }
   stained: { bright: Bluegill, low: White }

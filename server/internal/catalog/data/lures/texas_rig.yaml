@@ -35,10 +35,10 @@ aliases:
 waterColumn: bottom
 pace: slow
 depthFt: { min: 1, max: 20 }
-waterTempC: { min: 4, idealMin: 14, idealMax: 33, max: 44 }
+waterTempC: { min: 0, idealMin: 14, idealMax: 33, max: 44 }
 ratings:
   seasons: { winter: 5, pre_spawn: 7.5, spawn: 10, post_spawn: 9, summer: 9, fall: 7.5 }
-  clarities: { clear: 7.5, stained: 10, muddy: 9.5 }
+  clarities: { clear: 8, stained: 10, muddy: 9.5 }
   smallmouth: 4
 techniques:
   - name: Flipping and pitching
@@ -63,6 +63,7 @@ techniques:
       bridges: 5
 
 sizes: { shallow: 1/4 oz, middle: 3/8 oz, deep: 1/2 oz }
+signatureColor: Junebug
 colors:
   clear: { bright: Watermelon red, low: Green pumpkin }
   stained: { bright: Green pumpkin, low: Junebug }

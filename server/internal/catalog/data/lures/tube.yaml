@@ -31,6 +31,7 @@ techniques:
     structures: { bluffs: 6.5, docks: 6.5, grass: 6, bridges: 6 }
 
 sizes: { shallow: 3/16 oz, middle: 1/4 oz, deep: 1/2 oz }
+signatureColor: Green pumpkin
 colors:
   clear: { bright: Smoke, low: Green pumpkin }
   stained: { bright: Green pumpkin, low: Brown and orange }

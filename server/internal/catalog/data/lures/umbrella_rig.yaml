@@ -43,6 +43,7 @@ techniques:
       grass: 5.5
 
 sizes: { shallow: 1/8 oz heads, middle: 1/8 oz heads, deep: 1/4 oz heads }
+signatureColor: Sexy shad
 colors:
   clear: { bright: Ghost minnow, low: Natural shad }
   stained: { bright: Sexy shad, low: Pearl white }

@@ -41,6 +41,7 @@ techniques:
       docks: 5.5
 
 sizes: { shallow: 1/4 oz, middle: 3/8 oz, deep: 1/2 oz }
+signatureColor: Natural shad
 colors:
   clear: { bright: Ghost minnow, low: Pearl white }
   stained: { bright: Natural shad, low: Chartreuse shad }

@@ -51,6 +51,7 @@ techniques:
       laydowns: 5.5
 
 sizes: { shallow: 4 in, middle: 4.5 in, deep: 5 in }
+signatureColor: Bone
 colors:
   clear: { bright: Chrome, low: Bone }
   stained: { bright: Chrome and black, low: Bone }
