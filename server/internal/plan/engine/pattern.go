@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"slices"
 
+	"laydown/server/internal/api"
 	"laydown/server/internal/catalog"
 )
 
