@@ -14,6 +14,8 @@ const LAYERS = [
   ['utils'],
   ['constants', 'types'],
 ];
+/** Route types and showToast are available to every layer. */
+const LAYER_EXCEPTIONS = { navigation: ['./routes.ts'], components: ['./ToastHost.tsx'] };
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
 const layerZones = LAYERS.flatMap((layer, index) =>
@@ -22,8 +24,8 @@ const layerZones = LAYERS.flatMap((layer, index) =>
     .map((upperDirectory) => ({
       target: layer.map((directory) => `mobile/src/${directory}`),
       from: `mobile/src/${upperDirectory}`,
-      // Route types are the one part of navigation that lower layers use.
-      except: upperDirectory === 'navigation' ? ['./routes.ts'] : [],
+
+      except: LAYER_EXCEPTIONS[upperDirectory] ?? [],
     })),
 );
 

@@ -1,7 +1,7 @@
 import type { Billing, Offer } from '@/device/billing';
 import type { KeyValueStorage } from '@/device/storage';
 
-const RECEIPT_STORAGE_KEY = 'fakeBilling.receipt';
+export const RECEIPT_STORAGE_KEY = 'fakeBilling.receipt';
 
 const SAMPLE_OFFERS: Offer[] = [
   { id: 'pro_yearly', period: 'year', price: 39.99, formattedPrice: '$39.99' },

@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
 import waitOn from 'wait-on';
 
+import { EXPO_ENVIRONMENT } from '../common/expoEnvironment';
 import { API_PORT, PHONE_METRO_PORT, PREVIEW_PORT } from '../common/ports';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
@@ -34,15 +35,6 @@ Laydown is running. Ctrl-C stops it.
 const { values: options } = parseArgs({ options: { lan: { type: 'boolean', default: false } } });
 const host = options.lan ? getLanAddress() : LOOPBACK_ADDRESS;
 const readinessUrl = `http-get://${LOOPBACK_ADDRESS}:${API_PORT}/readyz`;
-const metroEnvironment = {
-  BROWSER: 'none',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_NO_TYPESCRIPT_SETUP: '1',
-  EXPO_OFFLINE: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
-  // Makes `--localhost` bind 127.0.0.1 rather than ::1.
-  NODE_OPTIONS: '--dns-result-order=ipv4first',
-};
 
 const { result } = concurrently(
   [
@@ -56,13 +48,13 @@ const { result } = concurrently(
       name: 'phone',
       cwd: 'dev/phone',
       command: `wait-on ${readinessUrl} && expo start --dev-client --port ${PHONE_METRO_PORT} ${options.lan ? '--lan' : '--localhost'}`,
-      env: metroEnvironment,
+      env: EXPO_ENVIRONMENT,
     },
     {
       name: 'preview',
       cwd: 'dev/preview',
       command: `wait-on ${readinessUrl} && expo start --port ${PREVIEW_PORT} --localhost`,
-      env: metroEnvironment,
+      env: EXPO_ENVIRONMENT,
     },
   ],
   { killOthersOn: ['failure', 'success'], raw: true },

@@ -45,6 +45,10 @@ export async function getSignInCode(email: string): Promise<string> {
   return code;
 }
 
+export async function getWrongSignInCode(email: string): Promise<string> {
+  return (await getSignInCode(email)) === '482917' ? '719284' : '482917';
+}
+
 export function createEmail(): string {
   return `angler-${randomUUID().slice(0, 8)}@example.com`;
 }

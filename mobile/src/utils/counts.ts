@@ -1,6 +1,10 @@
+export function formatInteger(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
 /** Examples: `1 catch`, `1,204 catches`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function formatCatchCount(count: number): string {

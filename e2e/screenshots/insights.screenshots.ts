@@ -1,0 +1,32 @@
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { getButton, openTab, signIn } from '../support/navigation';
+
+test('locked and empty insights', async ({ page, account }) => {
+  await account.addLake();
+  await signIn(page, account.email);
+  await openTab(page, 'Insights');
+  await captureScreen(page, 'insights-locked');
+  await account.grantPro();
+  await page.getByRole('heading', { name: 'No catches yet' }).waitFor();
+  await captureScreen(page, 'insights-empty');
+  await getButton(page, /^Date filter/).click();
+  await captureScreen(page, 'insights-date-filter');
+  await page.getByRole('radio', { name: 'Last year' }).click();
+  await captureScreen(page, 'insights-no-matches');
+});
+
+test('full insights', async ({ page }) => {
+  await signIn(page, 'pro@example.com');
+  await openTab(page, 'Insights');
+  await page.getByRole('heading', { name: 'By lure' }).waitFor();
+  await captureScreen(page, 'insights');
+  const sections = { time: 'By time of day', weather: 'By weather', bests: 'Personal bests' };
+  for (const [suffix, name] of Object.entries(sections)) {
+    await captureScreen(page, `insights-${suffix}`, () =>
+      page.getByRole('region', { name }).evaluate((section) => section.scrollIntoView()),
+    );
+  }
+  await getButton(page, /^Lure filter/).click();
+  await captureScreen(page, 'insights-lure-filter');
+});

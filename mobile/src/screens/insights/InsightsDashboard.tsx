@@ -1,0 +1,114 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { CatchFilterChips } from '@/components/filters/CatchFilterChips';
+import { OptionFilterChip } from '@/components/filters/OptionFilterChip';
+import { InlineMessage } from '@/components/InlineMessage';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { Skeleton } from '@/components/Skeleton';
+import { TabHeaderActions } from '@/components/TabHeaderActions';
+import { getInsights } from '@/database/insights';
+import { useCatchFilter } from '@/hooks/useCatchFilter';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useLake, useLakes } from '@/hooks/useLakes';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { formatCount, formatInteger } from '@/utils/counts';
+
+import { InsightsReport } from './InsightsReport';
+
+export function InsightsDashboard(): ReactElement {
+  const navigation = useNavigation();
+  const lakes = useLakes();
+  const [selectedLakeId, setSelectedLakeId] = useState<string>();
+  const lakeId = useLake(selectedLakeId)?.id;
+  const { filter: sharedFilter, hasFilter, clearFilter } = useCatchFilter();
+  const { isRefreshing, refresh } = usePullToRefresh();
+  const filter = { ...sharedFilter, lakeId };
+  const {
+    data: insights,
+    isError,
+    refetch,
+  } = useDatabaseQuery({
+    queryKey: ['insights', filter],
+    tables: ['catches'],
+    read: (reader) => getInsights(reader, filter),
+    // The tab stays mounted, and saving a catch on the Map must not recount everything.
+    enabled: useIsFocused(),
+    keepsPreviousData: true,
+  });
+
+  function clearAllFilters(): void {
+    clearFilter();
+    setSelectedLakeId(undefined);
+  }
+
+  function renderContent(): ReactElement {
+    if (isError) {
+      return (
+        <InlineMessage
+          tone="error"
+          message="Couldn’t read your catches."
+          action={{ label: 'Retry', onPress: () => void refetch() }}
+        />
+      );
+    }
+    if (!insights) {
+      return (
+        <>
+          <Skeleton className="h-32" />
+          <Skeleton className="h-32" />
+          <Skeleton className="h-80" />
+        </>
+      );
+    }
+    if (insights.catchCount > 0) {
+      return <InsightsReport insights={insights} filter={filter} />;
+    }
+    if (hasFilter || lakeId !== undefined) {
+      return (
+        <EmptyState
+          icon="funnel"
+          title="No catches match"
+          hint="Loosen a filter to see more of your fish."
+          action={{ label: 'Clear filters', onPress: clearAllFilters }}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon="stats-chart"
+        title="No catches yet"
+        hint="Log a few fish or bring in your old log, and your patterns show up here."
+        action={{ label: 'Import catches', onPress: () => navigation.navigate('Import') }}
+      />
+    );
+  }
+
+  const subtitle = insights?.catchCount
+    ? `${formatInteger(insights.catchCount)} fish, ${formatCount(insights.tripCount, 'trip')}`
+    : 'What works for you';
+  return (
+    <View className="flex-1 bg-background">
+      <ScreenHeader title="Insights" subtitle={subtitle} actions={<TabHeaderActions />} />
+      <ScreenScrollView refresh={{ isRefreshing, onRefresh: refresh }}>
+        <View className="flex-row flex-wrap gap-1.5">
+          <View className="min-w-[55%] max-w-full grow">
+            <OptionFilterChip
+              name="Lake"
+              anyLabel="All waters"
+              icon="water"
+              options={lakes.map(({ id, name }) => ({ value: id, label: name }))}
+              value={lakeId}
+              onChange={setSelectedLakeId}
+            />
+          </View>
+          <CatchFilterChips />
+        </View>
+        {renderContent()}
+      </ScreenScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BottomBar } from '@/components/BottomBar';
+import { IconButton } from '@/components/IconButton';
+
+import { BenefitList } from './BenefitList';
+import type { Benefit } from './benefits';
+import { PaywallBanner } from './PaywallBanner';
+
+interface PaywallLayoutProps {
+  headline: string;
+  leadingBenefit?: Benefit;
+  footer: ReactNode;
+  children?: ReactNode;
+}
+
+export function PaywallLayout({
+  headline,
+  leadingBenefit,
+  footer,
+  children,
+}: PaywallLayoutProps): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-surface">
+      <ScrollView bounces={false}>
+        <PaywallBanner headline={headline} />
+        <View className="gap-3 px-5 py-4">
+          <BenefitList leadingBenefit={leadingBenefit} />
+          {children}
+        </View>
+      </ScrollView>
+      <View style={{ top: insets.top + 8 }} className="absolute right-4">
+        <IconButton
+          icon="close"
+          label="Close"
+          variant="floating"
+          onPress={() => navigation.goBack()}
+        />
+      </View>
+      <BottomBar>
+        <View className="flex-1 gap-2">{footer}</View>
+      </BottomBar>
+    </View>
+  );
+}

@@ -1,0 +1,99 @@
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { InlineMessage } from '@/components/InlineMessage';
+import { LegalLinks } from '@/components/LegalLinks';
+import { Skeleton } from '@/components/Skeleton';
+import { useDevice } from '@/hooks/useDevice';
+import { useIsPro } from '@/hooks/useUser';
+import type { RootScreenProps } from '@/navigation/routes';
+
+import { BENEFITS, DEFAULT_HEADLINE } from './benefits';
+import { OfferPicker } from './OfferPicker';
+import { PERIOD_LABELS } from './offers';
+import { PaywallLayout } from './PaywallLayout';
+import { useSubscription } from './useSubscription';
+
+export function PaywallScreen({ route, navigation }: RootScreenProps<'Paywall'>): ReactElement {
+  const { billing } = useDevice();
+  const isPro = useIsPro();
+  const subscription = useSubscription();
+  const offersQuery = useQuery({ queryKey: ['offers'], queryFn: billing.getOffers, staleTime: 0 });
+  const [selectedOfferId, setSelectedOfferId] = useState<string>();
+  const leadingBenefit = BENEFITS.find(({ id }) => id === route.params?.benefit);
+  const offers = offersQuery.data ?? [];
+  const offer = offers.find(({ id }) => id === selectedOfferId) ?? offers[0];
+
+  if (isPro) {
+    return (
+      <PaywallLayout
+        headline={'You’re Pro.\nGo get ’em.'}
+        leadingBenefit={leadingBenefit}
+        footer={<Button label="Continue" onPress={() => navigation.goBack()} />}
+      >
+        <InlineMessage
+          tone="success"
+          message="Everything is unlocked, on every phone you sign in to."
+        />
+      </PaywallLayout>
+    );
+  }
+
+  const footer = (
+    <>
+      {subscription.outcome && <InlineMessage {...subscription.outcome} />}
+      {offersQuery.isPending && <Skeleton className="h-14" />}
+      {offersQuery.isError && (
+        <InlineMessage
+          tone="error"
+          message="Couldn’t load prices."
+          action={{ label: 'Retry', onPress: () => void offersQuery.refetch() }}
+        />
+      )}
+      {offersQuery.isSuccess && !offer && (
+        <InlineMessage
+          tone="info"
+          message="Subscriptions aren’t on sale in this version of Laydown."
+        />
+      )}
+      {offer && (
+        <Button
+          label={`Subscribe ${PERIOD_LABELS[offer.period].toLowerCase()}, ${offer.formattedPrice}`}
+          isLoading={subscription.isPurchasing}
+          isDisabled={subscription.isRestoring}
+          onPress={() => subscription.startPurchase(offer.id)}
+        />
+      )}
+      <Button
+        label="Restore purchases"
+        variant="text"
+        size="medium"
+        className="-mb-3 -mt-2"
+        isLoading={subscription.isRestoring}
+        isDisabled={subscription.isPurchasing}
+        onPress={subscription.startRestore}
+      />
+    </>
+  );
+
+  return (
+    <PaywallLayout
+      headline={leadingBenefit?.headline ?? DEFAULT_HEADLINE}
+      leadingBenefit={leadingBenefit}
+      footer={footer}
+    >
+      {offersQuery.isPending && <Skeleton className="mt-2 h-20" />}
+      {offer && (
+        <>
+          <OfferPicker offers={offers} selectedOffer={offer} onSelect={setSelectedOfferId} />
+          <AppText variant="caption" color="muted" className="text-center">
+            Renews at {offer.formattedPrice} a {offer.period} until you cancel.
+          </AppText>
+        </>
+      )}
+      <LegalLinks />
+    </PaywallLayout>
+  );
+}
