@@ -1,11 +1,13 @@
-import type { PressureTrend, WeatherSnapshot } from '@/types/api';
+import type { PressureTrend, Units, WeatherSnapshot } from '@/types/api';
 import type { SkyCondition, WindStrength } from '@/types/catchFilter';
+
+import { formatWindSpeed } from './units';
 
 export type SkyReading = Pick<WeatherSnapshot, 'cloudCode' | 'weatherCode'>;
 /** A finer SkyCondition, for display. */
 export type SkyDetail = SkyCondition | 'fog' | 'snow' | 'thunder';
 
-const MAX_CLEAR_OKTAS = 2;
+const MAX_CLEAR_OKTAS = 3;
 const MAX_MIXED_OKTAS = 5;
 
 const WMO_FOG_CODES = [45, 48];
@@ -13,7 +15,7 @@ const WMO_SNOW_CODES = [71, 73, 75, 77, 85, 86];
 const WMO_FIRST_PRECIPITATION_CODE = 51;
 const WMO_FIRST_THUNDER_CODE = 95;
 
-const MIN_LIGHT_WIND_MS = 1.5;
+const MIN_LIGHT_WIND_MS = 2;
 const MIN_MODERATE_WIND_MS = 4;
 const MIN_STRONG_WIND_MS = 7;
 
@@ -101,4 +103,9 @@ export function getWindStrength(windSpeedMs: number): WindStrength {
 /** Returns the nearest of the eight compass points to a bearing from 0 to 360 degrees. */
 export function getCompassPoint(bearingDeg: number): string {
   return COMPASS_POINTS[Math.round(bearingDeg / 45)] ?? 'N';
+}
+
+/** Example: `SW 11 mph`. */
+export function formatWind(weather: WeatherSnapshot, units: Units): string {
+  return `${getCompassPoint(weather.windDirDeg)} ${formatWindSpeed(weather.windSpeedMs, units)}`;
 }

@@ -7,7 +7,8 @@ import { Canvas } from './parts/Canvas';
 import { Marking } from './parts/shapes';
 
 const VIEW_BOX = { width: 48, height: 48 };
-const COLORS = { sun: '#F5A70B', moon: '#8B93E8', cloud: '#6E96C8', rain: '#2F8BFF' };
+export const SUN_COLOR = '#F5A70B';
+const COLORS = { sun: SUN_COLOR, moon: '#8B93E8', cloud: '#6E96C8', rain: '#2F8BFF' };
 
 const CLOUD = (
   <Path

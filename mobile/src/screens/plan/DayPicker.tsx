@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { WeatherIcon } from '@/components/WeatherIcon';
+import { useForecast } from '@/hooks/useWeather';
+import type { LakeRecord } from '@/types/records';
+import { formatLocalDate } from '@/utils/time';
+import { getSkyDetail, SKY_ICONS } from '@/utils/weather';
+
+import { findLocalHour } from './weather/forecastHours';
+
+const NOON_HOUR = 12;
+
+interface DayPickerProps {
+  lake: LakeRecord;
+  /** `YYYY-MM-DD` dates, starting with today. */
+  dates: string[];
+  plannedDates: string[];
+  value: string;
+  onChange: (date: string) => void;
+}
+
+export function DayPicker({
+  lake,
+  dates,
+  plannedDates,
+  value,
+  onChange,
+}: DayPickerProps): ReactElement {
+  const hours = useForecast(lake).forecast?.hours ?? [];
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Day to plan"
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4 shrink-0 grow-0"
+      contentContainerClassName="gap-1.5 px-4"
+    >
+      {dates.map((date, index) => {
+        const label = index === 0 ? 'Today' : formatLocalDate(date, 'ddd D');
+        const weather = findLocalHour(hours, date, NOON_HOUR, lake.timeZone);
+        const isSelected = date === value;
+        const hasPlan = plannedDates.includes(date);
+        return (
+          <Pressable
+            key={date}
+            role="radio"
+            aria-label={hasPlan ? `${label}, planned` : label}
+            aria-checked={isSelected}
+            onPress={() => onChange(date)}
+            className={`min-h-12 flex-row items-center gap-1.5 rounded-control border px-2.5 active:opacity-70 ${isSelected ? 'border-action bg-action' : 'border-border bg-surface'}`}
+          >
+            {weather && (
+              <View className="size-5 items-center justify-center">
+                {isSelected ? (
+                  <Icon name={SKY_ICONS[getSkyDetail(weather)]} size={18} color="on-action" />
+                ) : (
+                  <WeatherIcon weather={weather} size={20} />
+                )}
+              </View>
+            )}
+            <AppText variant="label" color={isSelected ? 'on-action' : 'foreground'}>
+              {label}
+            </AppText>
+            {hasPlan && (
+              <Icon
+                name="checkmark-circle"
+                size={16}
+                color={isSelected ? 'on-action' : 'success'}
+              />
+            )}
+          </Pressable>
+        );
+      })}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,84 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { InlineMessage } from '@/components/InlineMessage';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { Skeleton } from '@/components/Skeleton';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import type { LakeRecord } from '@/types/records';
+import { addDays, getLocalDate } from '@/utils/time';
+
+import { DayPicker } from './DayPicker';
+import { PlanOutput } from './output/PlanOutput';
+import { PastPlans } from './PastPlans';
+import { GenerateButton } from './request/GenerateButton';
+import { PlanOptionsCard } from './request/PlanOptionsCard';
+import { usePlanGeneration } from './request/usePlanGeneration';
+import { usePlanOptions } from './request/usePlanOptions';
+import { useWeekPlans } from './useWeekPlans';
+import { WeatherCard } from './weather/WeatherCard';
+
+const PLANNABLE_DAY_COUNT = 7;
+
+/**
+ * A day without a plan leads with its weather, above a fixed "Generate plan". A day with one leads
+ * with the plan: the weather collapses and the button moves under the output.
+ */
+export function LakePlanner({ lake }: { lake: LakeRecord }): ReactElement {
+  const today = getLocalDate(useCurrentTimeMs(), lake.timeZone);
+  const dates = Array.from({ length: PLANNABLE_DAY_COUNT }, (_, index) => addDays(today, index));
+  const [selectedDate, setSelectedDate] = useState(today);
+  const date = dates.includes(selectedDate) ? selectedDate : today;
+
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { isRefreshing, refresh } = usePullToRefresh();
+  const weekPlans = useWeekPlans(lake.id, dates);
+  const plans = weekPlans.data ?? [];
+  const plan = plans.find((candidate) => candidate.date === date);
+  const options = usePlanOptions(date);
+  const generation = usePlanGeneration({
+    lake,
+    date,
+    options,
+    onReady: () => scrollViewRef.current?.scrollTo({ y: 0, animated: false }),
+  });
+  const generateButton = <GenerateButton generation={generation} />;
+
+  if (weekPlans.isPending) {
+    return (
+      <View className="gap-3 px-4 py-3">
+        <Skeleton className="h-12" />
+        <Skeleton className="h-80" />
+      </View>
+    );
+  }
+  return (
+    <>
+      <ScreenScrollView ref={scrollViewRef} refresh={{ isRefreshing, onRefresh: refresh }}>
+        <DayPicker
+          lake={lake}
+          dates={dates}
+          plannedDates={plans.map((weekPlan) => weekPlan.date)}
+          value={date}
+          onChange={setSelectedDate}
+        />
+        {weekPlans.isError && (
+          <InlineMessage
+            tone="error"
+            message="Couldn’t open your saved plans."
+            action={{ label: 'Retry', onPress: () => void weekPlans.refetch() }}
+          />
+        )}
+        <WeatherCard key={date} lake={lake} date={date} isCollapsible={plan !== undefined} />
+        {plan && <PlanOutput key={plan.id} plan={plan} />}
+        <PlanOptionsCard lake={lake} date={date} options={options}>
+          {plan && generateButton}
+        </PlanOptionsCard>
+        <PastPlans lake={lake} excludedPlanId={plan?.id} />
+      </ScreenScrollView>
+      {!plan && <View className="px-4 pb-7 pt-2">{generateButton}</View>}
+    </>
+  );
+}

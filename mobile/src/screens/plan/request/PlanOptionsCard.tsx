@@ -1,0 +1,89 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { SeasonDot } from '@/components/SeasonDot';
+import { SelectField } from '@/components/SelectField';
+import { ToggleRow } from '@/components/ToggleRow';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useConfidenceBaits } from '@/hooks/useConfidenceBaits';
+import { useUnits } from '@/hooks/usePreferences';
+import type { LakeRecord } from '@/types/records';
+import { getSeasonPeriod } from '@/utils/season';
+
+import { formatSeasonPeriod, formatWaterConditions, SEASON_HINTS } from '../planLabels';
+import type { PlanOptions } from './usePlanOptions';
+import { WaterConditionsSheet } from './WaterConditionsSheet';
+
+const MAX_NAMED_BAIT_COUNT = 3;
+
+function describeConfidenceBaits(names: string[]): string {
+  if (names.length === 0) {
+    return 'Star a bait in the Lure Library first';
+  }
+  const listedNames = names.slice(0, MAX_NAMED_BAIT_COUNT).join(', ');
+  const otherCount = names.length - MAX_NAMED_BAIT_COUNT;
+  return otherCount > 0 ? `${listedNames} and ${otherCount} more` : listedNames;
+}
+
+interface PlanOptionsCardProps {
+  lake: LakeRecord;
+  date: string;
+  options: PlanOptions;
+  children: ReactNode;
+}
+
+export function PlanOptionsCard({
+  lake,
+  date,
+  options,
+  children,
+}: PlanOptionsCardProps): ReactElement {
+  const units = useUnits();
+  const { lures, seasons } = useCatalog();
+  const baits = useConfidenceBaits();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const period = getSeasonPeriod(seasons, lake.region, date);
+  const baitNames = lures
+    .filter((lure) => baits.some((bait) => bait.lureId === lure.id))
+    .map((lure) => lure.name);
+  return (
+    <Card role="region" aria-label="Plan options" className="gap-2.5 p-4">
+      <View className="flex-row items-center gap-3">
+        <SeasonDot season={period.season} size={40} />
+        <View className="flex-1">
+          <AppText role="heading" variant="subheading">
+            {formatSeasonPeriod(period)}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {SEASON_HINTS[period.season]}
+          </AppText>
+        </View>
+      </View>
+      <ToggleRow
+        label="Use confidence baits"
+        description={describeConfidenceBaits(baitNames)}
+        value={options.useConfidence}
+        isDisabled={baitNames.length === 0}
+        onChange={options.setUseConfidence}
+      />
+      <SelectField
+        label="Water temp and clarity"
+        value={formatWaterConditions(options.waterConditions, units) || undefined}
+        placeholder="Optional"
+        onPress={() => setIsSheetVisible(true)}
+      />
+      {children}
+      <WaterConditionsSheet
+        key={`${date} ${units}`}
+        isVisible={isSheetVisible}
+        initialValue={options.waterConditions}
+        onSubmit={(waterConditions) => {
+          options.setWaterConditions(waterConditions);
+          setIsSheetVisible(false);
+        }}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { useConfidenceBaits } from '@/hooks/useConfidenceBaits';
+import { usePlans } from '@/hooks/usePlans';
+import type { WaterConditions } from '@/types/api';
+
+export interface PlanOptions {
+  useConfidence: boolean;
+  waterConditions: WaterConditions;
+  setUseConfidence: (useConfidence: boolean) => void;
+  setWaterConditions: (waterConditions: WaterConditions) => void;
+}
+
+/** `useConfidence` starts as in the latest plan. Water readings apply only to their own `date`. */
+export function usePlanOptions(date: string): PlanOptions {
+  const hasConfidenceBaits = useConfidenceBaits().length > 0;
+  const latestPlan = usePlans(undefined, 1).data?.[0];
+  const [chosenUseConfidence, setUseConfidence] = useState<boolean>();
+  const [conditionsByDate, setConditionsByDate] = useState<Record<string, WaterConditions>>({});
+  return {
+    useConfidence:
+      hasConfidenceBaits && (chosenUseConfidence ?? latestPlan?.useConfidence ?? false),
+    waterConditions: conditionsByDate[date] ?? {},
+    setUseConfidence,
+    setWaterConditions: (conditions) =>
+      setConditionsByDate({ ...conditionsByDate, [date]: conditions }),
+  };
+}

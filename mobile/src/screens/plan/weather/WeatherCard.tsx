@@ -1,0 +1,119 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { InlineMessage } from '@/components/InlineMessage';
+import { Skeleton } from '@/components/Skeleton';
+import { WeatherAttribution } from '@/components/WeatherAttribution';
+import { WeatherIcon } from '@/components/WeatherIcon';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useUnits } from '@/hooks/usePreferences';
+import { useCurrentWeather, useForecast } from '@/hooks/useWeather';
+import type { LakeRecord } from '@/types/records';
+import { getLakeCenter } from '@/utils/geo';
+import { formatAge, getLocalDate } from '@/utils/time';
+import { formatTemperature } from '@/utils/units';
+import { describeSky, formatWind } from '@/utils/weather';
+
+import { listFishingHours, listHoursFrom } from './forecastHours';
+import { HourlyStrip } from './HourlyStrip';
+import { describeOutlook, formatHour } from './outlook';
+import { WeatherTiles } from './WeatherTiles';
+
+interface WeatherCardProps {
+  lake: LakeRecord;
+  date: string;
+  /** Starts as one row, so that a plan under it stays in view. */
+  isCollapsible: boolean;
+}
+
+export function WeatherCard({ lake, date, isCollapsible }: WeatherCardProps): ReactElement {
+  const units = useUnits();
+  const nowMs = useCurrentTimeMs();
+  const isOnline = useIsOnline();
+  const { forecast, isLoading, refresh } = useForecast(lake);
+  const currentHour = useCurrentWeather(lake).weather;
+  const [selectedTime, setSelectedTime] = useState<string>();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const isCollapsed = isCollapsible && !isExpanded;
+  const hours =
+    date === getLocalDate(nowMs, lake.timeZone)
+      ? listHoursFrom(forecast?.hours ?? [], currentHour)
+      : listFishingHours(forecast?.hours ?? [], date, lake.timeZone);
+  const weather = hours.find((hour) => hour.time === selectedTime) ?? hours[0];
+
+  if (!forecast || !weather) {
+    return isLoading ? (
+      <Skeleton className={isCollapsed ? 'h-[100px]' : 'h-[340px]'} />
+    ) : (
+      <InlineMessage
+        tone="info"
+        icon="cloud-offline"
+        title="No forecast yet"
+        message={
+          isOnline ? 'Weather isn’t available right now.' : 'It loads when you have a signal.'
+        }
+        action={{ label: 'Retry', onPress: refresh }}
+      />
+    );
+  }
+
+  const outlook = describeOutlook(hours, lake.timeZone);
+  const timeLabel = weather.time === currentHour?.time ? 'Now' : formatHour(weather, lake.timeZone);
+  return (
+    <Card
+      role="region"
+      aria-label="Weather"
+      className={`px-4 py-3 ${isCollapsed ? 'gap-1' : 'gap-3'}`}
+    >
+      <View className="flex-row items-center gap-2">
+        <WeatherIcon weather={weather} size={44} position={getLakeCenter(lake)} />
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
+          <AppText variant="headline">{formatTemperature(weather.airTempC, units)}</AppText>
+          <View className="min-w-20 flex-1">
+            <AppText weight="semibold">{describeSky(weather)}</AppText>
+            <AppText variant="caption" color="muted">
+              {isCollapsed ? `${timeLabel} · ${formatWind(weather, units)}` : timeLabel}
+            </AppText>
+          </View>
+        </View>
+        {isCollapsible && (
+          <IconButton
+            icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            label={isExpanded ? 'Hide forecast' : 'Show forecast'}
+            variant="inset"
+            onPress={() => {
+              setIsExpanded(!isExpanded);
+              setSelectedTime(undefined);
+            }}
+          />
+        )}
+      </View>
+      {!isCollapsed && (
+        <>
+          <AppText>
+            <AppText weight="semibold">{outlook.headline}</AppText> {outlook.advice}
+          </AppText>
+          <WeatherTiles weather={weather} />
+          <HourlyStrip
+            lake={lake}
+            hours={hours}
+            currentTime={currentHour?.time}
+            selectedTime={weather.time}
+            onSelect={setSelectedTime}
+          />
+        </>
+      )}
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <AppText variant="caption" color="muted">
+          Updated {formatAge(forecast.fetchedAtMs, nowMs)}
+        </AppText>
+        <WeatherAttribution attribution={weather.attribution} />
+      </View>
+    </Card>
+  );
+}
