@@ -1,4 +1,4 @@
-import type { Lure, LureColor, Retrieve } from '@/types/api';
+import type { Lure, LureColor } from '@/types/api';
 
 /** No lure name or alias has more words, so longer phrases need no lookup. */
 const MAX_PHRASE_WORD_COUNT = 5;
@@ -34,8 +34,8 @@ function matchesQuery(text: string, query: string): boolean {
   );
 }
 
-export function findMatchingRetrieve(lure: Lure, query: string): Retrieve | undefined {
-  return lure.retrieves.find((retrieve) => matchesQuery(retrieve.name, query));
+function listRetrieveTerms(lure: Lure): string[] {
+  return [...lure.retrieves.map((retrieve) => retrieve.name), ...lure.techniques];
 }
 
 /** Returns matches by name, then by alias, then by retrieve or technique. A blank query keeps all. */
@@ -45,9 +45,16 @@ export function searchLures(lures: Lure[], query: string): Lure[] {
     ...new Set([
       ...lures.filter((lure) => isMatch(lure.name)),
       ...lures.filter((lure) => lure.aliases.some(isMatch)),
-      ...lures.filter((lure) => findMatchingRetrieve(lure, query) || lure.techniques.some(isMatch)),
+      ...lures.filter((lure) => listRetrieveTerms(lure).some(isMatch)),
     ]),
   ];
+}
+
+/** Returns the name, alias, retrieve or technique through which searchLures found `lure`. */
+export function findMatchedText(lure: Lure, query: string): string | undefined {
+  return [lure.name, ...lure.aliases, ...listRetrieveTerms(lure)].find((text) =>
+    matchesQuery(text, query),
+  );
 }
 
 /**
