@@ -119,6 +119,21 @@ func TestEvidenceCountsOnlyUndeletedBassOfLakeAndSeason(t *testing.T) {
 	assert.Equal(t, &api.CatchEvidence{LureCatchCount: 3, TotalCatchCount: 4}, plan.Primary.Evidence)
 }
 
+func TestEvidenceFollowsEditsAndDeletions(t *testing.T) {
+	f := newProFixture(t)
+	season := f.generatePlan(api.PlanRequest{}).Season
+	edited, deleted := f.newCatch(season, "popper"), f.newCatch(season, "tube")
+	f.SaveRecords(newConfidenceBait("tube"), edited, deleted, f.newCatch(season, "tube"), f.newCatch(season, "tube"))
+	editTime := testserver.BaseTime.Add(time.Minute)
+	edited.LureID, edited.UpdatedAt = "tube", editTime
+	deleted.DeletedAt, deleted.UpdatedAt = &editTime, editTime
+	f.SaveRecords(edited, deleted)
+
+	plan := f.generatePlan(api.PlanRequest{UseConfidence: true})
+
+	assert.Equal(t, &api.CatchEvidence{LureCatchCount: 3, TotalCatchCount: 3}, plan.Primary.Evidence)
+}
+
 func TestGeneratePlanRejectsInvalidRequest(t *testing.T) {
 	f := newProFixture(t)
 	sunrise, sunset := f.getSunTimes().Sunrise, f.getSunTimes().Sunset

@@ -83,9 +83,9 @@ func countCatchesByLure(ctx context.Context, db database.Querier, userID, lakeID
 	err := db.QueryRow(ctx, `
 		SELECT json_object_agg(lure_id, catch_count)
 		FROM (
-			SELECT lure_id, count(*) AS catch_count
-			FROM catches
-			WHERE user_id = $1 AND lake_id = $2 AND season = $3 AND deleted_at IS NULL
+			SELECT lure_id, sum(catch_count) AS catch_count
+			FROM catch_counts
+			WHERE user_id = $1 AND lake_id = $2 AND season = $3
 				AND species IN ('largemouth', 'smallmouth', 'spotted')
 			GROUP BY lure_id
 		) AS counts`,

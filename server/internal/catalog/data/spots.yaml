@@ -152,7 +152,7 @@
   detail: Marina slips and docks over the channel
   maxDepthFt: 22
   isShaded: true
-  seasons: { winter: 7, pre_spawn: 5, spawn: 2, post_spawn: 6, summer: 8, fall: 6 }
+  seasons: { winter: 7, pre_spawn: 5, spawn: 2, post_spawn: 6, summer: 7, fall: 6 }
 
 - title: Gravel and boulders
   structure: rock

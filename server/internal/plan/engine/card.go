@@ -37,6 +37,12 @@ func (p *planner) buildCard(current conditions, chosen pattern, reason string) a
 	return card
 }
 
+// buildPivotCard gives a pivot that slows down a retrieve for fish that will not chase.
+func (p *planner) buildPivotCard(current conditions, primary, pivot pattern) api.TechniqueCard {
+	current.isBiteSlow = findContrast(primary, pivot.lure, pivot.location) == contrastSlower
+	return p.buildCard(current, pivot, p.explainPivot(current, primary, pivot))
+}
+
 // selectColor returns a color and the sentence that explains it.
 func (p *planner) selectColor(lure *catalog.Lure, current conditions) (color, reason string) {
 	if bait := p.findConfidenceBait(lure); p.input.UseConfidence && bait != nil && bait.Color != nil && *bait.Color != "" {

@@ -37,7 +37,7 @@ type conditions struct {
 	isColdSnap           bool
 	// dayPart is set only for a block of the progression.
 	dayPart dayPart
-	// isBiteSlow is the angler's report that neither card gets bites.
+	// isBiteSlow means that the fish have refused an earlier card.
 	isBiteSlow bool
 }
 
@@ -89,6 +89,8 @@ func (c *conditions) isCloudy() bool    { return c.weather.CloudCode >= cloudyMi
 func (c *conditions) isLowLight() bool  { return c.isCloudy() || c.dayPart.isSunLow }
 func (c *conditions) isSunny() bool     { return c.weather.CloudCode <= sunnyMaxOktas && !c.isLowLight() }
 func (c *conditions) isPreFront() bool  { return c.weather.PressureTrend == api.PressureTrendFalling }
+
+func (c *conditions) isWindDangerous() bool { return c.weather.WindSpeedMs >= dangerousMinWindMs }
 
 func (c *conditions) isPostFront() bool {
 	isClearing := c.weather.PressureTrend == api.PressureTrendRising && c.weather.CloudCode <= sunnyMaxOktas

@@ -55,7 +55,7 @@ func BuildPlan(data *catalog.Catalog, input Input) api.Plan {
 		Summary:              planner.describeConditions(current, period, ranking[0].location),
 	}
 	plan.Primary = new(planner.buildCard(current, primary, planner.explainPrimary(current, primary.lure)))
-	plan.Pivot = new(planner.buildCard(current, pivot, planner.explainPivot(current, primary, pivot)))
+	plan.Pivot = new(planner.buildPivotCard(current, primary, pivot))
 	plan.SwitchAdvice = new(describeSwitch(current, primary, pivot))
 	for _, location := range targets {
 		target := planner.buildTarget(current, location)

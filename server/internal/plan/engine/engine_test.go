@@ -44,6 +44,21 @@ func TestColdSnapStopsBedFishing(t *testing.T) {
 	assert.NotEqual(t, "texas_rig_shake_on_the_bed", buildTestPlan(t, spawn, texasRig, withWind(1), coldSnap).Primary.RetrieveID)
 }
 
+func TestColdWaterGetsNoFastRetrieve(t *testing.T) {
+	clearWater := func(input *Input) { input.Lake.Clarity = new(api.ClarityClear) }
+
+	plan := buildTestPlan(t, withDay(time.November, 20, 9), withWind(7), clearWater, withConfidenceBaits("jerkbait"))
+
+	assert.Equal(t, "jerkbait_twitch_twitch_pause", plan.Primary.RetrieveID)
+}
+
+func TestDangerousWindMovesPrimaryOffOpenWater(t *testing.T) {
+	summer, structures := withDay(time.July, 1, 28), withStructures(api.StructureTagLedges, api.StructureTagDocks)
+
+	assert.Equal(t, api.StructureTagLedges, buildTestPlan(t, summer, structures, withWind(3)).TargetDetails[0].StructureTag)
+	assert.Equal(t, api.StructureTagDocks, buildTestPlan(t, summer, structures, withWind(11)).TargetDetails[0].StructureTag)
+}
+
 func TestLakeWithoutCustomizationStatesAssumedClarity(t *testing.T) {
 	plan := buildTestPlan(t, func(input *Input) { input.Lake.Clarity, input.Lake.StructureTags = nil, nil })
 

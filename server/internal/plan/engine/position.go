@@ -103,6 +103,9 @@ func weighSpot(spot *catalog.Spot, current conditions, shallowBias float64) floa
 	if isCanopy(spot.Structure) && current.isCanopyDormant() {
 		weight *= 0.6
 	}
+	if spot.IsOffshore && current.isWindDangerous() {
+		weight *= 0.3
+	}
 	switch spot.Zone {
 	case catalog.ZoneShallow:
 		weight *= 1 + shallowBias

@@ -14,6 +14,8 @@ var idealActivityByPace = map[catalog.Pace]float64{catalog.PaceSlow: 0.3, catalo
 const (
 	structureMatchBonus = 0.22
 	conditionMatchBonus = 0.16
+	// excessSpeedPenalty outweighs every bonus, so sluggish fish get a fast retrieve only as a last resort.
+	excessSpeedPenalty = 1
 )
 
 // selectRetrieve returns the applicable retrieve that is most specific to the situation and nearest
@@ -32,7 +34,11 @@ func selectRetrieve(lure *catalog.Lure, structure api.StructureTag, depthFt cata
 		if hasUnmetCue || !isAllowed(retrieve.Structures, structure) || !isAllowed(retrieve.Seasons, season) {
 			continue
 		}
-		if score := rateSpecificity(retrieve) - math.Abs(activity-idealActivityByPace[retrieve.Pace]); score > bestScore {
+		score := rateSpecificity(retrieve) - math.Abs(activity-idealActivityByPace[retrieve.Pace])
+		if retrieve.Pace == catalog.PaceFast && (current.isColdWater() || activity <= inactiveMaxActivity) {
+			score -= excessSpeedPenalty
+		}
+		if score > bestScore {
 			best, bestScore = retrieve, score
 		}
 	}

@@ -79,7 +79,7 @@ func describeSide(spot *catalog.Spot, current conditions) string {
 	isBeddingArea := current.stage.Season == api.SeasonSpawn && spot.Zone == catalog.ZoneShallow
 
 	switch {
-	case current.weather.WindSpeedMs >= dangerousMinWindMs:
+	case current.isWindDangerous():
 		return fmt.Sprintf("Stay in the lee of the %s shore", upwind)
 	case spot.IsOffshore && current.isCalm():
 		return fmt.Sprintf("Try the %s side if a breeze starts", upwind)
