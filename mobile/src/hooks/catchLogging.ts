@@ -80,10 +80,9 @@ async function undoQuickLog(account: Account, catchId: string): Promise<void> {
 /** Saves a prefilled catch in one step. Opens the sheet if it needs a pin or the save fails. */
 export async function quickLogCatch(account: Account): Promise<void> {
   const draft = await createNewDraft(account);
-  const canLocate =
-    draft.location.status === 'located' ||
-    (await getPositionTracker(account.device).requestPermission()) === 'granted';
-  if (!canLocate) {
+  const tracker = getPositionTracker(account.device);
+  const permission = await tracker.refreshPermission();
+  if (permission === 'denied') {
     startDraft(account, draft);
     return;
   }
@@ -95,6 +94,9 @@ export async function quickLogCatch(account: Account): Promise<void> {
     startDraft(account, draft);
     setDraftState(account, { saveStatus: 'failed' });
     return;
+  }
+  if (permission === 'undetermined') {
+    void tracker.requestPermission();
   }
   const lure = sources.catalog.lures.find(({ id }) => id === input.lureId);
   finishSave(account, input, {

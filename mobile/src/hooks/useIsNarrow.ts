@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 370;
+const MIN_REGULAR_WIDTH = 355;
 
 /** True on a small phone or with large text, where a row of several values must wrap. */
 export function useIsNarrow(): boolean {

@@ -7,7 +7,13 @@ import { getDraftContext } from '@/utils/catchContext';
 import { createPhotoOffer } from '@/utils/photoOffer';
 
 import type { Account } from './account';
-import { getOpenDraft, type MediaRefusal, setDraftState, updateDraft } from './catchDraftStore';
+import {
+  getOpenDraft,
+  type MediaRefusal,
+  persistDraft,
+  setDraftState,
+  updateDraft,
+} from './catchDraftStore';
 import { storeMediaFile } from './mediaActions';
 
 export const MAX_MEDIA_BYTES = { image: MAX_PHOTO_BYTES, video: MAX_VIDEO_BYTES };
@@ -150,6 +156,8 @@ export async function pickDraftMedia(account: Account, source: PickSource): Prom
   const pendingPick = { id: account.device.createUuid(), mediaType };
   setDraftState(account, { mediaRefusal: undefined });
   updateDraft(account, { pendingPick });
+  // Android may kill the process as soon as the picker covers the app.
+  await persistDraft(account, getOpenDraft(account));
   await completePick(account, pendingPick, openPicker(account.device.mediaPicker));
 }
 

@@ -33,10 +33,12 @@ function getPersistentDraft({ draft, phase }: CatchDraftState): CatchDraft | und
   return phase !== 'closed' && (draft?.isDirty || draft?.pendingPick) ? draft : undefined;
 }
 
-function persistDraft({ storage }: Account, draft: CatchDraft | undefined): Promise<void> {
-  return draft
+/** Never rejects: on a full disk the draft stays in memory, and Save reports the failure. */
+export function persistDraft({ storage }: Account, draft: CatchDraft | undefined): Promise<void> {
+  const write = draft
     ? storage.setItem(STORAGE_KEY, JSON.stringify(draft))
     : storage.removeItem(STORAGE_KEY);
+  return write.catch(() => undefined);
 }
 
 export async function readPersistedDraft({ storage }: Account): Promise<CatchDraft | undefined> {
@@ -49,8 +51,7 @@ export const getCatchDraftStore = memoizeByOwner((account: Account) => {
   store.subscribe((state, previousState) => {
     const draft = getPersistentDraft(state);
     if (draft !== getPersistentDraft(previousState)) {
-      // On a full disk the draft stays in memory, and Save reports the failure.
-      persistDraft(account, draft).catch(() => undefined);
+      void persistDraft(account, draft);
     }
   });
   return store;

@@ -25,8 +25,19 @@ beforeEach(() => {
 });
 
 it.each(['granted', 'denied'])('reports a prompt that ends as %s', async (status) => {
+  nativeLocation.getForegroundPermissionsAsync.mockResolvedValue({ canAskAgain: true });
   nativeLocation.requestForegroundPermissionsAsync.mockResolvedValue({ status });
   expect(await location.requestPermission()).toBe(status);
+});
+
+it('makes no request once permission is granted', async () => {
+  nativeLocation.getForegroundPermissionsAsync.mockResolvedValue({
+    status: 'granted',
+    granted: true,
+    canAskAgain: true,
+  });
+  expect(await location.requestPermission()).toBe('granted');
+  expect(nativeLocation.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('reports denied while location services are off', async () => {

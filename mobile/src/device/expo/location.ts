@@ -30,7 +30,14 @@ async function convertToPermission({
 
 export const location: LocationService = {
   getPermission: () => Location.getForegroundPermissionsAsync().then(convertToPermission),
-  requestPermission: () => Location.requestForegroundPermissionsAsync().then(convertToPermission),
+  async requestPermission() {
+    // On Android even a request that shows no dialog pauses the activity.
+    const current = await Location.getForegroundPermissionsAsync();
+    const needsPrompt = !current.granted && current.canAskAgain;
+    return convertToPermission(
+      needsPrompt ? await Location.requestForegroundPermissionsAsync() : current,
+    );
+  },
   async getLastKnownFix() {
     const position = await Location.getLastKnownPositionAsync();
     return position ? convertToFix(position) : undefined;

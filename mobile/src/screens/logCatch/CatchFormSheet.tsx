@@ -34,6 +34,7 @@ import { SpeciesField } from './SpeciesField';
 import { TackleFields } from './TackleFields';
 import { useCatchForm } from './useCatchForm';
 import { usePaywallNavigation } from './usePaywallNavigation';
+import { useRevealOnGrowth } from './useRevealOnGrowth';
 
 /** Keeps a focused field and its error above the Save button, which rides on the keyboard. */
 const KEYBOARD_CLEARANCE = 124;
@@ -55,7 +56,8 @@ export function CatchFormSheet({
   const describeCull = useCullMessage();
   const nowMs = useCurrentTimeMs();
   const isOnline = useIsOnline();
-  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const revealMedia = useRevealOnGrowth(scrollViewRef, Boolean(mediaRefusal ?? draft.photoOffer));
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const sources = { lakes: useLakes(), catalog: useCatalog() };
   const { lakeId, timeZone, season } = getDraftContext(sources, draft);
@@ -75,7 +77,7 @@ export function CatchFormSheet({
   // The form focuses an invalid text field itself, but the time has none.
   function revealTimeError(errors: FieldErrors<CatchFormValues>): void {
     if (errors.caughtAtMs) {
-      scrollView.current?.scrollToEnd();
+      scrollViewRef.current?.scrollToEnd();
     }
   }
 
@@ -118,7 +120,7 @@ export function CatchFormSheet({
     >
       <FormProvider {...form}>
         <KeyboardAwareScrollView
-          ref={scrollView}
+          ref={scrollViewRef}
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ gap: 12, paddingHorizontal: 16, paddingBottom: 12 }}
@@ -133,8 +135,10 @@ export function CatchFormSheet({
           <SpeciesField />
           <SizeFields units={draft.units} />
           <TackleFields prefilledLureId={draft.prefilledLureId} />
-          <MediaFields draft={draft} refusal={mediaRefusal} onLockedPress={paywall.openPaywall} />
-          {draft.photoOffer && <PhotoOfferCard offer={draft.photoOffer} draft={draft} />}
+          <View onLayout={revealMedia} className="gap-2">
+            <MediaFields draft={draft} refusal={mediaRefusal} onLockedPress={paywall.openPaywall} />
+            {draft.photoOffer && <PhotoOfferCard offer={draft.photoOffer} draft={draft} />}
+          </View>
           <View className="flex-row items-center gap-2">
             <SeasonBadge season={season} />
             <AppText variant="caption" color="muted" className="flex-1">

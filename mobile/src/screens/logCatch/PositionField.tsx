@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Linking, View } from 'react-native';
 
+import { IconButton } from '@/components/IconButton';
 import { InlineMessage } from '@/components/InlineMessage';
 import { PinPicker } from '@/components/map/PinPicker';
 import { COUNTRY_ZOOM, LAKE_ZOOM, SPOT_ZOOM } from '@/constants/map';
 import { useAccount } from '@/hooks/useAccount';
 import { setDraftPosition } from '@/stores/catchDraftActions';
 import type { Season } from '@/types/api';
-import type { CatchDraft } from '@/types/catchDraft';
+import type { CatchDraft, CatchPosition } from '@/types/catchDraft';
 import type { Coordinates } from '@/types/geo';
 import type { LakeRecord } from '@/types/records';
 import { DEFAULT_MAP_CENTER, getLakeCenter } from '@/utils/geo';
@@ -33,16 +34,28 @@ export function PositionField({ draft, lake, season }: PositionFieldProps): Reac
   const position = location.status === 'located' ? location.position : undefined;
   const hasExactSpot = position !== undefined && position.positionSource !== 'lake_center';
   const overviewZoom = lake ? LAKE_ZOOM : COUNTRY_ZOOM;
+  // Spray on the screen can move the pin, and the boat may have drifted since the fix.
+  const [unmovedPosition, setUnmovedPosition] = useState<CatchPosition>();
 
   function setManualPin({ lat, lng }: Coordinates): void {
     setDraftPosition(account, { lat, lng, positionSource: 'manual' });
+  }
+
+  function movePin(coordinates: Coordinates): void {
+    setUnmovedPosition(unmovedPosition ?? position);
+    setManualPin(coordinates);
+  }
+
+  function restorePin(restoredPosition: CatchPosition): void {
+    setUnmovedPosition(undefined);
+    setDraftPosition(account, restoredPosition);
   }
 
   return (
     <View className="gap-2">
       <PinPicker
         position={position ?? (lake ? getLakeCenter(lake) : DEFAULT_MAP_CENTER)}
-        onChange={setManualPin}
+        onChange={movePin}
         season={season}
         accuracyM={position?.positionAccuracyM}
         zoom={hasExactSpot ? SPOT_ZOOM : overviewZoom}
@@ -53,7 +66,18 @@ export function PositionField({ draft, lake, season }: PositionFieldProps): Reac
         }
         hint={hasExactSpot ? 'Drag to nudge' : 'Drag to your spot'}
         height={MAP_HEIGHT}
-      />
+      >
+        {unmovedPosition && (
+          <View className="absolute bottom-2 left-2">
+            <IconButton
+              icon="arrow-undo"
+              label="Put the pin back"
+              variant="floating"
+              onPress={() => restorePin(unmovedPosition)}
+            />
+          </View>
+        )}
+      </PinPicker>
       {location.status === 'denied' && (
         <InlineMessage
           tone="warning"

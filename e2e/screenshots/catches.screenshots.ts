@@ -1,0 +1,179 @@
+import type { Locator } from '@playwright/test';
+
+import type { Catch } from '@/types/api';
+
+import { captureScreen } from '../support/captureScreen';
+import {
+  addClip,
+  EXIF_PHOTO_PATH,
+  getField,
+  openLogCatch,
+  PHOTO_PATH,
+  pickFile,
+  saveCatch,
+  signInToMap,
+} from '../support/catches';
+import { test } from '../support/fixtures';
+import { getCatchPins } from '../support/map';
+import { getButton, getVisibleText } from '../support/navigation';
+
+/** Off the east shore of Lake Okeechobee. */
+const SPOT = { lat: 26.985, lng: -80.635 };
+const TACKLE = { lureId: 'bladed_jig', color: 'Fire craw', technique: 'Ripping grass' };
+const TROPHY: Partial<Catch> = {
+  ...SPOT,
+  ...TACKLE,
+  caughtAt: '2026-03-13T13:32:00Z',
+  season: 'pre_spawn',
+  weightLb: 5.75,
+  lengthIn: 21.5,
+  positionSource: 'gps',
+  positionAccuracyM: 4,
+  depthFt: 5,
+  structureTag: 'grass',
+  notes: 'Hit on the second rip out of the outside hydrilla edge.',
+};
+
+function scrollTo(target: Locator): () => Promise<void> {
+  return () => target.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
+}
+
+test.use({ geolocation: { latitude: SPOT.lat, longitude: SPOT.lng, accuracy: 4 } });
+
+test('Log Catch', async ({ page, account }) => {
+  await account.addLake();
+  await account.addCatches([TACKLE]);
+  await account.setPreference('lastLureId', TACKLE.lureId);
+  const updatedAt = new Date().toISOString();
+  await account.pushChanges([{ confidenceBait: { lureId: 'spinnerbait', updatedAt } }]);
+  await signInToMap(page, account);
+  await openLogCatch(page);
+  await getField(page, 'Weight').fill('5');
+  await getField(page, 'Ounces').fill('12');
+  await getField(page, 'Length').fill('21.5');
+  await getField(page, 'Length').blur();
+  await captureScreen(page, 'log-catch');
+
+  await getButton(page, /^Lure:/).click();
+  await captureScreen(page, 'log-catch-lures');
+  await getField(page, 'Search lures').fill('nightcrawler');
+  await captureScreen(page, 'log-catch-lures-no-matches');
+  await getButton(page.getByRole('dialog', { name: 'Lure' }), 'Close').click();
+  await getButton(page, /^Color:/).click();
+  await captureScreen(page, 'log-catch-colors');
+  await page.getByRole('radio', { name: TACKLE.color }).click();
+
+  await pickFile(page, 'Pick photo', EXIF_PHOTO_PATH);
+  await captureScreen(page, 'log-catch-photo-offer', scrollTo(getButton(page, 'More')));
+  await getButton(page, 'No thanks').click();
+  await getButton(page, 'More').click();
+  await captureScreen(page, 'log-catch-more', scrollTo(getField(page, 'Notes')));
+
+  await page.getByRole('radio', { name: 'Other' }).click();
+  await getField(page, 'Weight').fill('31');
+  await getButton(page, 'Save catch').click();
+  await captureScreen(page, 'log-catch-invalid');
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'log-catch-discard');
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'Quick log').click();
+  await captureScreen(page, 'quick-log');
+});
+
+test('Log Catch with location denied', async ({ page, context, account }) => {
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await account.addLake();
+  await signInToMap(page, account);
+  await openLogCatch(page);
+  await captureScreen(page, 'log-catch-location-denied');
+});
+
+test('a catch without a GPS fix', async ({ page, context, account }) => {
+  await context.setGeolocation(null);
+  await account.addLake();
+  await signInToMap(page, account);
+  await openLogCatch(page);
+  await captureScreen(page, 'log-catch-locating');
+  await saveCatch(page);
+  await page.getByText('Your catch needs a pin').waitFor();
+  await page.getByText('Your catch needs a pin').waitFor({ state: 'hidden' });
+  await getButton(page, 'Logbook').click();
+  await getButton(page, /^Largemouth/).click();
+  await captureScreen(page, 'catch-detail-needs-pin');
+});
+
+test('Catch Detail', async ({ page, account }) => {
+  const lake = await account.addLake();
+  const [trophy] = await account.addCatches([{ ...TROPHY, lakeId: lake.id }, { weightLb: 3 }]);
+  await signInToMap(page, account);
+  await getCatchPins(page).click();
+  await getVisibleText(page, 'Sample weather').waitFor();
+  await captureScreen(page, 'catch-detail');
+  await captureScreen(
+    page,
+    'catch-detail-end',
+    scrollTo(page.getByRole('region', { name: 'Details' })),
+  );
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'catch-detail-delete');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'Add photo').click();
+  await captureScreen(page, 'catch-detail-add-photo');
+  await pickFile(page, 'Pick photo', PHOTO_PATH);
+  await getButton(page, 'View photo').click();
+  await captureScreen(page, 'catch-detail-photo-viewer');
+  await getButton(page, 'Close').click();
+  await page.getByText('Saved, will sync').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'catch-detail-photo', scrollTo(getButton(page, 'View photo')));
+
+  const deletedAt = new Date().toISOString();
+  await account.pushChanges([{ catch: { ...trophy!, updatedAt: deletedAt, deletedAt } }]);
+  await page.getByText('This catch was deleted').waitFor();
+  await captureScreen(page, 'catch-detail-deleted');
+});
+
+test('Catch Detail with long text, clips and problems', async ({ page, account }) => {
+  await account.grantPro();
+  const lake = await account.addLake({
+    name: 'Lake Okeechobee, Port Mayaca to the Pahokee breakwater',
+  });
+  await account.addCatches([
+    {
+      ...TROPHY,
+      lakeId: lake.id,
+      species: 'butterfly peacock bass from the rim canal',
+      weightLb: 10.9375,
+      color: 'Green pumpkin with a chartreuse-dipped tail',
+      positionSource: 'stale_last_known',
+    },
+  ]);
+  await signInToMap(page, account);
+  await getCatchPins(page).click();
+  await captureScreen(page, 'catch-detail-confirm-position');
+
+  await getButton(page, 'Edit').click();
+  await captureScreen(page, 'edit-catch-confirm-position');
+  await getButton(page, 'Confirm').click();
+  await pickFile(page, 'Pick photo', PHOTO_PATH);
+  await getButton(page, 'Remove photo').waitFor();
+  await addClip(page);
+  await addClip(page, PHOTO_PATH);
+  await addClip(page, { name: 'damaged.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(40_000) });
+  await getButton(page, 'Action camera').click();
+  await getButton(page, 'Files').click();
+  await captureScreen(page, 'edit-catch-media-limit', scrollTo(page.getByRole('alert')));
+
+  await saveCatch(page);
+  await page.getByText('Clip 2 didn’t upload').waitFor();
+  await page.getByText('Saved, will sync').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'catch-detail-sync-error');
+  const mediaCard = page.getByRole('region', { name: 'Action camera' });
+  await captureScreen(page, 'catch-detail-clips', scrollTo(mediaCard));
+  await getButton(page, 'Play clip 1').click();
+  await captureScreen(page, 'catch-detail-clip-player');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Play clip 2').click();
+  await captureScreen(page, 'catch-detail-clip-error');
+});

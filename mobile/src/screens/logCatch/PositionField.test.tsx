@@ -1,0 +1,161 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { GPS_TIMEOUT_MS } from '@/constants/limits';
+import { HOUR_MS, MINUTE_MS } from '@/utils/time';
+
+import {
+  BOAT_POSITION,
+  buildFix,
+  listSavedCatches,
+  restartApp,
+} from '../../../test/catchLoggingFixtures';
+import {
+  launchOnLake,
+  pressButton,
+  renderCatchLogging,
+  saveOpenDraft,
+  TEST_LAKE,
+} from '../../../test/renderCatchLogging';
+import type { TestAccount } from '../../../test/testAccount';
+
+const PIN = { lat: 34.41, lng: -86.25 };
+
+async function advanceTime({ device }: TestAccount, durationMs: number) {
+  device.clock.advanceTimeMs(durationMs);
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function dropPin() {
+  await fireEvent(await screen.findByLabelText('Pin picker'), 'change', PIN);
+}
+
+async function expectSavedCatch({ account }: TestAccount, expected: object) {
+  await waitFor(async () => expect(await listSavedCatches(account)).toMatchObject([expected]));
+}
+
+beforeEach(() =>
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  }),
+);
+afterEach(() => jest.useRealTimers());
+
+describe('a catch saved before its fix', () => {
+  async function saveWithoutFix(lastKnownFix?: ReturnType<typeof buildFix>) {
+    const app = await launchOnLake({ hasFix: false });
+    app.device.location.lastKnownFix = lastKnownFix;
+    await pressButton('Log catch');
+    await saveOpenDraft();
+    return app;
+  }
+
+  it('is stored at once', async () => {
+    await expectSavedCatch(await saveWithoutFix(), { lat: undefined, lakeId: TEST_LAKE.id });
+  });
+
+  it('takes the fix when it arrives', async () => {
+    const app = await saveWithoutFix();
+    await advanceTime(app, 5000);
+    await act(() => app.device.location.emitFix(buildFix(5000)));
+    await expectSavedCatch(app, { ...BOAT_POSITION, positionSource: 'gps' });
+  });
+
+  it('leaves the active lake when the fix is far from it', async () => {
+    const app = await saveWithoutFix();
+    await act(() => app.device.location.emitFix(buildFix(0, { lat: 26.95, lng: -80.83 })));
+    await expectSavedCatch(app, { lakeId: undefined, timeZone: 'America/New_York' });
+  });
+
+  it('asks for a pin when no position is known after 15 s', async () => {
+    await advanceTime(await saveWithoutFix(), GPS_TIMEOUT_MS);
+    expect(await screen.findByText('Your catch needs a pin')).toBeOnTheScreen();
+  });
+
+  it('takes an old last known position after 15 s and asks to check it', async () => {
+    const app = await saveWithoutFix(buildFix(-HOUR_MS));
+    await advanceTime(app, GPS_TIMEOUT_MS);
+    await screen.findByText('Check your catch’s pin');
+    await expectSavedCatch(app, { ...BOAT_POSITION, positionSource: 'stale_last_known' });
+  });
+
+  it('takes the last known position after a restart', async () => {
+    const app = await saveWithoutFix(buildFix(-MINUTE_MS));
+    await screen.unmount();
+    app.device.clock.advanceTimeMs(HOUR_MS);
+    const restartedApp = await restartApp(app);
+    await renderCatchLogging(restartedApp);
+    await expectSavedCatch(restartedApp, { ...BOAT_POSITION, positionSource: 'last_known' });
+  });
+
+  it('takes no fix from a restart an hour later', async () => {
+    const app = await saveWithoutFix();
+    await screen.unmount();
+    app.device.clock.advanceTimeMs(HOUR_MS);
+    app.device.location.lastKnownFix = buildFix(HOUR_MS);
+    const restartedApp = await restartApp(app);
+    await renderCatchLogging(restartedApp);
+    await screen.findByText('Your catch needs a pin');
+    await expectSavedCatch(restartedApp, { lat: undefined });
+  });
+});
+
+it('keeps a dropped pin when a fix arrives after it', async () => {
+  const app = await launchOnLake({ hasFix: false });
+  await pressButton('Log catch');
+  await dropPin();
+  await act(() => app.device.location.emitFix(buildFix()));
+  await saveOpenDraft();
+  await expectSavedCatch(app, { ...PIN, positionSource: 'manual' });
+});
+
+it('drops the GPS accuracy of a nudged pin', async () => {
+  const app = await launchOnLake();
+  await pressButton('Log catch');
+  await dropPin();
+  await saveOpenDraft();
+  await expectSavedCatch(app, { ...PIN, positionAccuracyM: undefined });
+});
+
+it('restores the GPS position after a stray tap on the map', async () => {
+  const app = await launchOnLake();
+  await pressButton('Log catch');
+  await dropPin();
+  await pressButton('Put the pin back');
+  await saveOpenDraft();
+  await expectSavedCatch(app, { ...BOAT_POSITION, positionSource: 'gps' });
+});
+
+it('lets the angler confirm an old last known position in the sheet', async () => {
+  const app = await launchOnLake({ hasFix: false });
+  app.device.location.lastKnownFix = buildFix(-HOUR_MS);
+  await pressButton('Log catch');
+  await screen.findByText('Finding GPS…');
+  await advanceTime(app, GPS_TIMEOUT_MS);
+  await pressButton('Confirm');
+  await saveOpenDraft();
+  await expectSavedCatch(app, { ...BOAT_POSITION, positionSource: 'manual' });
+});
+
+it.each(['Log catch', 'Quick log'])(
+  '%s shows the pin picker and saves its pin when location is denied',
+  async (buttonName) => {
+    const app = await launchOnLake({ hasFix: false });
+    app.device.location.permission = 'denied';
+    await pressButton(buttonName);
+    await screen.findByText('Drop the pin where you caught it.');
+    await saveOpenDraft();
+    await expectSavedCatch(app, { lat: TEST_LAKE.centerLat, positionSource: 'manual' });
+  },
+);
+
+it('Quick log saves before the first permission prompt is answered', async () => {
+  const app = await launchOnLake({ hasFix: false });
+  app.device.location.permission = 'undetermined';
+  const prompt = jest
+    .spyOn(app.device.location, 'requestPermission')
+    .mockReturnValue(new Promise(() => undefined));
+  await pressButton('Quick log');
+  await screen.findByText('Saved, will sync');
+  expect(prompt).toHaveBeenCalled();
+});

@@ -1,0 +1,26 @@
+import { buildCatalog } from '../../../test/builders';
+import { listLurePickerRows } from './lurePickerRows';
+
+function listLabels(query: string, recentLureIds: string[], confidenceLureIds: string[]) {
+  const rows = listLurePickerRows(buildCatalog().lures, query, recentLureIds, confidenceLureIds);
+  return rows.map((row) => (row.type === 'heading' ? row.title : row.lure.id));
+}
+
+it('lists recent lures, then confidence baits, then the rest, each once', () => {
+  expect(listLabels('', ['spinnerbait'], ['ned_rig', 'spinnerbait'])).toEqual([
+    'Recent',
+    'spinnerbait',
+    'Confidence baits',
+    'ned_rig',
+    'More lures',
+    'flipping_jig',
+  ]);
+});
+
+it('omits a recent lure that the catalog lacks', () => {
+  expect(listLabels('', ['retired_lure'], [])).not.toContain('Recent');
+});
+
+it('lists only the matches of a search', () => {
+  expect(listLabels('ned', ['spinnerbait'], [])).toEqual(['ned_rig']);
+});
