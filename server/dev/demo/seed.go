@@ -8,6 +8,7 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
@@ -15,7 +16,6 @@ import (
 	"laydown/server/internal/api"
 	"laydown/server/internal/catalog"
 	"laydown/server/internal/datasync"
-	"laydown/server/internal/requestctx"
 	"laydown/server/internal/weather"
 )
 
@@ -40,12 +40,12 @@ func Seed(ctx context.Context, pool *pgxpool.Pool, quotas datasync.Quotas, now t
 		if err != nil {
 			return fmt.Errorf("build the records of %s: %w", account.email, err)
 		}
-		session, err := upsertUser(ctx, pool, account, now)
+		userID, err := upsertUser(ctx, pool, account, now)
 		if err != nil {
 			return fmt.Errorf("create %s: %w", account.email, err)
 		}
 		for batch := range slices.Chunk(changes, pushBatchSize) {
-			if err := pushChanges(requestctx.WithSession(ctx, session), syncHandler, batch); err != nil {
+			if err := pushChanges(ctx, syncHandler, userID, batch); err != nil {
 				return fmt.Errorf("seed %s: %w", account.email, err)
 			}
 		}
@@ -54,7 +54,7 @@ func Seed(ctx context.Context, pool *pgxpool.Pool, quotas datasync.Quotas, now t
 }
 
 // upsertUser gives a Pro account a year of Pro when it is new or has expired.
-func upsertUser(ctx context.Context, pool *pgxpool.Pool, account account, now time.Time) (session requestctx.Session, err error) {
+func upsertUser(ctx context.Context, pool *pgxpool.Pool, account account, now time.Time) (userID uuid.UUID, err error) {
 	var proExpiresAt *time.Time
 	if account.isPro {
 		proExpiresAt = new(now.AddDate(1, 0, 0))
@@ -64,20 +64,20 @@ func upsertUser(ctx context.Context, pool *pgxpool.Pool, account account, now ti
 		ON CONFLICT (email) DO UPDATE
 		SET pro_expires_at = CASE WHEN users.pro_expires_at > now() THEN users.pro_expires_at ELSE $3 END
 		RETURNING id`,
-		account.email, setupTime, proExpiresAt).Scan(&session.UserID)
-	return session, err
+		account.email, setupTime, proExpiresAt).Scan(&userID)
+	return userID, err
 }
 
-func pushChanges(ctx context.Context, syncHandler *datasync.Handler, changes []api.Change) error {
-	encodedChanges, err := json.Marshal(changes)
+func pushChanges(ctx context.Context, syncHandler *datasync.Handler, userID uuid.UUID, changes []api.Change) error {
+	body, err := json.Marshal(api.PushRequest{Changes: changes})
 	if err != nil {
 		return err
 	}
-	response, err := syncHandler.PushChanges(ctx, api.PushChangesRequestObject{Body: &api.PushRequest{Changes: encodedChanges}})
+	results, err := syncHandler.ApplyPush(ctx, userID, body)
 	if err != nil {
 		return err
 	}
-	for index, result := range response.(api.PushChanges200JSONResponse).Results {
+	for index, result := range results {
 		if result.Error != nil {
 			return fmt.Errorf("change %d was rejected: %s", index, result.Error.Message)
 		}

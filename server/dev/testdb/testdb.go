@@ -29,9 +29,20 @@ func Open(t testing.TB) *pgxpool.Pool {
 // CreateEmpty returns the URL of a new database, which is dropped when the test ends.
 func CreateEmpty(t testing.TB) string {
 	t.Helper()
+	return createTemporary(t, func(databaseURL string) error { return pgadmin.CreateDatabase(t.Context(), databaseURL) })
+}
+
+// CreateCopy is like CreateEmpty, with the contents of a database that has no open connection.
+func CreateCopy(t testing.TB, sourceURL string) string {
+	t.Helper()
+	return createTemporary(t, func(databaseURL string) error { return pgadmin.CopyDatabase(t.Context(), sourceURL, databaseURL) })
+}
+
+func createTemporary(t testing.TB, createDatabase func(databaseURL string) error) string {
+	t.Helper()
 	databaseURL, err := pgadmin.NewTemporaryURL("laydown_test")
 	require.NoError(t, err)
-	require.NoError(t, pgadmin.CreateDatabase(t.Context(), databaseURL))
+	require.NoError(t, createDatabase(databaseURL))
 	t.Cleanup(func() { require.NoError(t, pgadmin.DropDatabase(context.Background(), databaseURL)) })
 	return databaseURL
 }

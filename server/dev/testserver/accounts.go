@@ -26,12 +26,13 @@ func (s *Server) CreateProUser() *Client {
 	return client
 }
 
-// UpgradeUser submits a receipt for a month of Pro.
-func (s *Server) UpgradeUser(client *Client) {
+// UpgradeUser submits a receipt for a month of Pro, and returns it.
+func (s *Server) UpgradeUser(client *Client) string {
 	s.t.Helper()
 	receipt, err := s.Issuer.IssueReceipt("pro_monthly", time.Now().AddDate(0, 1, 0))
 	require.NoError(s.t, err)
 	client.User = DecodeBody[api.User](client.SubmitReceipt(receipt), http.StatusOK)
+	return receipt
 }
 
 // DowngradeUser makes the account's subscription expire.

@@ -15,6 +15,7 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
 
 	"laydown/server/dev/disks3"
@@ -44,9 +45,13 @@ type Server struct {
 	storeConfig objectstore.Config
 }
 
-// Option changes the production defaults or replaces a dependency. Setting Pool, for example to
-// another Server's, skips the creation of a database.
+// Option changes the production defaults or replaces a dependency.
 type Option func(config *app.Config, deps *app.Dependencies)
+
+// WithPool runs the instance on an existing, migrated database.
+func WithPool(pool *pgxpool.Pool) Option {
+	return func(_ *app.Config, deps *app.Dependencies) { deps.Pool = pool }
+}
 
 // Start runs an instance on a free loopback port.
 func Start(t testing.TB, options ...Option) *Server {
@@ -56,6 +61,8 @@ func Start(t testing.TB, options ...Option) *Server {
 		"DATABASE_URL":       "unused, since the pool is handed in",
 		"SIGN_IN_CODE_KEY":   rand.Text() + rand.Text(),
 		"RECEIPT_PUBLIC_KEY": server.Issuer.EncodePublicKey(),
+		// Every test user signs in from the same address.
+		"RATE_LIMIT_SIGN_IN_PER_MINUTE": "1000",
 	}})
 	require.NoError(t, err)
 	for _, applyOption := range options {
@@ -81,6 +88,8 @@ func Start(t testing.TB, options ...Option) *Server {
 		require.NoError(t, <-runErrors)
 	})
 	t.Cleanup(server.Stop)
+	// The listener holds this request until startup has finished.
+	NewClient(t, server.URL).SendJSON(http.MethodGet, "/healthz", nil).RequireStatus(http.StatusOK)
 	return server
 }
 
@@ -100,9 +109,7 @@ func newServer(t testing.TB) *Server {
 	server.Issuer, err = receipts.OpenIssuer(t.TempDir())
 	require.NoError(t, err)
 
-	server.Mailbox, err = mailbox.Start(io.Discard)
-	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, server.Mailbox.Close()) })
+	server.Mailbox = StartMailbox(t)
 	server.Mailer, err = auth.NewSMTPMailer(server.Mailbox.Config())
 	require.NoError(t, err)
 
@@ -113,6 +120,15 @@ func newServer(t testing.TB) *Server {
 	server.ObjectStore, err = objectstore.New(server.storeConfig)
 	require.NoError(t, err)
 	return server
+}
+
+// StartMailbox runs an SMTP server until the test ends.
+func StartMailbox(t testing.TB) *mailbox.Server {
+	t.Helper()
+	inbox, err := mailbox.Start(io.Discard)
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, inbox.Close()) })
+	return inbox
 }
 
 // ExecSQL runs a statement, typically to move a timestamp into the past.

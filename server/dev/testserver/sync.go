@@ -61,7 +61,7 @@ func NewChange(record any) api.Change {
 // PushChanges returns the results of POST /sync.
 func (c *Client) PushChanges(changes ...api.Change) []api.ChangeResult {
 	c.t.Helper()
-	response := c.SendJSON(http.MethodPost, "/sync", map[string]any{"changes": changes})
+	response := c.SendJSON(http.MethodPost, "/sync", api.PushRequest{Changes: changes})
 	return DecodeBody[api.PushResponse](response, http.StatusOK).Results
 }
 

@@ -1,15 +1,25 @@
 package datasync
 
 import (
-	"bytes"
-	"encoding/json"
 	"errors"
+	"fmt"
+
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 
 	"laydown/server/internal/api"
 	"laydown/server/internal/apierror"
 )
 
-const maxPushSize = 500
+const (
+	maxPushSize = 500
+	// maxChangeBytes exceeds the largest valid lake, and bounds what decoding one change allocates.
+	maxChangeBytes = 256_000
+)
+
+// These options keep one change's text from failing the whole body. An unpaired surrogate, which a
+// JavaScript string can hold after truncation, becomes U+FFFD.
+var decodeOptions = json.JoinOptions(jsontext.AllowInvalidUTF8(true), jsontext.AllowDuplicateNames(true))
 
 // The input types shadow two kinds of field of the generated types. A required field whose zero
 // value is valid becomes a pointer, so that its absence is detected. A server-owned field becomes
@@ -60,29 +70,48 @@ type ignoredField struct{}
 // UnmarshalJSON implements json.Unmarshaler.
 func (*ignoredField) UnmarshalJSON([]byte) error { return nil }
 
-// decodeChanges decodes a JSON array of changes. An invalid element becomes a rejected change; only
-// a value that is not an array of at most maxPushSize elements is an error.
-func decodeChanges(array []byte) ([]*change, error) {
-	errInvalidArray := apierror.New(api.ErrorCodeInvalidRequest, "changes must be an array of at most %d items", maxPushSize)
+// decodeChanges decodes an api.PushRequest. An invalid element becomes a rejected change; only a
+// body without an array of at most maxPushSize changes is an error.
+func decodeChanges(body []byte) ([]*change, error) {
+	var request struct {
+		Changes *changeList `json:"changes"`
+	}
+	if err := json.Unmarshal(body, &request, decodeOptions); err != nil {
+		return nil, apierror.New(api.ErrorCodeInvalidRequest, "%.300s", err)
+	}
+	if request.Changes == nil {
+		return nil, apierror.New(api.ErrorCodeInvalidRequest, "changes is required")
+	}
+	return *request.Changes, nil
+}
 
-	decoder := json.NewDecoder(bytes.NewReader(array))
-	if token, err := decoder.Token(); err != nil || token != json.Delim('[') {
-		return nil, errInvalidArray
+type changeList []*change
+
+// UnmarshalJSONFrom implements json.UnmarshalerFrom.
+func (list *changeList) UnmarshalJSONFrom(decoder *jsontext.Decoder) error {
+	if token, err := decoder.ReadToken(); err != nil || token.Kind() != '[' {
+		return errors.New("changes must be an array")
 	}
-	var changes []*change
-	var element json.RawMessage
-	for decoder.More() {
-		if len(changes) == maxPushSize || decoder.Decode(&element) != nil {
-			return nil, errInvalidArray
+	for decoder.PeekKind() != ']' {
+		if len(*list) == maxPushSize {
+			return fmt.Errorf("changes must have at most %d items", maxPushSize)
 		}
-		changes = append(changes, decodeChange(element))
+		element, err := decoder.ReadValue()
+		if err != nil {
+			return err
+		}
+		*list = append(*list, decodeChange(element))
 	}
-	return changes, nil
+	_, err := decoder.ReadToken()
+	return err
 }
 
 func decodeChange(element []byte) *change {
+	if len(element) > maxChangeBytes {
+		return newRejectedChange(element, fmt.Errorf("a change must be at most %d bytes, got %d", maxChangeBytes, len(element)))
+	}
 	var input changeInput
-	if err := json.Unmarshal(element, &input); err != nil {
+	if err := json.Unmarshal(element, &input, decodeOptions); err != nil {
 		return newRejectedChange(element, err)
 	}
 	decoded, err := input.toChange()
@@ -97,7 +126,7 @@ func newRejectedChange(element []byte, reason error) *change {
 	var identity struct {
 		MutationID string `json:"mutationId"`
 	}
-	if err := json.Unmarshal(element, &identity); err != nil {
+	if err := json.Unmarshal(element, &identity, decodeOptions); err != nil {
 		reason = errors.New("a change must be an object with a string mutationId")
 	}
 	rejected := &change{result: api.ChangeResult{MutationID: identity.MutationID}}

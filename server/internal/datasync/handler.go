@@ -5,6 +5,7 @@ package datasync
 import (
 	"context"
 	"fmt"
+	"io"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -40,14 +41,27 @@ func NewHandler(pool *pgxpool.Pool, quotas Quotas, hooks Hooks) *Handler {
 	return &Handler{pool: pool, quotas: quotas, hooks: hooks}
 }
 
-// PushChanges implements POST /sync. The accepted changes commit together.
-func (h *Handler) PushChanges(ctx context.Context, request api.PushChangesRequestObject) (api.PushChangesResponseObject, error) {
-	changes, err := decodeChanges(request.Body.Changes)
+// PushChanges implements POST /sync.
+func (h *Handler) PushChanges(ctx context.Context, _ api.PushChangesRequestObject) (api.PushChangesResponseObject, error) {
+	body, err := io.ReadAll(requestctx.GetRequest(ctx).Body)
+	if err != nil {
+		return nil, fmt.Errorf("read the request body: %w", err)
+	}
+	results, err := h.ApplyPush(ctx, requestctx.GetUserID(ctx), body)
 	if err != nil {
 		return nil, err
 	}
-	err = database.WithUserLock(ctx, h.pool, requestctx.GetUserID(ctx), func(tx *database.UserTx) error {
-		return h.applyPush(ctx, tx, changes)
+	return api.PushChanges200JSONResponse{Results: results}, nil
+}
+
+// ApplyPush applies the JSON of an api.PushRequest. The accepted changes commit together.
+func (h *Handler) ApplyPush(ctx context.Context, userID uuid.UUID, body []byte) ([]api.ChangeResult, error) {
+	changes, err := decodeChanges(body)
+	if err != nil {
+		return nil, err
+	}
+	err = database.WithUserLock(ctx, h.pool, userID, func(tx *database.UserTx) error {
+		return h.applyChanges(ctx, tx, changes)
 	})
 	if err != nil {
 		return nil, fmt.Errorf("push %d changes: %w", len(changes), err)
@@ -57,7 +71,7 @@ func (h *Handler) PushChanges(ctx context.Context, request api.PushChangesReques
 	for i, change := range changes {
 		results[i] = change.result
 	}
-	return api.PushChanges200JSONResponse{Results: results}, nil
+	return results, nil
 }
 
 // PullChanges implements GET /sync.

@@ -9,8 +9,8 @@ import (
 	"laydown/server/internal/database"
 )
 
-// applyPush sets the result of every change that decoding accepted.
-func (h *Handler) applyPush(ctx context.Context, tx *database.UserTx, changes []*change) error {
+// applyChanges sets the result of every change that decoding accepted.
+func (h *Handler) applyChanges(ctx context.Context, tx *database.UserTx, changes []*change) error {
 	var deletedLakes, preferences, lakes, confidenceBaits, catches []*change
 	for _, c := range changes {
 		switch {

@@ -40,7 +40,7 @@ func WithRequest(ctx context.Context, request *http.Request) context.Context {
 }
 
 // GetRequest returns the HTTP request, which the generated strict interface hides. Range
-// responses and WebSocket upgrades need it.
+// responses, WebSocket upgrades and the push decoder need it.
 func GetRequest(ctx context.Context) *http.Request {
 	return ctx.Value(requestKey{}).(*http.Request)
 }
