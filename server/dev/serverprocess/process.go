@@ -45,6 +45,14 @@ func Build(ctx context.Context, entry, outputDirectory string) (string, error) {
 	return path, nil
 }
 
+// ListStandInVariables makes DevEntry use its stand-ins even if the environment names real services.
+func ListStandInVariables(dataDirectory string) []string {
+	return []string{
+		"DEV_DATA_DIRECTORY=" + dataDirectory,
+		"SMTP_HOST=", "S3_ENDPOINT=", "WEATHER_FORECAST_URL=", "WEATHER_ARCHIVE_URL=", "RECEIPT_PUBLIC_KEY=",
+	}
+}
+
 // Start runs commandLine on free loopback ports and waits until it is ready. variables, as
 // NAME=value, are added to the environment. The process is killed when ctx is done.
 func Start(ctx context.Context, commandLine, variables []string, logOutput io.Writer) (*Process, error) {

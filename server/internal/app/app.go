@@ -95,25 +95,23 @@ func New(config Config, deps Dependencies) (*App, error) {
 // Run serves requests on listener and works jobs until ctx is done, then shuts down gracefully.
 func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return httpserver.Serve(ctx, listener, a.Handler, a.logger) })
-	group.Go(func() error { return a.workJobs(ctx) })
+	if err := a.jobs.Start(ctx); err != nil {
+		return fmt.Errorf("start the job client: %w", err)
+	}
 	group.Go(func() error {
 		a.hub.Run(ctx)
 		return nil
 	})
+	a.hub.WaitUntilListening()
 	if a.metricsAddress != "" {
 		group.Go(func() error { return a.serveMetrics(ctx) })
 	}
+	group.Go(func() error { return httpserver.Serve(ctx, listener, a.Handler, a.logger) })
 	a.logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
-	return group.Wait()
-}
 
-func (a *App) workJobs(ctx context.Context) error {
-	if err := a.jobs.Start(ctx); err != nil && ctx.Err() == nil {
-		return fmt.Errorf("start the job client: %w", err)
-	}
+	err := group.Wait()
 	<-a.jobs.Stopped()
-	return nil
+	return err
 }
 
 func (a *App) serveMetrics(ctx context.Context) error {

@@ -36,13 +36,7 @@ type handlers struct {
 	*weatherHandler
 	healthHandler
 	planHandlers
-	unwiredRoutes
 }
-
-type (
-	unwiredRoutes    struct{ unwiredInterface }
-	unwiredInterface struct{ api.StrictServerInterface }
-)
 
 func newHandlers(config Config, deps Dependencies, jobs *river.Client[pgx.Tx], eventStream *events.Handler) (api.StrictServerInterface, error) {
 	plans, err := newPlanHandlers(deps)

@@ -31,6 +31,7 @@ type subscription chan struct{}
 type Hub struct {
 	connConfig *pgx.ConnConfig
 	logger     *slog.Logger
+	listening  chan struct{}
 	stopped    chan struct{}
 
 	mutex                 sync.Mutex
@@ -42,6 +43,7 @@ func NewHub(pool *pgxpool.Pool, logger *slog.Logger) *Hub {
 	return &Hub{
 		connConfig:            pool.Config().ConnConfig,
 		logger:                logger,
+		listening:             make(chan struct{}),
 		stopped:               make(chan struct{}),
 		subscriptionsByUserID: map[string][]subscription{},
 	}
@@ -50,14 +52,23 @@ func NewHub(pool *pgxpool.Pool, logger *slog.Logger) *Hub {
 // Run listens, reconnecting as needed, until ctx is done. Open WebSockets then close.
 func (h *Hub) Run(ctx context.Context) {
 	defer close(h.stopped)
+	onListening := sync.OnceFunc(func() { close(h.listening) })
 	for {
-		err := h.relayNotifications(ctx)
+		err := h.relayNotifications(ctx, onListening)
 		select {
 		case <-ctx.Done():
 			return
 		case <-time.After(reconnectDelay):
 			h.logger.WarnContext(ctx, "reconnecting the change listener", "error", err)
 		}
+	}
+}
+
+// WaitUntilListening blocks until Run first listens or returns.
+func (h *Hub) WaitUntilListening() {
+	select {
+	case <-h.listening:
+	case <-h.stopped:
 	}
 }
 
@@ -72,7 +83,7 @@ func (h *Hub) CountSubscriptions() int {
 	return count
 }
 
-func (h *Hub) relayNotifications(ctx context.Context) error {
+func (h *Hub) relayNotifications(ctx context.Context, onListening func()) error {
 	conn, err := pgx.ConnectConfig(ctx, h.connConfig)
 	if err != nil {
 		return err
@@ -83,6 +94,7 @@ func (h *Hub) relayNotifications(ctx context.Context) error {
 	}
 	// PostgreSQL does not replay the notifications sent while the listener was disconnected.
 	h.notifySubscribers(database.AllUsersPayload)
+	onListening()
 	for {
 		notification, err := conn.WaitForNotification(ctx)
 		if err != nil {

@@ -26,7 +26,7 @@ func controlAccess(config Config, authenticator *auth.Authenticator) func(http.H
 		handlerByAccess := map[accessLevel]http.Handler{
 			accessUser:   requireSession(authenticator, limitByUser(next)),
 			accessSignIn: limitByClientIP(next),
-			accessProbe:  next,
+			accessOpen:   next,
 		}
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 			handlerByAccess[getRoutePolicy(r).access].ServeHTTP(w, r)

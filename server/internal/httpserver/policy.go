@@ -22,8 +22,8 @@ const (
 	accessUser accessLevel = iota
 	// accessSignIn is public and rate-limited per client IP.
 	accessSignIn
-	// accessProbe is public and unlimited, for load balancers.
-	accessProbe
+	// accessOpen is public and has no rate limit.
+	accessOpen
 )
 
 // routePolicy holds a route's limits. A zero field selects the default.
@@ -35,8 +35,9 @@ type routePolicy struct {
 
 // policyByRoute lists the exceptions, so a new route requires a token unless it is added here.
 var policyByRoute = map[string]routePolicy{
-	"GET /healthz":       {access: accessProbe},
-	"GET /readyz":        {access: accessProbe, timeout: 2 * time.Second},
+	unmatchedRoute:       {access: accessOpen},
+	"GET /healthz":       {access: accessOpen},
+	"GET /readyz":        {access: accessOpen, timeout: 2 * time.Second},
 	"POST /auth/request": {access: accessSignIn},
 	"POST /auth/verify":  {access: accessSignIn},
 
