@@ -31,9 +31,9 @@ func newFreeFixture(t testing.TB, options ...testserver.Option) fixture {
 	return fixture{client, server, lake, time.Now().In(location)}
 }
 
-func newProFixture(t testing.TB) fixture {
+func newProFixture(t testing.TB, options ...testserver.Option) fixture {
 	t.Helper()
-	f := newFreeFixture(t)
+	f := newFreeFixture(t, options...)
 	f.server.UpgradeUser(f.Client)
 	return f
 }
