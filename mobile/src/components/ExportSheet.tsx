@@ -52,7 +52,7 @@ export function ExportSheet({ isVisible, onClose, onImport }: ExportSheetProps):
         <ListRow
           icon="grid-outline"
           label="Export spreadsheet (CSV)"
-          description="Every catch, with its notes, weather and exact spot"
+          description="Every catch, with weather and exact spots"
           onPress={() => startExport('csv')}
         />
         <ListRow

@@ -122,21 +122,32 @@ export async function findTripCull(reader: SqlReader, catchId: string): Promise<
   return findCull(heaviestBass, catchId);
 }
 
-/** Counts the trips with a catch that matches `filter`. Other catches still hold a trip together. */
-export async function countTrips(reader: SqlReader, filter: CatchFilter): Promise<number> {
+/** One row per lake: 10,000 separate rows, or a window function over them, take far longer. */
+async function listCatchTimesByLake(
+  reader: SqlReader,
+  filter: CatchFilter,
+): Promise<Map<string | null, number[]>> {
   const { sql, parameters } = buildCatchFilterSql(filter);
-  const row = await reader.getFirstRow<{ trip_count: number }>(
-    `WITH gaps AS (
-       SELECT lake_id, caught_at_ms, ${sql} AS is_match,
-         caught_at_ms - lag(caught_at_ms) OVER (PARTITION BY lake_id ORDER BY caught_at_ms) AS gap_ms
-       FROM catches WHERE deleted_at_ms IS NULL
-     ), numbered AS (
-       SELECT is_match,
-         sum(gap_ms IS NULL OR gap_ms >= ${TRIP_GAP_MS}) OVER (ORDER BY lake_id, caught_at_ms) AS trip_number
-       FROM gaps
-     )
-     SELECT count(DISTINCT trip_number) AS trip_count FROM numbered WHERE is_match`,
+  const rows = await reader.getRows<{ lake_id: string | null; times_json: string }>(
+    `SELECT lake_id, json_group_array(caught_at_ms) AS times_json FROM catches
+     WHERE ${sql} GROUP BY lake_id`,
     parameters,
   );
-  return row?.trip_count ?? 0;
+  return new Map(rows.map((row) => [row.lake_id, JSON.parse(row.times_json) as number[]]));
+}
+
+/** Counts the trips with a catch that matches `filter`. Other catches still hold a trip together. */
+export async function countTrips(reader: SqlReader, filter: CatchFilter): Promise<number> {
+  const timesByLake = await listCatchTimesByLake(reader, { lakeId: filter.lakeId });
+  const matchingTimesByLake = await listCatchTimesByLake(reader, filter);
+  const matchingTrips = [...timesByLake].flatMap(([lakeId, timesMs]) => {
+    const matchingTimesMs = new Set(matchingTimesByLake.get(lakeId));
+    const members = timesMs
+      .sort((first, second) => first - second)
+      .map((caughtAtMs) => ({ lakeId, caughtAtMs }));
+    return groupIntoTrips(members).filter((trip) =>
+      trip.some(({ caughtAtMs }) => matchingTimesMs.has(caughtAtMs)),
+    );
+  });
+  return matchingTrips.length;
 }

@@ -11,6 +11,7 @@ const MAX_WORD_COUNT = 8;
 
 /** One word of a search, with the stored values whose names it matches. */
 export interface SearchWord {
+  /** Lowercase in ASCII letters only, like the result of SQLite's lower(). */
   text: string;
   lakeIds: string[];
   lureIds: string[];
@@ -33,14 +34,17 @@ function listMatchingValues<Value extends string>(
 export function parseSearch(query: string, lakes: LakeInput[], lures: Lure[]): SearchWord[] {
   // A catch matches by the technique that it records, not by those that its lure allows.
   const namedLures = lures.map((lure) => ({ ...lure, retrieves: [], techniques: [] }));
-  const words: string[] = query.toLowerCase().match(/[^\s,]+/g) ?? [];
-  return words.slice(0, MAX_WORD_COUNT).map((text) => ({
-    text,
-    lakeIds: lakes.filter(({ name }) => name.toLowerCase().includes(text)).map(({ id }) => id),
-    lureIds: /[a-z\d]/.test(text) ? searchLures(namedLures, text).map(({ id }) => id) : [],
-    species: text === 'bass' ? Object.keys(BASS_SPECIES_LABELS) : [normalizeSpecies(text)],
-    seasons: listMatchingValues(SEASON_LABELS, text),
-    structureTags: listMatchingValues(STRUCTURE_LABELS, text),
-    month: parseMonthName(text),
-  }));
+  const typedWords: string[] = query.match(/[^\s,]+/g) ?? [];
+  return typedWords.slice(0, MAX_WORD_COUNT).map((typedWord) => {
+    const word = typedWord.toLowerCase();
+    return {
+      text: typedWord.replace(/[A-Z]/g, (letter) => letter.toLowerCase()),
+      lakeIds: lakes.filter(({ name }) => name.toLowerCase().includes(word)).map(({ id }) => id),
+      lureIds: /[a-z\d]/.test(word) ? searchLures(namedLures, word).map(({ id }) => id) : [],
+      species: word === 'bass' ? Object.keys(BASS_SPECIES_LABELS) : [normalizeSpecies(word)],
+      seasons: listMatchingValues(SEASON_LABELS, word),
+      structureTags: listMatchingValues(STRUCTURE_LABELS, word),
+      month: parseMonthName(word),
+    };
+  });
 }

@@ -75,7 +75,7 @@ export function TripLuresCard({ records, plan }: TripLuresCardProps): ReactEleme
       title={plan ? 'Plan and results' : 'What caught fish'}
       subtitle={
         plan
-          ? `The plan’s lures caught ${plannedCount} of your ${records.length} fish`
+          ? `${plannedCount} of ${records.length} fish on plan lures`
           : 'You had no plan for this day'
       }
     >

@@ -1,3 +1,5 @@
+const MAX_FRACTION_DIGITS = 10;
+const MAX_QUOTED_LENGTH = 40;
 const NON_PRINTABLE_ASCII_PATTERN = /[^ -~]/;
 // PostgreSQL rejects NUL in text. Tabs and line feeds are kept.
 const CONTROL_CHARACTER_PATTERN = /[\0-\x08\x0B-\x1F\x7F\uFEFF]/g;
@@ -43,10 +45,13 @@ export function isMissingValue(cell: string): boolean {
 
 /** Rewrites a spreadsheet's scientific notation, such as `8.75E-01`, as a plain decimal. */
 export function expandExponent(cell: string): string {
-  return /^-?\d+(?:[.,]\d+)?e[+-]?\d+$/i.test(cell) ? String(Number(cell.replace(',', '.'))) : cell;
+  return /^-?\d+(?:[.,]\d+)?e[+-]?\d+$/i.test(cell)
+    ? Number(cell.replace(',', '.'))
+        .toFixed(MAX_FRACTION_DIGITS)
+        .replace(/\.?0+$/, '')
+    : cell;
 }
 
 export function quoteCell(cell: string): string {
-  const maxLength = 40;
-  return cell.length > maxLength ? `“${cell.slice(0, maxLength)}…”` : `“${cell}”`;
+  return cell.length > MAX_QUOTED_LENGTH ? `“${cell.slice(0, MAX_QUOTED_LENGTH)}…”` : `“${cell}”`;
 }

@@ -6,6 +6,7 @@ import type { Coordinates } from '@/types/geo';
 import type { LakeInput, StoredCatch } from '@/types/records';
 
 import { getLakeCenter } from '../geo';
+import { memoize } from '../memoize';
 import { getSpeciesLabel, isBass } from '../species';
 import { formatInZone, getLocalDate } from '../time';
 import {
@@ -20,9 +21,12 @@ import {
 import { describeSky, getCompassPoint, PRESSURE_TREND_LABELS } from '../weather';
 import { FORMULA_PATTERN } from './cells';
 import { POSITION_SOURCE_LABELS } from './labels';
+import { type MeasuredField, MEASUREMENTS } from './measurements';
 
-/** Two digits more than a stored measurement has, so that a converted one imports unchanged. */
-const FRACTION_DIGITS = 8;
+/** Enough for any typed measurement. */
+const SHORT_FRACTION_DIGITS = 4;
+/** Two more than a stored measurement has, so that a converted one imports unchanged. */
+const EXACT_FRACTION_DIGITS = 8;
 /** Without it, Excel reads a CSV file in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -34,6 +38,30 @@ export interface ExportContext {
 
 type Cell = string | number | undefined;
 type ExportColumn = [header: string, getCell: (record: StoredCatch) => Cell];
+
+const MEASUREMENT_SOURCES = {
+  weight: { property: 'weightLb', quantity: 'weight', convert: convertWeight },
+  length: { property: 'lengthIn', quantity: 'length', convert: convertLength },
+  depth: { property: 'depthFt', quantity: 'depth', convert: convertDepth },
+  waterTemp: { property: 'waterTempC', quantity: 'temperature', convert: convertTemperature },
+} as const;
+
+/** Writes a typed 2.5 kg as 2.5, and more digits only where the import would otherwise differ. */
+function createMeasurementColumn(field: MeasuredField, units: Units): ExportColumn {
+  const { label, parse } = MEASUREMENTS[field];
+  const { property, quantity, convert } = MEASUREMENT_SOURCES[field];
+  const unit = UNIT_SYMBOLS[units][quantity];
+  const convertStored = memoize((storedValue: number) => {
+    const value = convert(storedValue, units);
+    const reimported = parse(value.toFixed(SHORT_FRACTION_DIGITS), unit);
+    const isExact = reimported.isValid && reimported.value === storedValue;
+    return Number(value.toFixed(isExact ? SHORT_FRACTION_DIGITS : EXACT_FRACTION_DIGITS));
+  });
+  return [
+    `${label} (${unit})`,
+    (record) => (record[property] === undefined ? undefined : convertStored(record[property])),
+  ];
+}
 
 function createWeatherColumns(units: Units): ExportColumn[] {
   const symbols = UNIT_SYMBOLS[units];
@@ -57,11 +85,8 @@ function createWeatherColumns(units: Units): ExportColumn[] {
 }
 
 function createColumns({ lakes, lures, units }: ExportContext): ExportColumn[] {
-  const symbols = UNIT_SYMBOLS[units];
   const lakesById = new Map(lakes.map((lake) => [lake.id, lake]));
   const lureNamesById = new Map(lures.map(({ id, name }) => [id, name]));
-  const convertValue = (value: number | undefined, convert: typeof convertWeight): Cell =>
-    value === undefined ? undefined : Number(convert(value, units).toFixed(FRACTION_DIGITS));
   // A catch without coordinates stores its lake's center, which is not exported as its pin.
   const getPin = (record: StoredCatch): Partial<Coordinates> =>
     record.positionSource === 'lake_center' ? {} : record;
@@ -74,16 +99,13 @@ function createColumns({ lakes, lures, units }: ExportContext): ExportColumn[] {
     ['Time', ({ caughtAt, timeZone }) => formatInZone(caughtAt, timeZone, 'HH:mm:ss')],
     ['Lake', ({ lakeId = '' }) => lakesById.get(lakeId)?.name],
     ['Species', ({ species }) => (isBass(species) ? getSpeciesLabel(species) : species)],
-    [`Weight (${symbols.weight})`, ({ weightLb }) => convertValue(weightLb, convertWeight)],
-    [`Length (${symbols.length})`, ({ lengthIn }) => convertValue(lengthIn, convertLength)],
+    createMeasurementColumn('weight', units),
+    createMeasurementColumn('length', units),
     ['Lure', ({ lureId }) => lureNamesById.get(lureId) ?? lureId],
     ['Color', ({ color }) => color],
     ['Technique', ({ technique }) => technique],
-    [
-      `Water Temp (${symbols.temperature})`,
-      ({ waterTempC }) => convertValue(waterTempC, convertTemperature),
-    ],
-    [`Depth (${symbols.depth})`, ({ depthFt }) => convertValue(depthFt, convertDepth)],
+    createMeasurementColumn('waterTemp', units),
+    createMeasurementColumn('depth', units),
     ['Structure', ({ structureTag }) => structureTag && STRUCTURE_LABELS[structureTag]],
     ['Notes', ({ notes }) => notes],
     ['Season', ({ season }) => SEASON_LABELS[season]],

@@ -7,7 +7,7 @@ import type { Coordinates } from '@/types/geo';
 
 import { forEachInBatches } from '../eventLoop';
 import { memoize } from '../memoize';
-import { quoteCell, RowError } from './cells';
+import { expandExponent, foldCell, quoteCell, RowError } from './cells';
 import type { Columns } from './columns';
 import { findLabeledValue, POSITION_SOURCE_LABELS } from './labels';
 import { getMeasurementText, type MeasuredField, MEASUREMENTS } from './measurements';
@@ -62,11 +62,13 @@ export interface ParseOptions {
   nowMs: number;
 }
 
-function assertWellFormed(row: TableRow, { columns, columnCount }: Table): void {
+function assertWellFormed(row: TableRow, { columns, columnCount, minCellCount }: Table): void {
   if (row.hasUnclosedQuote) {
     throw new RowError('A quotation mark is out of place, and may hide the rows after it.');
   }
-  if (row.cells.slice(columnCount).some((cell) => cell.trim() !== '')) {
+  // An extra empty cell also means shifted values, unless every row ends with one.
+  const hasExtraValue = row.cells.slice(columnCount).some((cell) => cell.trim() !== '');
+  if (hasExtraValue || row.cells.length > Math.max(columnCount, minCellCount)) {
     throw new RowError('There are more values than columns. Put quotes around text with commas.');
   }
   if (row.cells.some((cell) => cell.includes(REPLACEMENT_CHARACTER))) {
@@ -97,8 +99,8 @@ function createMeasurementReader(
 }
 
 function readQuantity(row: TableRow, columns: Columns): number {
-  const cell = getCell(row, columns.quantity);
-  const quantity = cell === '' ? 1 : Number(cell.replace(/[.,]0{1,2}$/, ''));
+  const cell = expandExponent(foldCell(getCell(row, columns.quantity)));
+  const quantity = cell === '' ? 1 : Number(/^(\d+)(?:[.,]0{1,2})?$/.exec(cell)?.[1]);
   if (!Number.isInteger(quantity) || quantity < 1 || quantity > MAX_QUANTITY) {
     throw new RowError(`Quantity ${quoteCell(cell)}: Enter a number from 1 to ${MAX_QUANTITY}.`);
   }

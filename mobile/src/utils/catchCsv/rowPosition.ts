@@ -43,10 +43,16 @@ function readCoordinatePair(cell: string): Coordinates | undefined {
   return position;
 }
 
+/** A column named Location holds a lake's name in some files and coordinates in others. */
+export function readLocationPair(row: TableRow, { lake }: Columns): Coordinates | undefined {
+  return lake?.name === 'location' ? parseCoordinatePair(getCell(row, lake)) : undefined;
+}
+
 /** Returns undefined for a row without coordinates, and for 0, 0, which logs write for no fix. */
 export function readPosition(row: TableRow, columns: Columns): Coordinates | undefined {
   const position =
     readCoordinateColumns(row, columns.latitude, columns.longitude) ??
-    readCoordinatePair(getCell(row, columns.coordinates));
+    readCoordinatePair(getCell(row, columns.coordinates)) ??
+    readLocationPair(row, columns);
   return position?.lat === 0 && position.lng === 0 ? undefined : position;
 }

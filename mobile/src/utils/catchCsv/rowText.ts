@@ -9,6 +9,7 @@ import { DEFAULT_SPECIES, isBass, normalizeSpecies } from '../species';
 import { cleanCell, foldCell, removeControlCharacters, RowError, unescapeFormula } from './cells';
 import type { Columns } from './columns';
 import { findLabeledValue } from './labels';
+import { readLocationPair } from './rowPosition';
 import { getCell, type TableRow } from './table';
 
 export type LureNames = Pick<Lure, 'id' | 'name' | 'aliases'>;
@@ -59,7 +60,7 @@ function readExportedText(row: TableRow, columns: Columns): FreeText {
 }
 
 function readForeignText(row: TableRow, columns: Columns): FreeText {
-  const lakeCell = getCell(row, columns.lake);
+  const lakeCell = readLocationPair(row, columns) ? '' : getCell(row, columns.lake);
   const isSpotColumn = columns.lake?.name === 'fishingspot';
   const color = getCell(row, columns.color) || findBracketedColor(getCell(row, columns.lure));
   return {

@@ -7,6 +7,7 @@ import { getCell, type TableRow } from './table';
 import {
   convertFileTimeToMs,
   type FileZone,
+  isTimeRange,
   parseApproximateTime,
   parseClockTime,
   parseZone,
@@ -68,7 +69,7 @@ export function createTimeReader(
     const timeParts = splitDateTime(timeCell);
     const timeText =
       timeCell === '' ? dateParts.timeText : timeParts.timeText || timeParts.dateText;
-    const clockTime = parseClockTime(timeText);
+    const clockTime = isTimeRange(timeCell) ? undefined : parseClockTime(timeText);
     const timeOfDay = clockTime ?? parseApproximateTime(timeText);
     const inlineZoneText = clockTime?.zoneText ?? '';
     if (!timeOfDay || (inlineZoneText !== '' && !readZone(inlineZoneText))) {

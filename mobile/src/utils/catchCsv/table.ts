@@ -12,6 +12,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** Title rows above the header may fill this many rows and characters. */
 const HEADER_SEARCH_ROW_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 20_000;
+/** Workbooks and UTF-16 files have a NUL among their first bytes. */
+const BINARY_START_PATTERN = /^[^\0]{0,15}\0/;
 const NON_DATA_ROW_PATTERN = /^(?:(?:grand |sub)?totals?\b|sum\b|average\b|avg\b|```)/i;
 
 export const SAVE_AS_UTF8_HINT = 'In your spreadsheet, choose Save As, then “CSV UTF-8”.';
@@ -30,6 +32,8 @@ export interface TableRow {
 export interface Table {
   columns: Columns;
   columnCount: number;
+  /** The number of cells in the shortest row. */
+  minCellCount: number;
   rows: TableRow[];
 }
 
@@ -74,15 +78,13 @@ function findHeader(text: string): Header | undefined {
     .sort((first, second) => countFields(second) - countFields(first))[0];
 }
 
-function explainMissingHeader(text: string): string {
+function assertCsvText(text: string): void {
   if (text === '') {
-    return 'This file is empty. Export it again and pick the new file.';
+    throw new FileRefusal('This file is empty. Export it again and pick the new file.');
   }
-  // Workbooks and UTF-16 files contain NUL bytes; UTF-8 text does not.
-  if (text.includes('\0')) {
-    return `This file isn’t CSV text in UTF-8. ${SAVE_AS_UTF8_HINT}`;
+  if (BINARY_START_PATTERN.test(text)) {
+    throw new FileRefusal(`This file isn’t CSV text in UTF-8. ${SAVE_AS_UTF8_HINT}`);
   }
-  return 'No row of column names was found. Add one with Date and at least one more, such as Species or Weight.';
 }
 
 function readRowsBelowHeader(text: string, header: Header): TableRow[] {
@@ -142,9 +144,12 @@ function isDataRow(row: TableRow, header: Header): boolean {
 /** Splits a CSV file into named columns and data rows. Throws FileRefusal. */
 export function readTable(fileText: string): Table {
   const text = fileText.replace(/\r\n?/g, '\n').trimEnd();
+  assertCsvText(text);
   const header = findHeader(text);
   if (!header) {
-    throw new FileRefusal(explainMissingHeader(text));
+    throw new FileRefusal(
+      'No row of column names was found. Add one with Date and at least one more, such as Species or Weight.',
+    );
   }
   const rows = readRowsBelowHeader(text, header).filter((row) => isDataRow(row, header));
   const columnsWithUnits = rows[0] && applyUnitsRow(header.columns, rows[0]);
@@ -155,6 +160,7 @@ export function readTable(fileText: string): Table {
   return {
     columns: columnsWithUnits ?? header.columns,
     columnCount: header.cells.length,
+    minCellCount: dataRows.reduce((min, { cells }) => Math.min(min, cells.length), Infinity),
     rows: dataRows,
   };
 }

@@ -47,14 +47,20 @@ const ZONE_ABBREVIATIONS: [RegExp, string][] = [
 const DAY_FRACTION_PATTERN = /^0[.,]\d+$/;
 const CLOCK_PATTERN =
   /^(\d{1,2})(?:[:.h]?(\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)?)?(?!\d) ?(?:([ap])(?:\.?m\b\.?|$))? ?(.*)$/;
+const TIME_RANGE_PATTERN = /^\d+(?:[:.]\d+)? ?(?:[ap]\.?m\.?)? ?-[^-]*$/;
 const OFFSET_PATTERN = /^(?:utc|gmt)? ?([+-])(0?\d|1[0-4])(?::?([0-5]\d))?$/;
+
+/** Without seconds or a date, `06:00-09:00` is a span and not a time with a UTC offset. */
+export function isTimeRange(cell: string): boolean {
+  return TIME_RANGE_PATTERN.test(foldCell(cell));
+}
 
 export function parseApproximateTime(timeText: string): TimeOfDay | undefined {
   const hour = APPROXIMATE_HOURS.get(timeText);
   return hour === undefined ? undefined : { hour, minute: 0, second: 0 };
 }
 
-/** Reads lowercase `06:42`, `6:42:10 am`, `0642`, `6pm`, `06:42-05:00` or a fraction of a day. */
+/** Reads lowercase `06:42`, `6:42:10 am`, `0642`, `6pm`, `06:42:00-05:00` or a fraction of a day. */
 export function parseClockTime(timeText: string): (TimeOfDay & { zoneText: string }) | undefined {
   if (DAY_FRACTION_PATTERN.test(timeText)) {
     // A spreadsheet prints too few digits to fix the second.
