@@ -4,7 +4,7 @@ import type { CatchRecord } from '@/types/records';
 import { BEST_FIVE_COUNT, type Cull, findCull } from '@/utils/bestFive';
 import { BASS_SPECIES_LABELS } from '@/utils/species';
 import { getLocalDate, toTimeMs } from '@/utils/time';
-import { TRIP_GAP_MS } from '@/utils/trips';
+import { groupIntoTrips, TRIP_GAP_MS } from '@/utils/trips';
 
 import { buildCatchFilterSql, type SqlCondition } from './catchFilterSql';
 import { listCatchRecords } from './catchRecords';
