@@ -96,7 +96,7 @@ func (p *planner) buildNoBitesAdjustment(current conditions, primary, pivot patt
 		}
 	})[0]
 	return p.buildAdjustment(api.AdjustmentTriggerNoBites, current, chosen,
-		"They are less active than the weather suggests, so show them something new and take your time.")
+		"Bass are less active than the weather suggests, so show them something new and take your time.")
 }
 
 func (p *planner) buildAdjustment(trigger api.AdjustmentTrigger, changed conditions, chosen pattern, reason string) api.Adjustment {

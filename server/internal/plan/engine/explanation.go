@@ -112,7 +112,7 @@ func (p *planner) explainPivot(current conditions, primary, pivot pattern) strin
 	case contrastSlower:
 		return fmt.Sprintf("If bass won’t chase in %s water, slow down and pick apart the %s.", waterTemp, spot)
 	case contrastFaster:
-		return fmt.Sprintf("If a slow bait is ignored in %s water, make them react around the %s.", waterTemp, spot)
+		return fmt.Sprintf("If bass ignore a slow bait in %s water, make them react around the %s.", waterTemp, spot)
 	case contrastDeeper:
 		return fmt.Sprintf("In %s water some bass stay deeper, around the %s.", waterTemp, spot)
 	default:

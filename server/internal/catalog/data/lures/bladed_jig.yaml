@@ -4,7 +4,7 @@ category: bladed
 summary: >-
   A jig with a flat blade that thumps and hunts. The standard search bait over submerged grass.
 appeal: >-
-  Its hard vibration covers water fast and draws reaction strikes from big fish.
+  A bladed jig’s hard vibration covers water fast and draws reaction strikes from big fish.
 aliases:
   - chatterbait
   - chatter bait

@@ -4,7 +4,7 @@ category: topwater
 summary: >-
   A squeaking surface blade that covers shallow water quickly and draws big strikes.
 appeal: >-
-  It churns over shallow cover quickly and calls up the most aggressive fish on the bank.
+  A buzzbait churns over shallow cover quickly and calls up the most aggressive fish on the bank.
 aliases:
   - buzz bait
   - buzzer

@@ -4,7 +4,7 @@ category: crankbait
 summary: >-
   A long-billed diver that reaches offshore schools and gets them competing.
 appeal: >-
-  It reaches an offshore school at speed, and one hooked fish often fires up the rest.
+  A deep crankbait reaches an offshore school at speed, and one hooked fish often fires up the rest.
 aliases:
   - deep diver
   - deep crank

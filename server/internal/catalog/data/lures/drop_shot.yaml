@@ -4,7 +4,7 @@ category: finesse
 summary: >-
   A small bait tied above the sinker, so it hovers at eye level for as long as you like.
 appeal: >-
-  It holds a small bait at eye level for as long as a bass needs to decide.
+  A drop shot holds a small bait at eye level for as long as a bass needs to decide.
 aliases:
   - dropshot
   - drop-shot

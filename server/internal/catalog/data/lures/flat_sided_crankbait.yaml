@@ -4,7 +4,7 @@ category: crankbait
 summary: >-
   A thin, quiet crankbait with the tight wiggle that cold bass prefer.
 appeal: >-
-  Its tight, quiet wiggle matches how baitfish swim in cold water.
+  A flat-sided crankbait’s tight, quiet wiggle matches how baitfish swim in cold water.
 aliases:
   - flat side
   - flatside

@@ -4,7 +4,7 @@ category: metal
 summary: >-
   A broad spoon that rocks down like a dying gizzard shad, for offshore schools.
 appeal: >-
-  Its wide, flashing fall tempts the biggest bass in a school that has seen every crankbait.
+  A flutter spoon’s wide, flashing fall tempts the biggest bass in a school that has seen every crankbait.
 aliases:
   - flutter
   - big spoon

@@ -4,7 +4,7 @@ category: topwater
 summary: >-
   A soft, weedless floater that crosses mats and pads where nothing else can go.
 appeal: >-
-  It rides over the thickest cover without fouling, right above bass that live in the shade.
+  A hollow-body frog rides over the thickest cover without fouling, right above bass that live in the shade.
 aliases:
   - frog
   - hollow frog

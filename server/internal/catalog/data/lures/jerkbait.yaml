@@ -4,7 +4,7 @@ category: jerkbait
 summary: >-
   A suspending minnow that darts, then hangs in place. The standard for cool, clear water.
 appeal: >-
-  It darts like a failing baitfish, then hangs still long enough for a bass to rise to it.
+  A jerkbait darts like a failing baitfish, then hangs still long enough for a bass to rise to it.
 aliases:
   - jerk bait
   - hard jerkbait

@@ -4,7 +4,7 @@ category: metal
 summary: >-
   A slab of metal that drops straight to deep bass gathered under bait.
 appeal: >-
-  It gets to a deep school in seconds and flashes like a shad falling out of the ball.
+  A jigging spoon gets to a deep school in seconds and flashes like a shad falling out of the ball.
 aliases:
   - spoon
   - jig spoon

@@ -4,7 +4,7 @@ category: swimbait
 summary: >-
   A slim plastic on a light head, shaken above bass that suspend in open water.
 appeal: >-
-  It hovers just above suspended bass, where bottom baits pass underneath them.
+  A jighead minnow hovers just above suspended bass, where bottom baits pass underneath them.
 aliases:
   - damiki rig
   - damiki

@@ -4,7 +4,7 @@ category: crankbait
 summary: >-
   A sinking, rattling shad shape that casts a long way and tears free of grass.
 appeal: >-
-  It covers a flat quickly, and its sudden rattle makes even cool-water bass react.
+  A lipless crankbait covers a flat quickly, and its sudden rattle makes even cool-water bass react.
 aliases:
   - lipless
   - lipless crank

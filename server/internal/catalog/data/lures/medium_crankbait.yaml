@@ -4,7 +4,7 @@ category: crankbait
 summary: >-
   A diver for the band between the bank and the offshore drops, where bass stage in spring and fall.
 appeal: >-
-  It digs along the first drop off the bank and finds groups of bass quickly.
+  A medium crankbait digs along the first drop off the bank and finds groups of bass quickly.
 aliases:
   - crankbait
   - crank

@@ -4,7 +4,7 @@ category: finesse
 summary: >-
   A stub of buoyant plastic on a light mushroom head. It gets bites when little else does.
 appeal: >-
-  It is so small and unthreatening that bass eat it even when they are not feeding.
+  A Ned rig is so small and unthreatening that bass eat it even when they are not feeding.
 aliases:
   - ned
   - nedrig

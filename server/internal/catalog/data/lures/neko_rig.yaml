@@ -4,7 +4,7 @@ category: finesse
 summary: >-
   A wacky-hooked worm with a nail weight in its nose, so it pecks along the bottom.
 appeal: >-
-  It stands on its nose and pecks like a feeding baitfish, a look that pressured bass still trust.
+  A Neko rig stands on its nose and pecks like a feeding baitfish, a look that pressured bass still trust.
 aliases:
   - neko
   - neko worm

@@ -4,7 +4,7 @@ category: swimbait
 summary: >-
   A soft baitfish with a kicking tail that can be counted down to any depth.
 appeal: >-
-  It looks and swims like the real forage, at whatever depth you count it down to.
+  A paddle-tail swimbait looks and swims like the real forage, at whatever depth you count it down to.
 aliases:
   - swimbait
   - swim bait

@@ -4,7 +4,7 @@ category: topwater
 summary: >-
   A cupped face that spits and chugs while staying beside one small target.
 appeal: >-
-  It makes a fuss without leaving the spot, which provokes bass that will not chase.
+  A popper makes a fuss without leaving the spot, which provokes bass that will not chase.
 aliases:
   - pop-r
   - pop r

@@ -4,7 +4,7 @@ category: jerkbait
 summary: >-
   A weightless, weedless minnow that darts and dies just under the surface.
 appeal: >-
-  It darts and sinks like a stunned baitfish, with no noise to put off a wary bass.
+  A soft jerkbait darts and sinks like a stunned baitfish, with no noise to put off a wary bass.
 aliases:
   - fluke
   - super fluke

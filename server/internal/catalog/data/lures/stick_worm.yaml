@@ -4,7 +4,7 @@ category: soft_plastic
 summary: >-
   A plain, heavy worm that shimmies as it sinks. Hard to beat for shallow, wary bass.
 appeal: >-
-  Its slow, shimmying fall gets bites from shallow bass that refuse everything else.
+  A stick worm’s slow, shimmying fall gets bites from shallow bass that refuse everything else.
 aliases:
   - senko
   - wacky

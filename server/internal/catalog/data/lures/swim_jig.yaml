@@ -4,7 +4,7 @@ category: jig
 summary: >-
   A pointed head that slips through grass and wood with a quiet, natural swimming action.
 appeal: >-
-  It swims cleanly through cover that fouls other moving baits, and passes for a bluegill or a shad.
+  A swim jig swims cleanly through cover that fouls other moving baits, and passes for a bluegill or a shad.
 aliases:
   - swimjig
   - swimming jig

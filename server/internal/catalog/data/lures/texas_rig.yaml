@@ -4,7 +4,7 @@ category: soft_plastic
 summary: >-
   A weedless worm, craw or creature behind a bullet weight. It goes anywhere bass live.
 appeal: >-
-  It slips into any cover without snagging and stays there until a bass gives in.
+  A Texas rig slips into any cover without snagging and stays there until a bass gives in.
 aliases:
   - texas
   - texas rigged

@@ -4,7 +4,7 @@ category: finesse
 summary: >-
   A hollow body that spirals as it falls and passes for a goby or a crawfish.
 appeal: >-
-  It spirals down and scoots over the bottom like a crawfish or a goby.
+  A tube spirals down and scoots over the bottom like a crawfish or a goby.
 aliases:
   - tube jig
   - tube bait
