@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { LureThumbnail } from '@/components/artwork/LureThumbnail';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useUnits } from '@/hooks/usePreferences';
 import type { Lure } from '@/types/api';
 import { formatCount } from '@/utils/counts';
@@ -17,6 +18,7 @@ import { useConfidenceMark } from './useConfidenceMark';
 export function LureRow({ lure, query }: { lure: Lure; query: string }): ReactElement {
   const navigation = useNavigation();
   const units = useUnits();
+  const isNarrow = useIsNarrow();
   const { isMarked, color, toggleMark } = useConfidenceMark(lure.id);
   const summary = `${formatCount(lure.retrieves.length, 'retrieve')} · ${formatLureDepth(lure, units)}`;
   const matchedText = findMatchedText(lure, query);
@@ -29,7 +31,7 @@ export function LureRow({ lure, query }: { lure: Lure; query: string }): ReactEl
         onPress={() => navigation.navigate('LureDetail', { lureId: lure.id })}
         className="flex-1 flex-row items-center gap-3 py-2 pl-2 active:opacity-70"
       >
-        <LureThumbnail lureId={lure.id} color={color} width={96} height={60} />
+        <LureThumbnail lureId={lure.id} color={color} width={isNarrow ? 76 : 104} height={60} />
         <View className="flex-1">
           <AppText variant="subheading">{lure.name}</AppText>
           <AppText variant="caption" color="muted">

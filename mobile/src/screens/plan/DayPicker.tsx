@@ -9,9 +9,7 @@ import type { LakeRecord } from '@/types/records';
 import { formatLocalDate } from '@/utils/time';
 import { getSkyDetail, SKY_ICONS } from '@/utils/weather';
 
-import { findLocalHour } from './weather/forecastHours';
-
-const NOON_HOUR = 12;
+import { listFishingHours } from './weather/forecastHours';
 
 interface DayPickerProps {
   lake: LakeRecord;
@@ -41,7 +39,8 @@ export function DayPicker({
     >
       {dates.map((date, index) => {
         const label = index === 0 ? 'Today' : formatLocalDate(date, 'ddd D');
-        const weather = findLocalHour(hours, date, NOON_HOUR, lake.timeZone);
+        const fishingHours = listFishingHours(hours, date, lake.timeZone);
+        const weather = fishingHours[Math.floor(fishingHours.length / 2)];
         const isSelected = date === value;
         const hasPlan = plannedDates.includes(date);
         return (

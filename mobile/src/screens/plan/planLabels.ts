@@ -1,17 +1,8 @@
 import { CLARITY_LABELS, SEASON_LABELS } from '@/constants/labels';
-import type { Season, SeasonPeriod, SeasonPhase, Units, WaterConditions } from '@/types/api';
+import type { SeasonPeriod, SeasonPhase, Units, WaterConditions } from '@/types/api';
 import { formatTemperature } from '@/utils/units';
 
 const PHASE_LABELS: Record<SeasonPhase, string> = { early: 'early', mid: 'middle', late: 'late' };
-
-export const SEASON_HINTS: Record<Season, string> = {
-  winter: 'Slow, and close to deep water',
-  pre_spawn: 'Staging next to spawning flats',
-  spawn: 'Bedding in sheltered shallows',
-  post_spawn: 'Recovering and moving back out',
-  summer: 'Holding deep or in the shade',
-  fall: 'Following baitfish and feeding up',
-};
 
 /** Example: `Pre-spawn, late phase`. */
 export function formatSeasonPeriod({ season, phase }: SeasonPeriod): string {

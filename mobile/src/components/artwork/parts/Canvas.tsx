@@ -5,7 +5,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 const LIGHT_OUTLINE = 'rgba(15, 23, 42, 0.38)';
 /** Light enough to separate a black lure from a dark surface. */
-const DARK_OUTLINE = 'rgba(214, 228, 247, 0.62)';
+const DARK_OUTLINE = 'rgba(214, 228, 247, 0.5)';
 
 interface CanvasProps {
   width: number;

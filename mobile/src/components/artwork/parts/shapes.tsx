@@ -59,7 +59,7 @@ export function Shade({ d, opacity = 0.15 }: StrokeProps): ReactElement {
 export function Strands({ d, color, width = 2.5 }: StrokeProps): ReactElement {
   return (
     <>
-      <Marking d={d} color="currentColor" width={width + 1.1} />
+      <Marking d={d} color="currentColor" width={width + 1.1} opacity={0.8} />
       <Marking d={d} color={color} width={width} />
     </>
   );

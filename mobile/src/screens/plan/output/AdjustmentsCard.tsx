@@ -31,7 +31,7 @@ export function AdjustmentsCard({ adjustments }: { adjustments: Adjustment[] }):
     <SectionCard
       icon="shuffle"
       title="Conditions changed?"
-      subtitle="Tap what you see. No signal needed."
+      subtitle="Tap what you see, even offline"
     >
       <View className="flex-row flex-wrap gap-1.5">
         {adjustments.map((adjustment) => (

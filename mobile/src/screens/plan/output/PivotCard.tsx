@@ -7,6 +7,7 @@ import { LureThumbnail } from '@/components/artwork/LureThumbnail';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { InlineMessage } from '@/components/InlineMessage';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLureName } from '@/hooks/useLureName';
 import type { Plan, TechniqueCard } from '@/types/api';
 
@@ -16,6 +17,7 @@ import { formatTechnique } from './TechniqueTitle';
 
 export function PivotCard({ plan, card }: { plan: Plan; card: TechniqueCard }): ReactElement {
   const lureName = useLureName(card.lureId);
+  const isNarrow = useIsNarrow();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Card role="region" aria-label="Pivot technique" className="gap-3 p-4">
@@ -26,7 +28,12 @@ export function PivotCard({ plan, card }: { plan: Plan; card: TechniqueCard }): 
         onPress={() => setIsExpanded(!isExpanded)}
         className="flex-row items-center gap-3 active:opacity-70"
       >
-        <LureThumbnail lureId={card.lureId} color={card.color} width={96} height={76} />
+        <LureThumbnail
+          lureId={card.lureId}
+          color={card.color}
+          width={isNarrow ? 80 : 112}
+          height={76}
+        />
         <View className="flex-1">
           <View className="flex-row items-center justify-between">
             <AppText variant="overline" color="accent">

@@ -5,9 +5,9 @@ import { AppText } from '@/components/AppText';
 import { useLureName } from '@/hooks/useLureName';
 import type { TechniqueCard } from '@/types/api';
 
-/** Example: `Ripping grass · 4–6 ft`. */
+/** Example: `Ripping grass in 4–6 ft`. */
 export function formatTechnique({ technique, depth }: TechniqueCard): string {
-  return depth ? `${technique} · ${depth}` : technique;
+  return depth ? `${technique} in ${depth}` : technique;
 }
 
 export function TechniqueTitle({ card }: { card: TechniqueCard }): ReactElement {

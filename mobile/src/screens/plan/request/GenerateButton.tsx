@@ -26,8 +26,7 @@ export function GenerateButton({ generation }: { generation: PlanGeneration }): 
         <InlineMessage
           tone="error"
           title="Couldn’t make your plan"
-          message={`${FAILURE_CAUSES[failure]}${creditLabel ? ' This try was free.' : ''}`}
-          action={{ label: 'Retry', onPress: requestPlan }}
+          message={`${FAILURE_CAUSES[failure]} ${creditLabel ? 'That one didn’t count.' : 'Try again soon.'}`}
         />
       )}
       <Button

@@ -6,13 +6,15 @@ import { Card } from '@/components/Card';
 import { SeasonDot } from '@/components/SeasonDot';
 import { SelectField } from '@/components/SelectField';
 import { ToggleRow } from '@/components/ToggleRow';
+import { REGION_LABELS } from '@/constants/labels';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useConfidenceBaits } from '@/hooks/useConfidenceBaits';
 import { useUnits } from '@/hooks/usePreferences';
 import type { LakeRecord } from '@/types/records';
 import { getSeasonPeriod } from '@/utils/season';
+import { formatLocalDate } from '@/utils/time';
 
-import { formatSeasonPeriod, formatWaterConditions, SEASON_HINTS } from '../planLabels';
+import { formatSeasonPeriod, formatWaterConditions } from '../planLabels';
 import type { PlanOptions } from './usePlanOptions';
 import { WaterConditionsSheet } from './WaterConditionsSheet';
 
@@ -57,7 +59,7 @@ export function PlanOptionsCard({
             {formatSeasonPeriod(period)}
           </AppText>
           <AppText variant="caption" color="muted">
-            {SEASON_HINTS[period.season]}
+            {formatLocalDate(date, 'ddd, MMM D')} · {REGION_LABELS[lake.region]}
           </AppText>
         </View>
       </View>

@@ -16,7 +16,7 @@ import { parseWaterTempC } from '@/utils/measurementParsing';
 import { listOptions } from '@/utils/options';
 import { convertTemperature, formatDepth, formatNumber, UNIT_SYMBOLS } from '@/utils/units';
 
-const CLARITY_OPTIONS = listOptions({ usual: 'Usual', ...CLARITY_LABELS });
+const CLARITY_OPTIONS = listOptions(CLARITY_LABELS);
 const MUDDY_VISIBILITY_FT = 2;
 const CLEAR_VISIBILITY_FT = 4;
 
@@ -43,7 +43,7 @@ export function WaterConditionsSheet({
       }
       return measurement.value;
     }),
-    clarity: z.enum(CLARITY_OPTIONS.map((option) => option.value)),
+    clarity: z.enum(CLARITY_OPTIONS.map((option) => option.value)).nullable(),
   });
   const { control, handleSubmit } = useForm<
     z.input<typeof schema>,
@@ -56,11 +56,11 @@ export function WaterConditionsSheet({
         initialValue.waterTempC === undefined
           ? ''
           : formatNumber(convertTemperature(initialValue.waterTempC, units), 1),
-      clarity: initialValue.clarity ?? 'usual',
+      clarity: initialValue.clarity ?? null,
     },
   });
   const submitForm = handleSubmit(({ waterTemp, clarity }) =>
-    onSubmit({ waterTempC: waterTemp, clarity: clarity === 'usual' ? undefined : clarity }),
+    onSubmit({ waterTempC: waterTemp, clarity: clarity ?? undefined }),
   );
   return (
     <BottomSheet
@@ -97,8 +97,8 @@ export function WaterConditionsSheet({
               <ChipGroup
                 label="Clarity"
                 options={CLARITY_OPTIONS}
-                value={field.value}
-                onChange={field.onChange}
+                value={field.value ?? undefined}
+                onChange={(clarity) => field.onChange(clarity === field.value ? null : clarity)}
               />
             )}
           />

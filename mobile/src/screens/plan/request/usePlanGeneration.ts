@@ -81,6 +81,10 @@ export function usePlanGeneration({
       navigation.navigate('Paywall', { benefit: 'plans' });
       return;
     }
+    if (!isOnline) {
+      void notificationAsync(NotificationFeedbackType.Warning);
+      return;
+    }
     const { useConfidence, waterConditions } = options;
     const sunTimes = getSunTimes(getLakeCenter(lake), date, lake.timeZone);
     mutation.mutate(

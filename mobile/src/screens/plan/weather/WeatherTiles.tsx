@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useUnits } from '@/hooks/usePreferences';
 import type { WeatherSnapshot } from '@/types/api';
 import {
@@ -21,15 +22,19 @@ interface TileProps {
 }
 
 function Tile({ icon, label, value, caption }: TileProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
-    <View accessible className="grow rounded-control bg-inset px-2.5 py-2">
+    <View
+      accessible
+      className={`grow rounded-control bg-inset py-2 ${isNarrow ? 'px-2' : 'px-2.5'}`}
+    >
       <View className="flex-row items-center gap-1">
-        <Icon name={icon} size={13} color="accent" />
+        {!isNarrow && <Icon name={icon} size={13} color="accent" />}
         <AppText variant="overline" color="muted">
           {label}
         </AppText>
       </View>
-      <AppText variant="heading">{value}</AppText>
+      <AppText variant={isNarrow ? 'subheading' : 'heading'}>{value}</AppText>
       <AppText variant="caption" color="muted">
         {caption}
       </AppText>

@@ -4,18 +4,6 @@ import { getLocalDate, getWallTime, toTimeMs } from '@/utils/time';
 const FIRST_FISHING_HOUR = 6;
 const LISTED_HOUR_COUNT = 16;
 
-export function findLocalHour(
-  hours: WeatherSnapshot[],
-  localDate: string,
-  localHour: number,
-  timeZone: string,
-): WeatherSnapshot | undefined {
-  return hours.find(
-    ({ time }) =>
-      getWallTime(time, timeZone).hour === localHour && getLocalDate(time, timeZone) === localDate,
-  );
-}
-
 /** Lists the hours of a fishing day, starting at `firstHour`. */
 export function listHoursFrom(
   hours: WeatherSnapshot[],

@@ -47,5 +47,5 @@ export function describeOutlook(hours: WeatherSnapshot[], timeZone: string): Out
       advice: 'Pack the rain suit.',
     };
   }
-  return { headline: 'Settled weather.', advice: 'A pattern that works should hold.' };
+  return { headline: 'Settled weather.', advice: 'Patterns should hold.' };
 }
