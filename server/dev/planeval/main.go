@@ -1,5 +1,5 @@
 // Command planeval runs the plan engine over a file of scenarios. It prints one JSON line per
-// scenario on stdout and, if the scenarios are labelled, a score on stderr.
+// scenario on stdout and, if the scenarios are labeled, a score on stderr.
 //
 // Usage:
 //

@@ -11,7 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-const unlabelledScenarios = `[{"id": "a", "lat": 34, "lng": -86, "region": "southeast", "date": "2027-07-01",
+const unlabeledScenarios = `[{"id": "a", "lat": 34, "lng": -86, "region": "southeast", "date": "2027-07-01",
 	"weather": {"airTempC": 30, "meanAirTempC14d": 26}}]`
 
 func writeScenarioFile(t *testing.T, content string) string {
@@ -31,17 +31,17 @@ func scoreSampleScenarios(t *testing.T) *score {
 func TestSampleScenariosGetRecommendedPrimaryIn80Percent(t *testing.T) {
 	recommended := scoreSampleScenarios(t).recommendedPrimaries
 
-	assert.GreaterOrEqual(t, float64(recommended.matchCount)/float64(recommended.labelledCount), 0.8)
+	assert.GreaterOrEqual(t, float64(recommended.matchCount)/float64(recommended.labeledCount), 0.8)
 }
 
 func TestSampleScenariosGetNoRejectedLure(t *testing.T) {
-	assert.Equal(t, ratio{matchCount: 0, labelledCount: 20}, scoreSampleScenarios(t).rejectedLures)
+	assert.Equal(t, ratio{matchCount: 0, labeledCount: 20}, scoreSampleScenarios(t).rejectedLures)
 }
 
-func TestUnlabelledScenarioIsPrintedButNotScored(t *testing.T) {
+func TestUnlabeledScenarioIsPrintedButNotScored(t *testing.T) {
 	var output strings.Builder
 
-	total, err := evaluateFile(writeScenarioFile(t, unlabelledScenarios), false, &output)
+	total, err := evaluateFile(writeScenarioFile(t, unlabeledScenarios), false, &output)
 
 	require.NoError(t, err)
 	assert.Regexp(t, `^\{"id":"a","season":"summer","primaryLureId":"\w+","pivotLureId":"\w+"\}\n$`, output.String())
@@ -57,7 +57,7 @@ func TestRejectedPivotCountsAsRejected(t *testing.T) {
 }
 
 func TestUnknownRegionErrorNamesScenario(t *testing.T) {
-	path := writeScenarioFile(t, strings.Replace(unlabelledScenarios, "southeast", "ozarks", 1))
+	path := writeScenarioFile(t, strings.Replace(unlabeledScenarios, "southeast", "ozarks", 1))
 
 	_, err := evaluateFile(path, false, io.Discard)
 

@@ -16,21 +16,21 @@ type labels struct {
 
 // ratio counts the matches among the scenarios that have a label.
 type ratio struct {
-	matchCount, labelledCount int
+	matchCount, labeledCount int
 }
 
 func (r *ratio) addOutcome(isMatch bool) {
-	r.labelledCount++
+	r.labeledCount++
 	if isMatch {
 		r.matchCount++
 	}
 }
 
 func (r *ratio) String() string {
-	if r.labelledCount == 0 {
+	if r.labeledCount == 0 {
 		return "no labels"
 	}
-	return fmt.Sprintf("%d of %d (%d%%)", r.matchCount, r.labelledCount, 100*r.matchCount/r.labelledCount)
+	return fmt.Sprintf("%d of %d (%d%%)", r.matchCount, r.labeledCount, 100*r.matchCount/r.labeledCount)
 }
 
 type score struct {

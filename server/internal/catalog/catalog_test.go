@@ -65,7 +65,7 @@ func TestRetrievesShareNoSentence(t *testing.T) {
 func TestLoadRejectsInvalidData(t *testing.T) {
 	const popperPath = "data/lures/popper.yaml"
 	testCases := []struct{ name, path, oldText, newText, expectedError string }{
-		{"unknown field", popperPath, "summary:", "sumary:", `unknown field "sumary"`},
+		{"unknown field", popperPath, "summary:", "overview:", `unknown field "overview"`},
 		{"unknown category", popperPath, "category: topwater", "category: fly", `category has the unknown value "fly"`},
 		{"unknown color", popperPath, "low: Bone", "low: Mauve", `got "Mauve"`},
 		{"unknown cue", popperPath, "cues: [calm]", "cues: [fog]", `got "fog"`},

@@ -14,8 +14,9 @@ import (
 
 func TestBuildPlanIsDeterministic(t *testing.T) {
 	history := withHistory(History{"spinnerbait": 4, "jerkbait": 4, "tube": 4})
+	expectedPlan := buildTestPlan(t, history)
 
-	assert.Equal(t, buildTestPlan(t, history), buildTestPlan(t, history))
+	assert.Equal(t, expectedPlan, buildTestPlan(t, history))
 }
 
 func TestWhyNamesDecidingConditions(t *testing.T) {
