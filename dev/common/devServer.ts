@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-const SERVER_DIRECTORY = path.join(__dirname, '../../server');
+export const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const READY_LINE_PATTERN = /Laydown dev server: (\S+)/;
 
 export interface DevServer {

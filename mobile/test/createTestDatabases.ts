@@ -19,6 +19,15 @@ export function createTestConnection(database: Database = new Database()): SqlCo
   };
 }
 
+function createEmptyTileset(): Database {
+  const database = new Database();
+  database.exec(`
+    CREATE TABLE metadata (name, value);
+    CREATE TABLE tiles (zoom_level, tile_column, tile_row, tile_data);
+  `);
+  return database;
+}
+
 export function createTestDatabases(): TestDatabases {
   const databaseFiles = new Map<string, Database>();
   return {
@@ -32,6 +41,6 @@ export function createTestDatabases(): TestDatabases {
       databaseFiles.get(fileName)?.close();
       databaseFiles.delete(fileName);
     },
-    openTileset: () => Promise.reject(new Error('test services have no tileset')),
+    openTileset: async () => createTestConnection(createEmptyTileset()),
   };
 }

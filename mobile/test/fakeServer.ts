@@ -19,7 +19,13 @@ export interface FakeServer {
   openSockets: Set<SocketHandlers>;
   /** Replaces the handler of a route. Without `handler`, restores the default. */
   setRoute: (route: string, handler?: RouteHandler) => void;
+  /** Awaits `work` before answering the route's next request. */
+  runDuringNextRequest: (route: string, work: (request: Request) => unknown) => void;
   transport: Transport;
+}
+
+export function getRoute(request: Request): string {
+  return `${request.method} ${new URL(request.url).pathname}`;
 }
 
 export function createErrorResponse(status: number, code: ErrorCode): Response {
@@ -27,11 +33,8 @@ export function createErrorResponse(status: number, code: ErrorCode): Response {
 }
 
 /** A handler that never answers, like a connection with one bar of signal. */
-export function hangUntilAborted({ signal }: Request): Promise<Response> {
-  return new Promise((_resolve, reject) => {
-    signal.throwIfAborted();
-    signal.addEventListener('abort', () => reject(signal.reason));
-  });
+export function hangRequest(): Promise<Response> {
+  return new Promise(() => undefined);
 }
 
 function createDefaultRoutes(server: FakeServer, catalog: Catalog): Record<string, RouteHandler> {
@@ -75,6 +78,7 @@ export function createFakeServer(
   connectivity: Connectivity,
 ): FakeServer {
   const customRoutes = new Map<string, RouteHandler | undefined>();
+  const pendingWork = new Map<string, (request: Request) => unknown>();
   const server: FakeServer = {
     user,
     requestedRoutes: [],
@@ -82,6 +86,7 @@ export function createFakeServer(
     queuedPages: [],
     openSockets: new Set(),
     setRoute: (route, handler) => customRoutes.set(route, handler),
+    runDuringNextRequest: (route, work) => pendingWork.set(route, work),
     transport: {
       ...UNREACHABLE_TRANSPORT,
       async fetch(input) {
@@ -89,8 +94,11 @@ export function createFakeServer(
           return UNREACHABLE_TRANSPORT.fetch(input);
         }
         const request = input as Request;
-        const route = `${request.method} ${new URL(request.url).pathname}`;
+        const route = getRoute(request);
         server.requestedRoutes.push(route);
+        const work = pendingWork.get(route);
+        pendingWork.delete(route);
+        await work?.(request);
         const handler = customRoutes.get(route) ?? createDefaultRoutes(server, catalog)[route];
         return handler ? handler(request) : createErrorResponse(503, 'unavailable');
       },

@@ -4,6 +4,7 @@ import { createSessionStore, selectAccount, type SessionStore } from '@/stores/s
 import type { TestServices } from './createHeadlessServices';
 
 const runningStores = new Set<SessionStore>();
+const usedDevices = new Set<TestServices>();
 
 /** Ends an app process: its sync stops and its database closes, while its files stay. */
 export async function terminateApp(store: SessionStore): Promise<void> {
@@ -18,6 +19,7 @@ export async function terminateApp(store: SessionStore): Promise<void> {
 export async function launchApp(device: TestServices): Promise<SessionStore> {
   const store = createSessionStore(device);
   runningStores.add(store);
+  usedDevices.add(device);
   // Garbage collection timers would keep jest from exiting.
   const defaults = store.queryClient.getDefaultOptions();
   store.queryClient.setDefaultOptions({
@@ -38,4 +40,9 @@ export function getSignedInAccount(store: SessionStore): Account {
 
 afterEach(async () => {
   await Promise.all([...runningStores].map(terminateApp));
+  // WebAssembly memory is not garbage collected.
+  for (const { databases } of usedDevices) {
+    await Promise.all([...databases.databaseFiles.keys()].map(databases.deleteDatabase));
+  }
+  usedDevices.clear();
 });

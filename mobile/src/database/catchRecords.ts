@@ -1,17 +1,14 @@
 import type { SqlValue } from '@/device/database';
-import type { CatchInput, CatchRecord, SyncState } from '@/types/records';
+import type { CatchRecord, SyncState } from '@/types/records';
 import { groupItems } from '@/utils/groups';
 
 import { toStoredCatch, type CatchRow } from './catchRows';
 import type { SqlReader, TableName } from './database';
 import { listAttachedMedia } from './mediaRepository';
 import { getEntriesByRecordId, getSyncState } from './outboxRepository';
-import { getPreferences } from './preferenceRepository';
 
 /** The tables from which a CatchRecord is read. */
 export const CATCH_RECORD_TABLES: TableName[] = ['catches', 'media', 'outbox'];
-
-export type CatchPrefill = Pick<CatchInput, 'lureId' | 'color' | 'technique'>;
 
 function combineSyncStates(states: SyncState[]): SyncState {
   if (states.includes('error')) {
@@ -58,17 +55,6 @@ export function listCatchesAwaitingPosition(reader: SqlReader): Promise<CatchRec
     `WHERE id IN (SELECT record_id FROM outbox WHERE state = 'awaiting_position')
      ORDER BY caught_at_ms`,
   );
-}
-
-/** Returns the `lastLureId` preference with the color and technique of its latest catch. */
-export async function getCatchPrefill(reader: SqlReader): Promise<CatchPrefill> {
-  const { lastLureId } = await getPreferences(reader);
-  const latest = await reader.getFirstRow<Omit<CatchPrefill, 'lureId'>>(
-    `SELECT color, technique FROM catches WHERE lure_id = ? AND deleted_at_ms IS NULL
-     ORDER BY caught_at_ms DESC LIMIT 1`,
-    [lastLureId],
-  );
-  return { lureId: lastLureId, color: '', technique: '', ...latest };
 }
 
 /** Returns the state of each catch that is not synced, by catch ID. */

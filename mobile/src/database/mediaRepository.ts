@@ -9,8 +9,8 @@ import { upsertRows } from './upsertRows';
 /**
  * - `pending`: waits for upload.
  * - `failed`: refused; the file is kept.
- * - `uploaded`: stored by the server, perhaps after the snapshot of the pull in flight.
- * - `synced`: stored by the server, so a pulled catch that lacks it proves a removal.
+ * - `uploaded`: stored by the server, but not yet seen in a pulled catch.
+ * - `synced`: seen in a pulled catch, so a later version that lacks it proves a removal.
  * - `removing`: removed here; waits for removal on the server.
  * - `discarded`: gone from the server; waits for deletion of the local file.
  */
@@ -109,6 +109,15 @@ export async function discardMedia(transaction: Transaction, ids: string[]): Pro
   await transaction.writeRows(
     'media',
     `UPDATE media SET state = 'discarded' WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify(ids)],
+  );
+}
+
+/** Discards those of `ids` that no pulled catch has listed. */
+export async function discardUnseenUploads(transaction: Transaction, ids: string[]): Promise<void> {
+  await transaction.writeRows(
+    'media',
+    `UPDATE media SET state = 'discarded' WHERE id IN ${JSON_LIST} AND state = 'uploaded'`,
     [JSON.stringify(ids)],
   );
 }

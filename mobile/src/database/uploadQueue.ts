@@ -71,14 +71,6 @@ export async function countFailedAttempt(transaction: Transaction, id: string): 
   );
 }
 
-/** Runs before a pull is requested, whose snapshot then includes every finished upload. */
-export async function confirmUploads(transaction: Transaction): Promise<void> {
-  await transaction.writeRows(
-    'media',
-    `UPDATE media SET state = 'synced' WHERE state = 'uploaded'`,
-  );
-}
-
 /** Requeues the uploads refused with `errorCode`, or all refused uploads without it. */
 export async function requeueRefusedUploads(
   transaction: Transaction,

@@ -33,6 +33,12 @@ function toApiError(status: number, body: ErrorBody | string | undefined): ApiEr
   return new ApiError(status, 'unavailable', `HTTP status ${status} without an error code`);
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('request timed out or was cancelled')));
+  });
+}
+
 /** Sends requests with a timeout and turns every failure into an ApiError or ConnectionError. */
 export class ApiClient {
   /** `token` becomes undefined when the server refuses it. */
@@ -96,7 +102,8 @@ export class ApiClient {
       },
     });
     try {
-      return await send(client);
+      // The race keeps the timeout independent of how the platform's fetch handles an abort.
+      return await Promise.race([rejectOnAbort(controller.signal), send(client)]);
     } catch (error) {
       throw new ConnectionError('request got no complete response', { cause: error });
     } finally {

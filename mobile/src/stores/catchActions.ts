@@ -1,4 +1,5 @@
 import { GPS_TIMEOUT_MS } from '@/constants/limits';
+import { storeCatchPrefill } from '@/database/catchPrefill';
 import { eraseCatches, listStoredCatches, storeCatches } from '@/database/catchRepository';
 import type { Transaction } from '@/database/database';
 import {
@@ -8,7 +9,6 @@ import {
   markMediaForRemoval,
 } from '@/database/mediaRepository';
 import { enqueueChanges, PUSH_PRIORITY, removeEntries } from '@/database/outboxRepository';
-import { setPreference } from '@/database/preferenceRepository';
 import { getNextUpdatedAt, toTombstone } from '@/database/versions';
 import type { Coordinates } from '@/types/geo';
 import type { CatchInput, MediaAttachment, StoredCatch } from '@/types/records';
@@ -101,7 +101,7 @@ export function saveCatch(account: Account, input: SaveCatchInput): Promise<void
       nowMs,
     );
     await writeMediaChanges(transaction, input);
-    await setPreference(transaction, 'lastLureId', input.catch.lureId, nowMs);
+    await storeCatchPrefill(transaction, input.catch, nowMs);
   });
 }
 

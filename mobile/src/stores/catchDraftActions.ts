@@ -1,4 +1,5 @@
-import { getCatchPrefill, getCatchRecord } from '@/database/catchRecords';
+import { getCatchPrefill } from '@/database/catchPrefill';
+import { getCatchRecord } from '@/database/catchRecords';
 import type { CatchDraft, CatchPosition, DraftLocation } from '@/types/catchDraft';
 import type { CatchInput, CatchRecord } from '@/types/records';
 import { convertDraftToCatch, getCatchPosition } from '@/utils/catchContext';

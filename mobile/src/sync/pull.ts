@@ -1,8 +1,9 @@
 import type { Transaction } from '@/database/database';
+import { discardUnseenUploads, listMediaInState } from '@/database/mediaRepository';
 import { getMetadata, removeMetadata, setMetadata } from '@/database/metadataRepository';
 import { enqueueAllRecords } from '@/database/outboxRepository';
 import { storePlans } from '@/database/planRepository';
-import { confirmUploads, requeueFinishedUploads } from '@/database/uploadQueue';
+import { requeueFinishedUploads } from '@/database/uploadQueue';
 import { storeUser } from '@/database/userRepository';
 import { hasErrorCode } from '@/services/errors';
 import { fetchPullPage } from '@/services/syncApi';
@@ -21,9 +22,18 @@ export async function prepareFullResync(transaction: Transaction): Promise<void>
   await requeueFinishedUploads(transaction);
 }
 
-async function storePage(transaction: Transaction, page: PullPage): Promise<void> {
+/** `uploadedIds` are the uploads that had finished before `page` was requested. */
+async function storePage(
+  transaction: Transaction,
+  page: PullPage,
+  uploadedIds: string[],
+): Promise<void> {
   await mergeServerRecords(transaction, page);
   await mergeServerMedia(transaction, page.catches);
+  if (!page.hasMore) {
+    // The pull has now listed each of these uploads, unless another device removed it first.
+    await discardUnseenUploads(transaction, uploadedIds);
+  }
   await storePlans(transaction, page.plans);
   await storeUser(transaction, page.user);
   await setMetadata(transaction, CURSOR_KEY, page.cursor);
@@ -34,13 +44,11 @@ export async function pullNextPage(
   { api, database }: SyncContext,
   signal?: AbortSignal,
 ): Promise<PullPage | undefined> {
-  const cursor = await database.runTransaction(async (transaction) => {
-    await confirmUploads(transaction);
-    return getMetadata(transaction, CURSOR_KEY);
-  });
+  const cursor = await getMetadata(database, CURSOR_KEY);
+  const uploadedIds = (await listMediaInState(database, 'uploaded')).map((media) => media.id);
   try {
     const page = await fetchPullPage(api, cursor, signal);
-    await database.runTransaction((transaction) => storePage(transaction, page), {
+    await database.runTransaction((transaction) => storePage(transaction, page, uploadedIds), {
       isNotificationDeferred: true,
     });
     return page;

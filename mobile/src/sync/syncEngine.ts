@@ -159,6 +159,7 @@ export class SyncEngine {
         this.tasks[name].cancelRun();
       }
     }
+    this.activity.setState({ hasFailed: {} });
     this.restartLiveUpdates();
     this.requestSync();
   }

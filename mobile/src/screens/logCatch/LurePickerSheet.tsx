@@ -9,7 +9,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { OptionRow } from '@/components/OptionRow';
 import { SearchField } from '@/components/SearchField';
-import type { CatchPrefill } from '@/database/catchRecords';
+import type { CatchPrefill } from '@/database/catchPrefill';
 import { listRecentTackle } from '@/database/recentTackle';
 import { useLures } from '@/hooks/useCatalog';
 import { useConfidenceBaits } from '@/hooks/useConfidenceBaits';

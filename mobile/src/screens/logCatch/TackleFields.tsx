@@ -6,7 +6,7 @@ import { ColorSwatch } from '@/components/artwork/ColorSwatch';
 import { LureThumbnail } from '@/components/artwork/LureThumbnail';
 import { IconTile } from '@/components/IconTile';
 import { SelectField } from '@/components/SelectField';
-import type { CatchPrefill } from '@/database/catchRecords';
+import type { CatchPrefill } from '@/database/catchPrefill';
 import { useLure } from '@/hooks/useCatalog';
 import type { CatchFormValues } from '@/types/catchDraft';
 

@@ -1,0 +1,166 @@
+import fc from 'fast-check';
+
+import { ConnectionError } from '@/services/errors';
+import { deleteCatch, saveCatch } from '@/stores/catchActions';
+import { deleteLake, saveLake, setActiveLake } from '@/stores/lakeActions';
+import { removeConfidenceBait, saveConfidenceBait, setUnits } from '@/stores/preferenceActions';
+import type { CatchInput, LakeRecord, MediaAttachment } from '@/types/records';
+import { DAY_MS } from '@/utils/time';
+
+import { buildCatchInput, buildLakeInput } from '../../../mobile/test/builders';
+import { pickPhoto } from '../../../mobile/test/testMedia';
+import type { Fault } from './faultyTransport';
+import type { TestPhone } from './TestPhone';
+import type { TestServer } from './testServer';
+
+/** What the anglers did, recorded independently of the code under test. */
+export interface History {
+  startTimeMs: number;
+  addedCatchIds: Set<string>;
+  deletedCatchIds: Set<string>;
+  photographedCatchIds: Set<string>;
+}
+
+export interface StepContext {
+  server: TestServer;
+  phone: TestPhone;
+  history: History;
+  /** A random integer that selects the step's record and values. */
+  choice: number;
+}
+
+interface Action {
+  weight: number;
+  run: (context: StepContext) => unknown;
+}
+
+const LURE_IDS = ['ned_rig', 'spinnerbait', 'jerkbait'];
+
+function selectItem<Item>(items: Item[], choice: number): Item | undefined {
+  return items[choice % items.length];
+}
+
+function selectLureId({ choice }: StepContext): string {
+  return selectItem(LURE_IDS, choice) ?? '';
+}
+
+function ignoreConnectionError(error: unknown): void {
+  if (!(error instanceof ConnectionError)) {
+    throw error;
+  }
+}
+
+/** Every sixth save attaches a photo, and every second moves the catch, which clears its weather. */
+async function saveRandomCatch(context: StepContext, input: CatchInput): Promise<void> {
+  const { phone, history, choice } = context;
+  const addedMedia: MediaAttachment[] = [];
+  if (choice % 6 === 0) {
+    addedMedia.push(await pickPhoto(phone));
+    history.photographedCatchIds.add(input.id);
+  }
+  const lat = choice % 2 === 0 ? input.lat : 34 + 1 / choice;
+  const changes = { lat, lureId: selectLureId(context), notes: `version ${choice}` };
+  await saveCatch(phone.account, { catch: { ...input, ...changes }, addedMedia });
+}
+
+function createCatchAction(
+  weight: number,
+  run: (context: StepContext, record: CatchInput) => Promise<void>,
+): Action {
+  return {
+    weight,
+    async run(context) {
+      const catchId = selectItem([...context.history.addedCatchIds], context.choice);
+      const record = catchId && (await context.phone.getCatch(catchId));
+      return record && run(context, record);
+    },
+  };
+}
+
+function createLakeAction(
+  weight: number,
+  run: (context: StepContext, lake: LakeRecord) => Promise<void>,
+): Action {
+  return {
+    weight,
+    run(context) {
+      const lake = selectItem(context.phone.snapshot.lakes, context.choice);
+      return lake && run(context, lake);
+    },
+  };
+}
+
+const ACTIONS = {
+  addCatch: {
+    weight: 100,
+    run(context) {
+      const input = buildCatchInput();
+      context.history.addedCatchIds.add(input.id);
+      return saveRandomCatch(context, input);
+    },
+  },
+  editCatch: createCatchAction(250, saveRandomCatch),
+  deleteCatch: createCatchAction(40, ({ phone, history }, { id }) => {
+    history.deletedCatchIds.add(id);
+    return deleteCatch(phone.account, id);
+  }),
+  addLake: { weight: 30, run: ({ phone }) => saveLake(phone.account, buildLakeInput()) },
+  renameLake: createLakeAction(30, ({ phone, choice }, lake) =>
+    saveLake(phone.account, { ...lake, name: `Lake ${choice}` }),
+  ),
+  activateLake: createLakeAction(20, ({ phone }, { id }) => setActiveLake(phone.account, id)),
+  deleteLake: createLakeAction(10, ({ phone }, { id }) => deleteLake(phone.account, id)),
+  markBait: {
+    weight: 20,
+    run: (context) => saveConfidenceBait(context.phone.account, { lureId: selectLureId(context) }),
+  },
+  unmarkBait: {
+    weight: 20,
+    run: (context) => removeConfidenceBait(context.phone.account, selectLureId(context)),
+  },
+  setUnits: {
+    weight: 20,
+    run: ({ phone, choice }) => setUnits(phone.account, choice % 2 === 0 ? 'metric' : 'imperial'),
+  },
+  syncRecords: {
+    weight: 250,
+    run: ({ phone }) => phone.account.sync.syncNow().catch(ignoreConnectionError),
+  },
+  setConnectivity: { weight: 100, run: ({ phone, choice }) => phone.setOnline(choice % 3 > 0) },
+  // Few distinct clock values make equal updatedAt values on different phones common.
+  skewClock: {
+    weight: 70,
+    run: ({ phone, history, choice }) =>
+      phone.device.clock.setTimeMs(
+        history.startTimeMs + ((choice % 3) - 1) * DAY_MS + (choice % 5),
+      ),
+  },
+  restartApp: { weight: 40, run: ({ phone }) => phone.restartApp() },
+  restartServer: { weight: 2, run: ({ server }) => server.restartProcess() },
+} satisfies Record<string, Action>;
+
+export interface Step {
+  action: Action;
+  phoneIndex: number;
+  choice: number;
+}
+
+export function generateSteps(seed: number, stepCount: number, phoneCount: number): Step[] {
+  const actions = Object.values<Action>(ACTIONS).map((action) => ({
+    weight: action.weight,
+    arbitrary: fc.constant(action),
+  }));
+  const step = fc.record({
+    action: fc.oneof(...actions),
+    phoneIndex: fc.nat(phoneCount - 1),
+    choice: fc.nat(),
+  });
+  return fc.sample(step, { seed, numRuns: stepCount, unbiased: true });
+}
+
+/** Returns the faults of consecutive requests: a tenth are dropped, and a tenth lose the response. */
+export function generateFaults(seed: number, requestCount: number): (Fault | undefined)[] {
+  const faultsByDigit: Fault[] = ['dropRequest', 'loseResponse'];
+  const digits = fc.sample(fc.nat(9), { seed, numRuns: requestCount, unbiased: true });
+  return digits.map((digit) => faultsByDigit[digit]);
+}

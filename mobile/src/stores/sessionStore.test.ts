@@ -1,0 +1,160 @@
+import { saveCatch } from '@/stores/catchActions';
+
+import { buildCatchInput, buildLakeInput } from '../../test/builders';
+import { createErrorResponse, hangRequest } from '../../test/fakeServer';
+import { launchTestApp, openTestAccount } from '../../test/testAccount';
+import { pickPhoto } from '../../test/testMedia';
+import { getSignedInAccount, launchApp, terminateApp } from '../../test/testSession';
+
+const sendUnavailable = () => createErrorResponse(503, 'unavailable');
+
+function getStatus(sessionStore) {
+  return sessionStore.getState().session.status;
+}
+
+function getSnapshot(sessionStore) {
+  return getSignedInAccount(sessionStore).snapshot.getState();
+}
+
+function verifyCode({ server, sessionStore }) {
+  return sessionStore.getState().verifyCode(server.user.email, '123456');
+}
+
+async function restartApp({ device, sessionStore }) {
+  await terminateApp(sessionStore);
+  return launchApp(device);
+}
+
+describe('sign-in', () => {
+  test('finishes with the lakes and catalog, without waiting for every catch', async () => {
+    const app = await launchTestApp({ lakes: [buildLakeInput()], catches: [buildCatchInput()] });
+    app.server.queuedPages[0].hasMore = true;
+    app.server.runDuringNextRequest('GET /catalog', () =>
+      app.server.setRoute('GET /sync', hangRequest),
+    );
+
+    await verifyCode(app);
+
+    expect(getSnapshot(app.sessionStore).lakes).toHaveLength(1);
+    expect(getSnapshot(app.sessionStore).catalog.lures).toHaveLength(3);
+  });
+
+  test.each(['GET /sync', 'GET /catalog'])(
+    'resumes without a new code after %s fails',
+    async (route) => {
+      const app = await launchTestApp({ lakes: [buildLakeInput()] });
+      app.server.setRoute(route, sendUnavailable);
+      await expect(verifyCode(app)).rejects.toThrow();
+      expect(getStatus(app.sessionStore)).toBe('signedOut');
+      app.server.setRoute(route);
+      app.server.setRoute('POST /auth/verify', () => createErrorResponse(400, 'code_expired'));
+
+      await verifyCode(app);
+
+      expect(getSnapshot(app.sessionStore).lakes).toHaveLength(1);
+    },
+  );
+});
+
+describe('launch', () => {
+  test('opens the stored account while every request hangs', async () => {
+    const app = await openTestAccount({ lakes: [buildLakeInput()] });
+    jest.spyOn(app.device.transport, 'fetch').mockImplementation(hangRequest);
+
+    expect(getSnapshot(await restartApp(app)).lakes).toHaveLength(1);
+  });
+
+  test('discards a token that outlived a reinstall', async () => {
+    const { secureStorage } = (await openTestAccount()).device;
+
+    const reinstalledApp = await launchTestApp({ device: { secureStorage } });
+
+    expect(getStatus(reinstalledApp.sessionStore)).toBe('signedOut');
+    expect(secureStorage.items.size).toBe(0);
+  });
+
+  test('opens the account although the token is unreadable', async () => {
+    const app = await openTestAccount();
+    jest.spyOn(app.device.secureStorage, 'getItem').mockRejectedValue(new Error('keystore failed'));
+
+    expect(getStatus(await restartApp(app))).toBe('signedIn');
+  });
+
+  test('can be retried after the database fails to open', async () => {
+    const app = await openTestAccount();
+    jest.spyOn(app.device.databases, 'openDatabase').mockRejectedValueOnce(new Error('I/O error'));
+    const sessionStore = await restartApp(app);
+    expect(getStatus(sessionStore)).toBe('failed');
+
+    await sessionStore.getState().restoreSession();
+
+    expect(getStatus(sessionStore)).toBe('signedIn');
+  });
+});
+
+describe('sign-out', () => {
+  test('works offline and lasts through a restart', async () => {
+    const app = await openTestAccount({ isOnline: false });
+
+    await app.sessionStore.getState().signOut();
+
+    expect(getStatus(await restartApp(app))).toBe('signedOut');
+  });
+
+  test('revokes the token', async () => {
+    const { server, sessionStore } = await openTestAccount();
+    const request = new Promise((resolve) =>
+      server.runDuringNextRequest('POST /auth/logout', resolve),
+    );
+
+    await sessionStore.getState().signOut();
+
+    expect((await request).headers.get('Authorization')).toBe('Bearer test-token');
+  });
+});
+
+describe('account deletion', () => {
+  async function openAccountWithPhoto() {
+    const app = await openTestAccount();
+    await saveCatch(app.account, { catch: buildCatchInput(), addedMedia: [await pickPhoto(app)] });
+    return app;
+  }
+
+  function listStoredNames({ databases, files, secureStorage, settingsStorage }) {
+    const stores = [
+      databases.databaseFiles,
+      files.storedFiles,
+      secureStorage.items,
+      settingsStorage.items,
+    ];
+    return stores.flatMap((store) => [...store.keys()]);
+  }
+
+  test('erases the database, media and credentials', async () => {
+    const { device, sessionStore } = await openAccountWithPhoto();
+
+    await sessionStore.getState().deleteAccount();
+
+    expect(listStoredNames(device)).toEqual([]);
+  });
+
+  test('erases nothing unless the server confirms', async () => {
+    const { device, server, sessionStore } = await openAccountWithPhoto();
+    const expectedNames = listStoredNames(device);
+    server.setRoute('DELETE /me', sendUnavailable);
+
+    await expect(sessionStore.getState().deleteAccount()).rejects.toThrow();
+
+    expect(listStoredNames(device)).toEqual(expectedNames);
+  });
+
+  test('is finished by the next launch if it was interrupted', async () => {
+    const app = await openAccountWithPhoto();
+    jest.spyOn(app.device.files, 'deleteDirectory').mockRejectedValueOnce(new Error('I/O error'));
+    await expect(app.sessionStore.getState().deleteAccount()).rejects.toThrow();
+
+    await restartApp(app);
+
+    expect(listStoredNames(app.device)).toEqual([]);
+  });
+});
