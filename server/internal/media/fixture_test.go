@@ -32,18 +32,18 @@ type fixture struct {
 	server *testserver.Server
 	catch  api.Catch
 	// The server reaches the object store through storeProxy.
-	storeProxy  *faultproxy.Proxy
-	storeConfig objectstore.Config
+	storeProxy *faultproxy.Proxy
 }
 
 func newFixture(t testing.TB, options ...testserver.Option) *fixture {
 	t.Helper()
-	f := &fixture{t: t, catch: testserver.NewCatch(), storeConfig: selectStoreConfig(t)}
-	endpoint, err := url.Parse(f.storeConfig.Endpoint)
+	f := &fixture{t: t, catch: testserver.NewCatch()}
+	storeConfig := selectStoreConfig(t)
+	endpoint, err := url.Parse(storeConfig.Endpoint)
 	require.NoError(t, err)
 	f.storeProxy = faultproxy.Start(t, endpoint.Host)
-	f.storeConfig.Endpoint = "http://" + f.storeProxy.Address
-	store, err := objectstore.New(f.storeConfig)
+	storeConfig.Endpoint = "http://" + f.storeProxy.Address
+	store, err := objectstore.New(storeConfig)
 	require.NoError(t, err)
 
 	f.server = testserver.Start(t, append(options, func(_ *app.Config, deps *app.Dependencies) { deps.ObjectStore = store })...)

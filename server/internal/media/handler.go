@@ -159,9 +159,6 @@ type downloadResponse struct {
 func (r downloadResponse) VisitDownloadMediaResponse(w http.ResponseWriter) error {
 	defer r.content.Close()
 	w.Header().Set("Content-Type", getContentType(*r.item.Key))
-	w.Header().Set("X-Content-Type-Options", "nosniff")
-	w.Header().Set("Cache-Control", "private, max-age=31536000, immutable")
-	w.Header().Add("Vary", "Authorization")
 	w.Header().Set("ETag", strconv.Quote(path.Base(r.item.ObjectKey)))
 	http.ServeContent(w, r.request, "", time.Time{}, r.content)
 	return nil
