@@ -99,7 +99,9 @@ CREATE TABLE catches (
     media_keys  text[] NOT NULL DEFAULT '{}',
     PRIMARY KEY (user_id, id)
 );
-CREATE INDEX catches_revision_index ON catches (user_id, revision);
+-- The predicate is always true, and reserves the index for the pull, which repeats it. Otherwise,
+-- until an import is analyzed, the planner finds a catch by ID by scanning all of its user's entries.
+CREATE INDEX catches_revision_index ON catches (user_id, revision) WHERE revision > 0;
 CREATE INDEX catches_history_index ON catches (lake_id, season, user_id)
     WHERE deleted_at IS NULL AND lake_id IS NOT NULL;
 
@@ -110,4 +112,4 @@ CREATE TABLE plans (
     document json NOT NULL,
     PRIMARY KEY (user_id, id)
 );
-CREATE INDEX plans_revision_index ON plans (user_id, revision);
+CREATE INDEX plans_revision_index ON plans (user_id, revision) WHERE revision > 0;

@@ -49,7 +49,7 @@ func Start(t testing.TB, targetAddress string) *Proxy {
 	return proxy
 }
 
-// SetAvailable(false) cuts the open connections, and closes new ones until SetAvailable(true).
+// SetAvailable starts or ends an outage, which cuts the open connections and closes new ones.
 func (p *Proxy) SetAvailable(isAvailable bool) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()

@@ -75,8 +75,12 @@ func checkEpoch(ctx context.Context, tx pgx.Tx, userID uuid.UUID, since cursor) 
 // readRecords adds up to limit records of one table to the page and advances its cursor.
 func (p *page) readRecords(ctx context.Context, tx pgx.Tx, tableIndex, limit int) error {
 	table := pullTables[tableIndex]
-	rows, err := tx.Query(ctx, fmt.Sprintf(
-		`SELECT revision, %s FROM %s WHERE user_id = $1 AND revision > $2 ORDER BY revision LIMIT $3`,
+	// revision > 0 selects the partial index. The subquery hides the limit from the planner, which
+	// otherwise sorts the user's whole history for each page when it underestimates that history.
+	rows, err := tx.Query(ctx, fmt.Sprintf(`
+		SELECT revision, %s FROM %s
+		WHERE user_id = $1 AND revision > 0 AND revision > $2
+		ORDER BY revision LIMIT (SELECT $3::integer)`,
 		table.recordSQL, table.name),
 		p.User.ID, p.Cursor.Revisions[tableIndex], limit+1)
 	if err != nil {
