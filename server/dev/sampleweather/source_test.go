@@ -21,7 +21,9 @@ func listMonthSnapshots(t *testing.T, lat, lng float64, month time.Month) []api.
 }
 
 func TestSourceIsDeterministic(t *testing.T) {
-	assert.Equal(t, listMonthSnapshots(t, 34.4, -86.3, time.April), listMonthSnapshots(t, 34.4, -86.3, time.April))
+	expected := listMonthSnapshots(t, 34.4, -86.3, time.April)
+
+	assert.Equal(t, expected, listMonthSnapshots(t, 34.4, -86.3, time.April))
 }
 
 func TestMeanAirTemperatureFollowsLatitudeAndMonth(t *testing.T) {
