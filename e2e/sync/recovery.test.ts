@@ -102,6 +102,24 @@ describe('after the database is restored from an older backup', () => {
     expect(await downloadChecksum(newPhone, input.id)).toBe(await getLocalChecksum(phone, photo));
   });
 
+  test("a phone that missed a photo's replacement does not upload the older photo", async () => {
+    const stalePhone = await TestPhone.signIn(server);
+    const input = await stalePhone.logCatch({}, [await pickPhoto(stalePhone)]);
+    await stalePhone.syncAll();
+    const otherPhone = await TestPhone.signIn(server, { email: stalePhone.email });
+    const replacement = await pickPhoto(otherPhone);
+    await otherPhone.logCatch(input, [replacement]);
+    await otherPhone.syncAll();
+    await server.createBackup();
+
+    await server.restoreBackup();
+    await stalePhone.syncAll();
+
+    expect(await listServerCatches(stalePhone)).toMatchObject([
+      { photoKey: `${replacement.id}.jpg` },
+    ]);
+  });
+
   test('an account newer than the backup gets its catches back by signing in again', async () => {
     await server.createBackup();
     const phone = await TestPhone.signIn(server);

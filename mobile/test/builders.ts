@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Plan, TechniqueCard, User, WeatherSnapshot } from '@/types/api';
 import type { Coordinates } from '@/types/geo';
-import type { CatchInput, CatchRecord, LakeInput, LakeRecord } from '@/types/records';
+import type { CatchInput, LakeInput, LakeRecord } from '@/types/records';
 
 import { buildCatalog, buildLure } from './catalogBuilders';
 import { TEST_TIME } from './createTestSystem';
@@ -61,16 +61,6 @@ export function buildCatchInput(overrides: Partial<CatchInput> = {}): CatchInput
   };
 }
 
-export function buildCatchRecord(overrides: Partial<CatchRecord> = {}): CatchRecord {
-  return {
-    ...buildCatchInput(),
-    updatedAt: TEST_TIME,
-    syncState: 'synced',
-    media: [],
-    ...overrides,
-  };
-}
-
 export function buildWeather(overrides: Partial<WeatherSnapshot> = {}): WeatherSnapshot {
   return {
     time: TEST_TIME,
@@ -89,7 +79,7 @@ export function buildWeather(overrides: Partial<WeatherSnapshot> = {}): WeatherS
   };
 }
 
-export function buildTechniqueCard(overrides: Partial<TechniqueCard> = {}): TechniqueCard {
+function buildTechniqueCard(overrides: Partial<TechniqueCard> = {}): TechniqueCard {
   return {
     technique: 'Slow rolling',
     lureId: 'spinnerbait',

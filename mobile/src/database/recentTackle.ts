@@ -1,4 +1,4 @@
-import type { CatchPrefill } from './catchRecords';
+import type { CatchPrefill } from './catchPrefill';
 import type { SqlReader } from './database';
 
 const RECENT_CATCH_COUNT = 200;

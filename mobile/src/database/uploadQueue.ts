@@ -1,6 +1,7 @@
 import type { MediaAttachment, MediaRecord, SyncErrorCode } from '@/types/records';
 
 import type { SqlReader, Transaction } from './database';
+import { JSON_LIST } from './sqlFragments';
 
 export interface QueuedUpload extends Omit<MediaAttachment, 'sizeBytes'> {
   catchId: string;
@@ -88,7 +89,21 @@ export async function requeueRefusedUploads(
 export async function requeueFinishedUploads(transaction: Transaction): Promise<void> {
   await transaction.writeRows(
     'media',
-    `UPDATE media SET state = 'pending', key = NULL
+    `UPDATE media SET state = 'pending'
      WHERE state IN ('uploaded', 'synced') AND relative_path IS NOT NULL`,
+  );
+}
+
+/** Undoes `requeueFinishedUploads` for the photos of these catches. Only such a row has a key. */
+export async function cancelPhotoReuploads(
+  transaction: Transaction,
+  catchIds: string[],
+): Promise<void> {
+  await transaction.writeRows(
+    'media',
+    `UPDATE media SET state = 'synced'
+     WHERE catch_id IN ${JSON_LIST} AND media_type = 'photo' AND state = 'pending'
+       AND key IS NOT NULL`,
+    [JSON.stringify(catchIds)],
   );
 }

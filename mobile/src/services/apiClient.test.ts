@@ -3,6 +3,7 @@ import { createErrorResponse, hangRequest } from '../../test/fakeServer';
 import { fetchUser } from './accountApi';
 import { ApiClient, DEFAULT_TIMEOUT_MS } from './apiClient';
 import { ConnectionError } from './errors';
+import { fetchPullPage } from './syncApi';
 
 function createApi(fetch) {
   return new ApiClient({ apiUrl: 'http://laydown.test', transport: { fetch } }, 'token');
@@ -57,6 +58,20 @@ test('times out on a response body that stalls', async () => {
   await jest.runAllTimersAsync();
 
   expect(await outcome).toBeInstanceOf(ConnectionError);
+});
+
+test('a response that arrives after a cancellation starts no timer', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+  const controller = new AbortController();
+  const api = createApi(
+    () => new Promise((resolve) => setTimeout(resolve, 100, Response.json({}))),
+  );
+  void fetchPullPage(api, undefined, controller.signal).catch(() => undefined);
+
+  controller.abort();
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(jest.getTimerCount()).toBe(0);
 });
 
 test('a late 401 for a replaced token keeps the new token', async () => {

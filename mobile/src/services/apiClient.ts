@@ -96,8 +96,10 @@ export class ApiClient {
       signal: controller.signal,
       fetch: async (request) => {
         const response = await this.device.transport.fetch(request);
-        clearTimeout(timer);
-        timer = setTimeout(abortRequest, RESPONSE_BODY_TIMEOUT_MS);
+        if (!controller.signal.aborted) {
+          clearTimeout(timer);
+          timer = setTimeout(abortRequest, RESPONSE_BODY_TIMEOUT_MS);
+        }
         return response;
       },
     });

@@ -88,7 +88,7 @@ export function createSessionStore(device: DeviceServices): SessionStore {
   const store = createStore<SessionStoreState>(() => ({
     session: { status: 'restoring' },
     restoreSession: () => mutex.runExclusive(restoreSession),
-    requestCode: (email) => requestSignInCode(anonymousApi, email),
+    requestCode: (email) => mutex.runExclusive(() => requestCode(email)),
     verifyCode: (email, code) => mutex.runExclusive(() => verifyCode(email, code)),
     signOut: () => mutex.runExclusive(signOut),
     deleteAccount: () => mutex.runExclusive(deleteAccount),
@@ -120,6 +120,11 @@ export function createSessionStore(device: DeviceServices): SessionStore {
     } catch (error) {
       store.setState({ session: { status: 'failed', error } });
     }
+  }
+
+  async function requestCode(email: string): Promise<void> {
+    await requestSignInCode(anonymousApi, email);
+    unfinishedSignIn = undefined;
   }
 
   async function verifyCode(email: string, code: string): Promise<void> {

@@ -6,15 +6,25 @@ import {
   removeEntries,
 } from '@/database/outboxRepository';
 import { revertPreference, storeServerPreferences } from '@/database/preferenceRepository';
+import { cancelPhotoReuploads } from '@/database/uploadQueue';
 import type { ChangeResult } from '@/types/api';
 import type { RecordType } from '@/types/records';
 import { groupItems } from '@/utils/groups';
+import { toTimeMs } from '@/utils/time';
 
 import { mergeServerRecords } from './mergeServerRecords';
 import type { OutgoingChange } from './pushBatch';
 
 export interface AnsweredChange extends OutgoingChange {
   result: ChangeResult;
+}
+
+/** In a full resync, this phone's photo must not replace that of a later version of the catch. */
+function hasNewerServerPhoto({ change, result }: AnsweredChange): boolean {
+  if (!change.catch || !result.catch?.photoKey) {
+    return false;
+  }
+  return toTimeMs(result.catch.updatedAt) > toTimeMs(change.catch.updatedAt);
 }
 
 /** A record keeps its rejection for the angler to resolve. A preference is undone instead. */
@@ -49,6 +59,7 @@ async function settleEntries(
     ({ change, result }) => result.status === 'applied' && change.catch?.deletedAt,
   );
   await discardMediaOfCatches(transaction, catchDeletions.map(getRecordId));
+  await cancelPhotoReuploads(transaction, current.filter(hasNewerServerPhoto).map(getRecordId));
 
   for (const answer of current.filter(({ result }) => result.status === 'rejected')) {
     await applyRejection(transaction, answer);

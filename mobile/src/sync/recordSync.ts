@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { getCatalog, getCatalogEtag, storeCatalog } from '@/database/catalogRepository';
+import { getCatalogEtag, storeCatalog } from '@/database/catalogRepository';
 import { listEntries } from '@/database/outboxRepository';
 import { storeUser } from '@/database/userRepository';
 import { fetchChangedCatalog } from '@/services/syncApi';
@@ -25,18 +25,14 @@ export class RecordSync {
 
   constructor(private readonly context: SyncContext) {}
 
-  /** Stores the lakes and then the catalog, whose presence marks this step as done. */
+  /** Stores what the first screen needs: the lakes, the preferences and the catalog. */
   async downloadEssentials(): Promise<void> {
-    const { database } = this.context;
-    if (await getCatalog(database)) {
-      return;
-    }
     let page: PullPage | undefined;
     while (!page || !isPastLakes(page)) {
       page = await this.pullPage();
     }
     await this.refreshCatalog();
-    await database.flushNotifications();
+    await this.context.database.flushNotifications();
   }
 
   /**
