@@ -3,11 +3,11 @@ import { Pressable, View } from 'react-native';
 
 import type { MapViewProps } from '@/device/mapView';
 
-/** Renders markers as buttons. Fire `cameraChange` or `press` on the view labeled "Test map". */
-export function TestMapView({ ref, markers }: MapViewProps): ReactElement {
+/** Renders markers as buttons, and exposes its other props to `fireEvent` and `toHaveProp`. */
+export function TestMapView({ ref, markers, ...mapProps }: MapViewProps): ReactElement {
   useImperativeHandle(ref, () => ({ moveCamera: () => undefined }));
   return (
-    <View aria-label="Test map">
+    <View testID="map-view" {...mapProps}>
       {markers.map(({ id, label, onPress }) => (
         <Pressable
           key={id}

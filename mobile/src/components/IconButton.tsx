@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 
 const FILL_CLASS_NAMES = {
   surface: 'bg-surface',
-  floating: 'bg-surface',
+  floating: 'border border-border bg-surface',
   inset: 'bg-inset',
   plain: '',
 };

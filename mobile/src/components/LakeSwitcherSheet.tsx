@@ -4,20 +4,45 @@ import { ScrollView, View } from 'react-native';
 import { REGION_LABELS } from '@/constants/labels';
 import { useDeferredAction } from '@/hooks/useDeferredAction';
 import { useLakeActions } from '@/hooks/useLakeActions';
-import { useLakes } from '@/hooks/useLakes';
+import { useActiveLake, useLakes } from '@/hooks/useLakes';
+import { useUnits } from '@/hooks/usePreferences';
+import { useCurrentWeather } from '@/hooks/useWeather';
 import type { LakeRecord } from '@/types/records';
+import { formatTemperatureAndWind } from '@/utils/weather';
 
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { LakeThumbnail } from './map/LakeThumbnail';
 import { OptionRow } from './OptionRow';
+import { WeatherAttribution } from './WeatherAttribution';
 
 interface LakeSwitcherSheetProps {
   isVisible: boolean;
   onClose: () => void;
   /** Adds an "All waters" row, which leaves the active lake unchanged. */
   allWaters?: { isSelected: boolean; onChange: (isAllWaters: boolean) => void };
+}
+
+interface LakeOptionProps {
+  lake: LakeRecord;
+  isLocked: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function LakeOption({ lake, isLocked, ...rowProps }: LakeOptionProps): ReactElement {
+  const units = useUnits();
+  const { weather } = useCurrentWeather(lake);
+  const summary = weather ? formatTemperatureAndWind(weather, units) : REGION_LABELS[lake.region];
+  return (
+    <OptionRow
+      label={lake.name}
+      description={isLocked ? 'Locked · Switch with Pro' : summary}
+      leading={<LakeThumbnail lake={lake} className="size-12 rounded-control" />}
+      {...rowProps}
+    />
+  );
 }
 
 /** Switches the active lake. */
@@ -27,6 +52,7 @@ export function LakeSwitcherSheet({
   allWaters,
 }: LakeSwitcherSheetProps): ReactElement {
   const lakes = useLakes();
+  const { weather } = useCurrentWeather(useActiveLake());
   const { addLake, switchLake, isLocked, openPaywall } = useLakeActions();
   const { deferAction, runDeferredAction } = useDeferredAction();
 
@@ -62,11 +88,10 @@ export function LakeSwitcherSheet({
     >
       <ScrollView role="radiogroup" aria-label="Switch lake" contentContainerClassName="px-2 pb-3">
         {lakes.map((lake) => (
-          <OptionRow
+          <LakeOption
             key={lake.id}
-            label={lake.name}
-            description={isLocked(lake) ? 'Locked · Switch with Pro' : REGION_LABELS[lake.region]}
-            leading={<LakeThumbnail lake={lake} className="size-12 rounded-control" />}
+            lake={lake}
+            isLocked={isLocked(lake)}
             isSelected={lake.isActive && !allWaters?.isSelected}
             onPress={() => handleSelect(lake)}
           />
@@ -86,6 +111,11 @@ export function LakeSwitcherSheet({
               onClose();
             }}
           />
+        )}
+        {weather && (
+          <View className="px-3 pt-3">
+            <WeatherAttribution attribution={weather.attribution} />
+          </View>
         )}
       </ScrollView>
     </BottomSheet>

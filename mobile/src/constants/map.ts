@@ -7,6 +7,9 @@ export const LAKE_ZOOM = 10;
 /** Shows about 3 km across a phone. */
 export const SPOT_ZOOM = 14;
 
+/** Shapes load only when the camera stops, so this many points beyond each edge are drawn too. */
+export const SHAPE_MARGIN = 200;
+
 export const SHAPE_Z_INDEXES = {
   bank: 1,
   water: 2,

@@ -38,8 +38,8 @@ export async function readTileset(connection: SqlConnection): Promise<Tileset> {
     'SELECT DISTINCT zoom_level AS level FROM tiles ORDER BY zoom_level DESC',
   );
   const levels = levelRows.map(({ level }) => level);
-  const minLevel = Math.min(...levels);
-  const maxLevel = Math.max(...levels);
+  const maxLevel = levels[0] ?? 0;
+  const minLevel = Math.min(maxLevel, ...levels);
   const tileCache = new QuickLRU<string, WaterPolygon[]>({ maxSize: CACHED_TILE_COUNT });
 
   async function readTile(address: TileAddress): Promise<WaterPolygon[]> {

@@ -3,7 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import type { Camera, Coordinates, Size } from '@/types/geo';
 import type { MapShape } from '@/types/mapShape';
 
-/** A view centered on a position. Its `id` must change whenever its appearance does. */
+/** A view centered on a position. `content` is rendered once, so a new look needs a new `id`. */
 export interface MapMarker {
   id: string;
   position: Coordinates;

@@ -1,7 +1,7 @@
 import type { PressureTrend, Units, WeatherSnapshot } from '@/types/api';
 import type { SkyCondition, WindStrength } from '@/types/catchFilter';
 
-import { formatWindSpeed } from './units';
+import { formatTemperature, formatWindSpeed } from './units';
 
 export type SkyReading = Pick<WeatherSnapshot, 'cloudCode' | 'weatherCode'>;
 /** A finer SkyCondition, for display. */
@@ -108,4 +108,9 @@ export function getCompassPoint(bearingDeg: number): string {
 /** Example: `SW 11 mph`. */
 export function formatWind(weather: WeatherSnapshot, units: Units): string {
   return `${getCompassPoint(weather.windDirDeg)} ${formatWindSpeed(weather.windSpeedMs, units)}`;
+}
+
+/** Example: `58° · SW 11 mph`. */
+export function formatTemperatureAndWind(weather: WeatherSnapshot, units: Units): string {
+  return `${formatTemperature(weather.airTempC, units)} · ${formatWind(weather, units)}`;
 }

@@ -65,6 +65,7 @@ export const LeafletShape = memo(function LeafletShape(
 /** Renders the marker's React Native content into a Leaflet marker through a portal. */
 export function LeafletMarker({ map, marker }: { map: Leaflet.Map; marker: MapMarker }): ReactNode {
   const [element] = useState(() => document.createElement('div'));
+  const [initialContent] = useState(marker.content);
   const { lat, lng } = marker.position;
 
   useEffect(() => {
@@ -92,7 +93,7 @@ export function LeafletMarker({ map, marker }: { map: Leaflet.Map; marker: MapMa
         cursor: 'pointer',
       }}
     >
-      {marker.content}
+      {initialContent}
     </div>,
     element,
   );

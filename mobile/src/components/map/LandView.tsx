@@ -21,6 +21,7 @@ export function LandView({ onResize, children }: LandViewProps): ReactElement {
         }
       }}
       style={{ backgroundColor: theme.map.land }}
+      testID="map-area"
       className="absolute inset-0"
     >
       {children}

@@ -1,7 +1,7 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { MARKER_Z_INDEXES, SHAPE_Z_INDEXES } from '@/constants/map';
+import { MARKER_Z_INDEXES, SHAPE_MARGIN, SHAPE_Z_INDEXES } from '@/constants/map';
 import type { MapMarker, MapViewProps } from '@/device/mapView';
 import { useDevice } from '@/hooks/useDevice';
 import { useTheme } from '@/hooks/useTheme';
@@ -14,9 +14,6 @@ import { LandView } from './LandView';
 import { useBaseMap } from './useBaseMap';
 import type { MapController } from './useMapController';
 import { useWaterShapes } from './useWaterShapes';
-
-/** Shapes load only when the camera stops, so this many points beyond each edge are drawn too. */
-const PAN_MARGIN = 200;
 
 interface MapCanvasProps {
   controller: MapController;
@@ -47,22 +44,20 @@ function useBundledLayer(viewport: Viewport | undefined): {
   markers: MapMarker[];
 } {
   const borderColor = useTheme().map.boundary;
-  const paddedViewport = useMemo(() => viewport && padViewport(viewport, PAN_MARGIN), [viewport]);
-  const waterShapes = useWaterShapes(paddedViewport);
-  return useMemo(() => {
-    if (!paddedViewport) {
-      return { shapes: [], markers: [] };
-    }
-    const borderShapes = createBorderShapes(
-      getViewportBounds(paddedViewport),
-      paddedViewport.zoom,
-      borderColor,
-    );
-    return {
-      shapes: [...waterShapes, ...borderShapes],
-      markers: createStateNameMarkers(paddedViewport),
-    };
-  }, [paddedViewport, waterShapes, borderColor]);
+  const waterShapes = useWaterShapes(viewport, SHAPE_MARGIN);
+  if (!viewport) {
+    return { shapes: [], markers: [] };
+  }
+  const paddedViewport = padViewport(viewport, SHAPE_MARGIN);
+  const borderShapes = createBorderShapes(
+    getViewportBounds(paddedViewport),
+    viewport.zoom,
+    borderColor,
+  );
+  return {
+    shapes: [...waterShapes, ...borderShapes],
+    markers: createStateNameMarkers(paddedViewport),
+  };
 }
 
 /** An interactive map that fills its parent. */

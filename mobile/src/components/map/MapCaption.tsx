@@ -40,17 +40,8 @@ export function MapCaption({ center, showsAttribution = true }: MapCaptionProps)
   return (
     tileset &&
     showsAttribution && (
-      <View
-        pointerEvents="none"
-        className="max-w-full self-start rounded-full bg-surface px-2 opacity-90"
-      >
-        <AppText
-          variant="caption"
-          weight="regular"
-          color="muted"
-          numberOfLines={1}
-          allowFontScaling={false}
-        >
+      <View pointerEvents="none" className="px-1">
+        <AppText variant="caption" weight="regular" color="on-tint" allowFontScaling={false}>
           {tileset.attribution}
         </AppText>
       </View>

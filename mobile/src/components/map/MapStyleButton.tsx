@@ -37,6 +37,7 @@ export function MapStyleButton(): ReactElement {
       <BottomSheet
         isVisible={isSheetVisible}
         title="Map style"
+        subtitle="Not for navigation"
         onClose={() => setIsSheetVisible(false)}
       >
         <ScrollView contentContainerClassName="gap-3 px-4 pb-4">

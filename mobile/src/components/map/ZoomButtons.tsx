@@ -20,7 +20,10 @@ export function ZoomButtons({ controller }: { controller: MapController }): Reac
   }
 
   return (
-    <View style={SHADOWS.floating} className="items-center rounded-full bg-surface">
+    <View
+      style={SHADOWS.floating}
+      className="items-center rounded-full border border-border bg-surface"
+    >
       <IconButton icon="add" label="Zoom in" variant="plain" onPress={() => changeZoom(1)} />
       <View className="h-px w-6 bg-border" />
       <IconButton icon="remove" label="Zoom out" variant="plain" onPress={() => changeZoom(-1)} />

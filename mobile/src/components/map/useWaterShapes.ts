@@ -4,23 +4,22 @@ import { useMemo } from 'react';
 import { useTheme } from '@/hooks/useTheme';
 import type { Viewport } from '@/types/geo';
 import type { MapShape } from '@/types/mapShape';
-import { getViewportBounds } from '@/utils/map/mercator';
-import { createWaterShapes, getBandScale } from '@/utils/map/waterShapes';
+import { getViewportBounds, padViewport } from '@/utils/map/mercator';
+import { createWaterShapes } from '@/utils/map/waterShapes';
 
 import { useTileset } from './useTileset';
 
-/** Returns the water in `viewport`. The previous shapes remain while tiles load. */
-export function useWaterShapes(viewport: Viewport | undefined): MapShape[] {
+/** Returns the water within `margin` points of `viewport`. The previous shapes remain while tiles load. */
+export function useWaterShapes(viewport: Viewport | undefined, margin = 0): MapShape[] {
   const { data: tileset } = useTileset();
   const { map: colors } = useTheme();
   const { data: water } = useQuery({
-    queryKey: ['water', viewport],
+    queryKey: ['water', viewport, margin],
     queryFn:
       tileset && viewport
         ? async () => {
-            const bounds = getViewportBounds(viewport);
-            const polygons = await tileset.listWaterPolygons(bounds, viewport.zoom);
-            return { polygons, bounds, bandScale: getBandScale(viewport.zoom) };
+            const bounds = getViewportBounds(padViewport(viewport, margin));
+            return { viewport, polygons: await tileset.listWaterPolygons(bounds, viewport.zoom) };
           }
         : skipToken,
     placeholderData: keepPreviousData,
@@ -29,10 +28,7 @@ export function useWaterShapes(viewport: Viewport | undefined): MapShape[] {
     structuralSharing: false,
   });
   return useMemo(
-    () =>
-      water
-        ? createWaterShapes(water.polygons, water.bounds, { colors, bandScale: water.bandScale })
-        : [],
+    () => (water ? createWaterShapes(water.polygons, water.viewport, colors) : []),
     [water, colors],
   );
 }

@@ -67,15 +67,22 @@ export function LakeLocationFields(): ReactElement {
   const { resetField } = useFormContext<LakeFormValues>();
   const { field, fieldState } = useController<LakeFormValues, 'center'>({ name: 'center' });
   const { value: center, onChange } = field;
-  const { fix } = useWarmPosition(useIsFocused());
-  const [zoom, setZoom] = useState(center ? AREA_ZOOM : COUNTRY_ZOOM);
+  const { fix, requestPermission } = useWarmPosition(useIsFocused());
+  // An angler who starts by dragging across the country also zooms in by hand.
+  const [hasManualStart, setHasManualStart] = useState(false);
   const positionLabel = useMemo(() => center && describePosition(center), [center]);
 
+  const needsPin = center === null;
+  useEffect(() => {
+    if (needsPin) {
+      void requestPermission();
+    }
+  }, [needsPin, requestPermission]);
+
   const startAtOwnPosition = useEffectEvent(() => {
-    if (fix && !center) {
+    if (fix && needsPin) {
       // As a default value, the position does not count as an unsaved change.
       resetField('center', { defaultValue: { lat: fix.lat, lng: fix.lng } });
-      setZoom(AREA_ZOOM);
     }
   });
   useEffect(() => startAtOwnPosition(), [fix]);
@@ -91,9 +98,12 @@ export function LakeLocationFields(): ReactElement {
         )}
         <PinPicker
           position={center ?? DEFAULT_MAP_CENTER}
-          onChange={onChange}
+          onChange={(position) => {
+            setHasManualStart(hasManualStart || needsPin);
+            onChange(position);
+          }}
           icon="water"
-          zoom={zoom}
+          zoom={needsPin || hasManualStart ? COUNTRY_ZOOM : AREA_ZOOM}
           badge={positionLabel ? { label: positionLabel, icon: 'location' } : undefined}
           hint="Drag to your lake"
           height={Math.round(height * MAP_HEIGHT_FRACTION)}
@@ -102,7 +112,7 @@ export function LakeLocationFields(): ReactElement {
             <LocateButton
               onLocate={(position) => {
                 onChange(position);
-                setZoom(AREA_ZOOM);
+                setHasManualStart(false);
               }}
             />
             <MapStyleButton />

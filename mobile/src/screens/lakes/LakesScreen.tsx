@@ -28,7 +28,8 @@ function LakeList({ lakes }: { lakes: LakeRecord[] }): ReactElement {
   const navigation = useNavigation();
   const activeLake = useActiveLake();
   const { weather } = useCurrentWeather(activeLake);
-  const { switchLake, isLocked, openPaywall } = useLakeActions();
+  const isPro = useIsPro();
+  const { addLake, switchLake, isLocked, openPaywall } = useLakeActions();
   const { isRefreshing, refresh } = usePullToRefresh();
   const listRef = useRef<FlashListRef<LakeRecord>>(null);
   const { data: catchCounts } = useDatabaseQuery({
@@ -84,8 +85,18 @@ function LakeList({ lakes }: { lakes: LakeRecord[] }): ReactElement {
         </View>
       }
       ListFooterComponent={
-        <View className="min-h-12 flex-row items-center justify-center">
-          {weather && <WeatherAttribution attribution={weather.attribution} />}
+        <View className="py-3">
+          <Button
+            label="Add lake"
+            icon="add-circle"
+            trailing={
+              !canAddLake(lakes, isPro) && <Badge label="Pro" icon="lock-closed" tone="navy" />
+            }
+            onPress={addLake}
+          />
+          <View className="min-h-12 flex-row items-center justify-center">
+            {weather && <WeatherAttribution attribution={weather.attribution} />}
+          </View>
         </View>
       }
     />
@@ -94,7 +105,6 @@ function LakeList({ lakes }: { lakes: LakeRecord[] }): ReactElement {
 
 export function LakesScreen(): ReactElement {
   const lakes = useLakes();
-  const isPro = useIsPro();
   const { addLake } = useLakeActions();
   return (
     <View className="flex-1 bg-background">
@@ -111,19 +121,7 @@ export function LakesScreen(): ReactElement {
           action={{ label: 'Add lake', onPress: addLake }}
         />
       ) : (
-        <>
-          <LakeList lakes={lakes} />
-          {/* The bottom margin includes the 16 pt that the tab bar overlaps. */}
-          <Button
-            label="Add lake"
-            icon="add-circle"
-            trailing={
-              !canAddLake(lakes, isPro) && <Badge label="Pro" icon="lock-closed" tone="navy" />
-            }
-            onPress={addLake}
-            className="mx-4 mb-7 mt-2"
-          />
-        </>
+        <LakeList lakes={lakes} />
       )}
     </View>
   );

@@ -13,7 +13,7 @@ import type { LakeRecord } from '@/types/records';
 import { getLakeCenter } from '@/utils/geo';
 import { formatAge, HOUR_MS } from '@/utils/time';
 import { formatTemperature } from '@/utils/units';
-import { formatWind } from '@/utils/windText';
+import { formatWind } from '@/utils/weather';
 
 /** An older forecast shows its age. */
 const MAX_UNLABELED_AGE_MS = 2 * HOUR_MS;

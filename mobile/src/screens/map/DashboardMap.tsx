@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LocateButton } from '@/components/map/LocateButton';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { MapCaption } from '@/components/map/MapCaption';
-import { createSpotMarkers } from '@/components/map/SpotPin';
+import { useBaseMap } from '@/components/map/useBaseMap';
 import { useMapController } from '@/components/map/useMapController';
 import { COUNTRY_ZOOM, LAKE_ZOOM } from '@/constants/map';
 import { useLakes } from '@/hooks/useLakes';
@@ -17,16 +17,17 @@ import { isInPaddedView, type Padding } from '@/utils/map/mercator';
 import { canSplitCluster, getExpansionCamera, type PinCluster } from '@/utils/map/pinClusters';
 
 import { ClusterSheet } from './ClusterSheet';
-import { createOwnPositionMarker } from './dashboardMarkers';
+import { createOwnPositionMarker, createVisibleSpotMarkers } from './dashboardMarkers';
 import { useCatchMarkers } from './useCatchMarkers';
 import type { MapScope } from './useMapScope';
 import { useNewPinListener } from './useNewPinListener';
 import { useScopeFraming } from './useScopeFraming';
 
-/** Keeps a framed pin clear of the screen's edges and the floating controls. */
+/** Keeps a framed pin clear of the screen's edges. */
 const FRAME_MARGIN = 28;
-/** Farther out, a lake's spot labels would cover one another. */
-const MIN_SPOT_ZOOM = 8;
+/** The shares of the open area that the sync pill above and the legend below partly cover. */
+const TOP_CONTROLS_FRACTION = 0.06;
+const BOTTOM_CONTROLS_FRACTION = 0.18;
 
 /** The controls arrive as elements, so that a camera change does not render them again. */
 interface DashboardMapProps {
@@ -39,9 +40,8 @@ interface DashboardMapProps {
 
 function getFramePadding(mapSize: Size, openArea: LayoutRectangle): Padding {
   return {
-    top: openArea.y + FRAME_MARGIN,
-    // The legend and the locate button float along the bottom of the open area.
-    bottom: mapSize.height - openArea.y - openArea.height + 2 * FRAME_MARGIN,
+    top: openArea.y + openArea.height * TOP_CONTROLS_FRACTION,
+    bottom: mapSize.height - openArea.y - openArea.height * (1 - BOTTOM_CONTROLS_FRACTION),
     horizontal: FRAME_MARGIN,
   };
 }
@@ -56,6 +56,7 @@ export function DashboardMap({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const lakes = useLakes();
+  const hasPlatformLogo = useBaseMap() === 'platform';
   const { fix } = useWarmPosition(useIsFocused());
   const controller = useMapController(
     scope.lake
@@ -82,7 +83,13 @@ export function DashboardMap({
     }
   }
 
-  useScopeFraming({ controller, scope, padding, ownPosition: fix });
+  useScopeFraming({
+    controller,
+    scope,
+    padding,
+    ownPosition: fix,
+    layoutKey: `${viewport?.size.width}/${openArea?.width}`,
+  });
   // A catch that is saved out of sight would look lost.
   useNewPinListener((pin) => {
     if (scope.lake && pin.lakeId !== scope.lake.id) {
@@ -95,24 +102,26 @@ export function DashboardMap({
   const catchMarkers = useCatchMarkers(scope.filter, viewport, handleClusterPress);
   const spots = (scope.lake ? [scope.lake] : lakes).flatMap((lake) => lake.customSpots ?? []);
   const markers = [
-    ...(camera.zoom >= MIN_SPOT_ZOOM ? createSpotMarkers(spots) : []),
+    ...(viewport ? createVisibleSpotMarkers(spots, viewport, moveCamera) : []),
     ...(fix ? [createOwnPositionMarker(fix)] : []),
     ...catchMarkers,
   ];
 
   return (
     <>
-      <MapCanvas
-        controller={controller}
-        markers={markers}
-        accuracyCircle={fix?.accuracyM ? { center: fix, radiusM: fix.accuracyM } : undefined}
-        onGestureEnd={() => setHasMovedMap(true)}
-      />
-      {/* The bottom padding includes the 16 pt that the tab bar overlaps. */}
+      {/* Apple's and Google's logos must stay visible, above the 16 pt that the tab bar overlaps. */}
+      <View className={`absolute inset-x-0 top-0 ${hasPlatformLogo ? 'bottom-4' : 'bottom-0'}`}>
+        <MapCanvas
+          controller={controller}
+          markers={markers}
+          accuracyCircle={fix?.accuracyM ? { center: fix, radiusM: fix.accuracyM } : undefined}
+          onGestureEnd={() => setHasMovedMap(true)}
+        />
+      </View>
       <View
         pointerEvents="box-none"
         style={{ paddingTop: insets.top + 6 }}
-        className="flex-1 px-3 pb-6"
+        className={`flex-1 px-3 ${hasPlatformLogo ? 'pb-14' : 'pb-6'}`}
       >
         {header}
         <View

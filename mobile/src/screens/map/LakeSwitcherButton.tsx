@@ -11,8 +11,7 @@ import { useCurrentWeather } from '@/hooks/useWeather';
 import type { LakeRecord } from '@/types/records';
 import { getLakeCenter } from '@/utils/geo';
 import { formatAge } from '@/utils/time';
-import { formatTemperature } from '@/utils/units';
-import { formatWind } from '@/utils/windText';
+import { formatTemperatureAndWind } from '@/utils/weather';
 
 interface LakeSwitcherButtonProps {
   /** Undefined in the "All waters" view. */
@@ -30,8 +29,7 @@ export function LakeSwitcherButton({
   const nowMs = useCurrentTimeMs();
   const { weather, fetchedAtMs, isLoading } = useCurrentWeather(lake);
   const title = lake?.name ?? 'All waters';
-  const reading =
-    weather && `${formatTemperature(weather.airTempC, units)} · ${formatWind(weather, units)}`;
+  const reading = weather && formatTemperatureAndWind(weather, units);
 
   function getNote(): string {
     if (!lake) return 'Every catch';
@@ -46,7 +44,7 @@ export function LakeSwitcherButton({
       accessibilityHint={[reading, getNote()].filter(Boolean).join(', ')}
       onPress={onPress}
       style={SHADOWS.floating}
-      className={`min-h-[58px] flex-1 flex-row items-center gap-2 rounded-card bg-surface py-1.5 active:opacity-70 ${isCompact ? 'px-2.5' : 'px-2'}`}
+      className={`min-h-[58px] flex-1 flex-row items-center gap-2 rounded-card border border-border bg-surface py-1.5 active:opacity-70 ${isCompact ? 'px-2.5' : 'px-2'}`}
     >
       {!isCompact && (
         <View className="size-10 items-center justify-center rounded-control bg-tint">
@@ -59,7 +57,12 @@ export function LakeSwitcherButton({
       )}
       <View className="flex-1">
         <View className="flex-row items-center justify-between gap-1">
-          <AppText variant="subheading" numberOfLines={1} className="shrink">
+          <AppText
+            variant={isCompact ? 'body' : 'subheading'}
+            weight="semibold"
+            numberOfLines={1}
+            className="shrink"
+          >
             {title}
           </AppText>
           <Icon name="chevron-down" size={18} />

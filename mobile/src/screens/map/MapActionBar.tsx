@@ -14,7 +14,7 @@ const SIDE_BUTTONS = {
   logbook: {
     label: 'Logbook',
     icon: 'book-outline',
-    className: 'bg-surface',
+    className: 'border border-border bg-surface',
     iconColor: 'on-tint',
     textColor: 'on-tint',
   },

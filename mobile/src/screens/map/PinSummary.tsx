@@ -25,7 +25,7 @@ function Notice({ icon, title, hint, onPress }: NoticeProps): ReactElement {
       aria-label={`${title}. ${hint}`}
       onPress={() => onPress()}
       style={SHADOWS.floating}
-      className="min-h-12 max-w-[80%] flex-row items-center gap-2 rounded-control bg-surface px-3 py-1.5 active:opacity-70"
+      className="min-h-12 max-w-[80%] flex-row items-center gap-2 rounded-control border border-border bg-surface px-3 py-1.5 active:opacity-70"
     >
       <Icon name={icon} size={22} color="accent" />
       <View className="shrink">

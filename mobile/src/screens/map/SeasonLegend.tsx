@@ -57,7 +57,7 @@ export function SeasonLegend({ isCompact }: { isCompact: boolean }): ReactElemen
       aria-expanded={isExpanded}
       onPress={() => setIsToggled(!isToggled)}
       style={SHADOWS.floating}
-      className={`min-h-12 justify-center bg-surface px-2.5 py-1.5 active:opacity-70 ${isExpanded ? 'rounded-control' : 'rounded-full'}`}
+      className={`min-h-12 justify-center border border-border bg-surface px-2.5 py-1.5 active:opacity-70 ${isExpanded ? 'rounded-control' : 'rounded-full'}`}
     >
       {isExpanded ? <SeasonGrid /> : <SeasonStack />}
     </Pressable>

@@ -6,14 +6,9 @@ import type { MapMarker } from '@/device/mapView';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { CatchFilter } from '@/types/catchFilter';
 import type { Viewport } from '@/types/geo';
-import { containsPosition } from '@/utils/map/bounds';
-import { getViewportBounds, padViewport } from '@/utils/map/mercator';
 import { clusterCells, getPinGrid, type PinCluster } from '@/utils/map/pinClusters';
 
-import { createClusterMarker } from './dashboardMarkers';
-
-/** Markers this many points off screen stay mounted, so that a short pan reveals them. */
-const MARKER_MARGIN = 64;
+import { createClusterMarker, listVisibleItems } from './dashboardMarkers';
 
 /** Returns the pins and clusters in `viewport`. The previous ones remain while a query runs. */
 export function useCatchMarkers(
@@ -40,10 +35,7 @@ export function useCatchMarkers(
   if (!viewport || !clusters) {
     return [];
   }
-  const visibleBounds = getViewportBounds(padViewport(viewport, MARKER_MARGIN));
-  return clusters
-    .filter((cluster) => containsPosition(visibleBounds, cluster))
-    .map((cluster) =>
-      createClusterMarker(cluster, unsyncedStates?.[cluster.catchId], () => onPress(cluster)),
-    );
+  return listVisibleItems(clusters, viewport).map((cluster) =>
+    createClusterMarker(cluster, unsyncedStates?.[cluster.catchId], () => onPress(cluster)),
+  );
 }

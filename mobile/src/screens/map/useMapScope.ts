@@ -1,7 +1,8 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useAccount } from '@/hooks/useAccount';
 import { useCatchFilter } from '@/hooks/useCatchFilter';
 import { useActiveLake, useLake } from '@/hooks/useLakes';
 import type { TabParamList } from '@/navigation/routes';
@@ -24,30 +25,38 @@ export function useMapScope(): MapScope {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList, 'Map'>>();
   const highlight = useRoute<RouteProp<TabParamList, 'Map'>>().params?.highlight;
   const highlightLake = useLake(highlight?.filter.lakeId);
+  const { snapshot } = useAccount();
   const activeLake = useActiveLake();
   const { filter: sharedFilter } = useCatchFilter();
   const [isAllWaters, setIsAllWaters] = useState(false);
 
-  // Switching lakes on another tab also leaves "All waters".
-  const [previousLakeId, setPreviousLakeId] = useState(activeLake?.id);
-  if (previousLakeId !== activeLake?.id) {
-    setPreviousLakeId(activeLake?.id);
-    setIsAllWaters(false);
-  }
-
   function clearHighlight(): void {
     navigation.setParams({ highlight: undefined });
   }
+
+  function selectAllWaters(isSelected: boolean): void {
+    clearHighlight();
+    setIsAllWaters(isSelected);
+  }
+
+  // A lake that is chosen on another tab replaces "All waters" and any highlight.
+  const showActiveLake = useEffectEvent(() => selectAllWaters(false));
+  useEffect(
+    () =>
+      snapshot.subscribe((state, previousState) => {
+        if (state.preferences.activeLakeId !== previousState.preferences.activeLakeId) {
+          showActiveLake();
+        }
+      }),
+    [snapshot],
+  );
 
   const selectedLake = isAllWaters ? undefined : activeLake;
   return {
     lake: highlight ? highlightLake : selectedLake,
     highlight,
     filter: highlight?.filter ?? { ...sharedFilter, lakeId: selectedLake?.id },
-    selectAllWaters: (isSelected) => {
-      clearHighlight();
-      setIsAllWaters(isSelected);
-    },
+    selectAllWaters,
     clearHighlight,
   };
 }

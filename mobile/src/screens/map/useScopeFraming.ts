@@ -23,6 +23,8 @@ interface ScopeFramingOptions {
   /** The area that the floating controls cover; undefined until they are laid out. */
   padding: Padding | undefined;
   ownPosition: Coordinates | undefined;
+  /** Changes when the window is resized, as on a foldable phone. */
+  layoutKey: string;
 }
 
 /** Frames the lake and its pins whenever the scope changes. Filters leave the camera alone. */
@@ -31,6 +33,7 @@ export function useScopeFraming({
   scope,
   padding,
   ownPosition,
+  layoutKey,
 }: ScopeFramingOptions): void {
   const { database } = useAccount();
   const lakes = useLakes();
@@ -64,7 +67,6 @@ export function useScopeFraming({
     }
   });
 
-  const mapWidth = controller.viewport?.size.width;
   const isReady = padding !== undefined && (lake === undefined || lakeBounds !== undefined);
   const startsAtOwnPosition = lakes.length === 0 && ownPosition !== undefined;
   useEffect(() => {
@@ -80,5 +82,5 @@ export function useScopeFraming({
     return () => {
       isCurrent = false;
     };
-  }, [isReady, lake?.id, lakeBounds, highlight, mapWidth, startsAtOwnPosition]);
+  }, [isReady, lake?.id, lakeBounds, highlight, layoutKey, startsAtOwnPosition]);
 }

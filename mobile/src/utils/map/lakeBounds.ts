@@ -1,3 +1,5 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+
 import type { Bounds, Coordinates } from '@/types/geo';
 
 import { containsPosition, getBounds, intersectsBounds, mergeBounds, padBounds } from './bounds';
@@ -13,11 +15,25 @@ export function getLakeSearchBounds(center: Coordinates): Bounds {
   return padBounds(getBounds([center]), MAX_RADIUS_DEGREES);
 }
 
+function findCenterPolygon(
+  center: Coordinates,
+  polygons: WaterPolygon[],
+): WaterPolygon | undefined {
+  const shoreBounds = padBounds(getBounds([center]), SHORE_TOLERANCE_DEGREES);
+  return polygons
+    .filter(({ bounds }) => intersectsBounds(bounds, shoreBounds))
+    .find((polygon) => {
+      const { rings } = polygon.getGeometry();
+      return (
+        rings.flat().some(([lng, lat]) => containsPosition(shoreBounds, { lat, lng })) ||
+        booleanPointInPolygon([center.lng, center.lat], { type: 'Polygon', coordinates: rings })
+      );
+    });
+}
+
 /** Estimates the extent of the water around `center` from polygons sorted largest first. */
 export function estimateLakeBounds(center: Coordinates, polygons: WaterPolygon[]): Bounds {
-  const centerPolygon = polygons.find(({ bounds }) =>
-    containsPosition(padBounds(bounds, SHORE_TOLERANCE_DEGREES), center),
-  );
+  const centerPolygon = findCenterPolygon(center, polygons);
   // A lake that crosses a tile edge continues as an overlapping polygon of the adjacent tile.
   const lakePolygons = polygons.filter(
     (polygon) =>

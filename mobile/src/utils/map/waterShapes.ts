@@ -1,83 +1,103 @@
 import { SHAPE_Z_INDEXES } from '@/constants/map';
 import type { Theme } from '@/constants/theme';
-import type { Bounds, LngLat } from '@/types/geo';
+import type { Bounds, LngLat, Viewport } from '@/types/geo';
 import type { LineShape, MapShape, PolygonShape } from '@/types/mapShape';
 
 import { getBoundsArea, getLineBounds, intersectsBounds } from './bounds';
+import { getViewportBounds } from './mercator';
 import type { WaterPolygon } from './waterTile';
 
 /** Each shape is a native view on a phone. */
 export const MAX_WATER_SHAPE_COUNT = 150;
-const MAX_DECORATED_SHORELINE_COUNT = 12;
+const MAX_OUTLINED_SHORELINE_COUNT = 24;
+const MAX_BANDED_SHORELINE_COUNT = 10;
 
-export interface WaterStyle {
-  colors: Theme['map'];
-  /** Scales the widths of the shoreline bands; 0 omits the shorelines. */
-  bandScale: number;
-}
+const OUTLINE = { role: 'shoreline', width: 1 } as const;
+const BANDS = [
+  { role: 'bank', width: 12 },
+  { role: 'shallows', width: 26 },
+  { role: 'shallows', width: 12 },
+] as const;
 
 interface Shoreline {
   id: string;
   positions: LngLat[];
+  bounds: Bounds;
 }
 
-function listLargestShorelines(polygons: WaterPolygon[], visibleBounds: Bounds): Shoreline[] {
-  return polygons
-    .slice(0, MAX_DECORATED_SHORELINE_COUNT)
-    .flatMap((polygon) =>
-      polygon.getGeometry().shorelines.map((positions, index) => ({
-        id: `${polygon.id}/${index}`,
-        positions,
-        bounds: getLineBounds(positions),
-      })),
-    )
-    .filter(({ bounds }) => intersectsBounds(bounds, visibleBounds))
-    .sort((first, second) => getBoundsArea(second.bounds) - getBoundsArea(first.bounds))
-    .slice(0, MAX_DECORATED_SHORELINE_COUNT);
-}
-
-function createStrokes(
-  { id, positions }: Shoreline,
-  { colors, bandScale }: WaterStyle,
-): LineShape[] {
-  const strokes = [
-    { role: 'bank', width: 12 * bandScale },
-    { role: 'shallows', width: 26 * bandScale },
-    { role: 'shallows', width: 12 * bandScale },
-    { role: 'shoreline', width: 1 },
-  ] as const;
-  return strokes.map(({ role, width }) => ({
-    kind: 'line',
-    id: `${id}/${role}/${width}`,
-    zIndex: SHAPE_Z_INDEXES[role],
-    color: colors[role],
-    positions,
-    width,
-  }));
-}
-
-/** Narrows the shoreline bands as the map zooms out, until they would hide the lakes. */
-export function getBandScale(zoom: number): number {
+/** Narrows the bands as the map zooms out, until shorelines would hide the lakes. */
+function getBandScale(zoom: number): number {
   if (zoom >= 11) return 1;
   if (zoom >= 9) return 0.6;
   return zoom >= 8 ? 0.3 : 0;
 }
 
-/** Returns shapes in draw order for the first of `polygons`, which are sorted largest first. */
+/** Moves the items on screen to the front, and otherwise keeps their order. */
+function prioritizeVisibleItems<Item extends { bounds: Bounds }>(
+  items: Item[],
+  screenBounds: Bounds,
+): Item[] {
+  const isVisible = (item: Item): boolean => intersectsBounds(item.bounds, screenBounds);
+  return [...items.filter(isVisible), ...items.filter((item) => !isVisible(item))];
+}
+
+/** Returns the shorelines of `polygons`, largest first. */
+function listShorelines(polygons: WaterPolygon[]): Shoreline[] {
+  return polygons
+    .flatMap((polygon) =>
+      polygon
+        .getGeometry()
+        .shorelines.map((positions, index) => ({
+          id: `${polygon.id}/${index}`,
+          positions,
+          bounds: getLineBounds(positions),
+        })),
+    )
+    .sort((first, second) => getBoundsArea(second.bounds) - getBoundsArea(first.bounds));
+}
+
+function createStrokes(
+  polygons: WaterPolygon[],
+  viewport: Viewport,
+  colors: Theme['map'],
+): LineShape[] {
+  const bandScale = getBandScale(viewport.zoom);
+  if (bandScale === 0) {
+    return [];
+  }
+  const bands = BANDS.map(({ role, width }) => ({ role, width: width * bandScale }));
+  const shorelines = listShorelines(polygons.slice(0, MAX_OUTLINED_SHORELINE_COUNT));
+  return prioritizeVisibleItems(shorelines, getViewportBounds(viewport))
+    .slice(0, MAX_OUTLINED_SHORELINE_COUNT)
+    .flatMap(({ id, positions }, index) =>
+      (index < MAX_BANDED_SHORELINE_COUNT ? [...bands, OUTLINE] : [OUTLINE]).map(
+        ({ role, width }): LineShape => ({
+          kind: 'line',
+          id: `${id}/${role}/${width}`,
+          zIndex: SHAPE_Z_INDEXES[role],
+          color: colors[role],
+          positions,
+          width,
+        }),
+      ),
+    );
+}
+
+/** Returns shapes in draw order, within the shape budget. `polygons` must be largest first. */
 export function createWaterShapes(
   polygons: WaterPolygon[],
-  visibleBounds: Bounds,
-  style: WaterStyle,
+  viewport: Viewport,
+  colors: Theme['map'],
 ): MapShape[] {
-  const shorelines = style.bandScale > 0 ? listLargestShorelines(polygons, visibleBounds) : [];
-  const strokes = shorelines.flatMap((shoreline) => createStrokes(shoreline, style));
-  const fills = polygons
+  const prioritizedPolygons = prioritizeVisibleItems(polygons, getViewportBounds(viewport));
+  const strokes = createStrokes(prioritizedPolygons, viewport, colors);
+  const fills = prioritizedPolygons
     .slice(0, MAX_WATER_SHAPE_COUNT - strokes.length)
     .map((polygon): PolygonShape => ({
       kind: 'polygon',
       id: polygon.id,
       zIndex: SHAPE_Z_INDEXES.water,
-      color: style.colors.water,
+      color: colors.water,
       rings: polygon.getGeometry().rings,
     }))
     .filter(({ rings }) => rings.length > 0);

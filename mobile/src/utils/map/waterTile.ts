@@ -1,6 +1,7 @@
 import { classifyRings, VectorTile } from '@mapbox/vector-tile';
 import { bboxClip } from '@turf/bbox-clip';
 import { gunzipSync } from 'fflate';
+import type { BBox } from 'geojson';
 import { PbfReader } from 'pbf';
 
 import type { Bounds, LngLat } from '@/types/geo';
@@ -32,6 +33,8 @@ export interface WaterPolygon {
 const MAX_CORNER_CUT = 12 / 4096;
 /** Fills of adjacent tiles overlap by this much, which hides the antialiased seam. */
 const FILL_OVERLAP = 5 / 4096;
+/** Slightly less, because Google Maps requires a hole to lie inside its polygon's outline. */
+const HOLE_OVERLAP = 4.995 / 4096;
 
 export function getTileKey({ level, column, row }: TileAddress): string {
   return `${level}/${column}/${row}`;
@@ -51,14 +54,17 @@ function cutCorners(ring: TilePoint[]): TilePoint[] {
   return points.concat(points.slice(0, 1));
 }
 
-function clipFill(rings: TilePoint[][]): TilePoint[][] {
-  const { geometry } = bboxClip({ type: 'Polygon', coordinates: rings }, [
-    -FILL_OVERLAP,
-    -FILL_OVERLAP,
-    1 + FILL_OVERLAP,
-    1 + FILL_OVERLAP,
-  ]);
+function clipRings(rings: TilePoint[][], overlap: number): TilePoint[][] {
+  const box: BBox = [-overlap, -overlap, 1 + overlap, 1 + overlap];
+  const { geometry } = bboxClip({ type: 'Polygon', coordinates: rings }, box);
   return geometry.coordinates as TilePoint[][];
+}
+
+function clipFill(rings: TilePoint[][]): TilePoint[][] {
+  return [
+    ...clipRings(rings.slice(0, 1), FILL_OVERLAP),
+    ...clipRings(rings.slice(1), HOLE_OVERLAP),
+  ];
 }
 
 function clipShorelines(rings: TilePoint[][]): TilePoint[][] {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Circle, type LatLng, Marker, Polygon, Polyline } from 'react-native-maps';
 
@@ -57,6 +57,7 @@ export const NativeShape = memo(function NativeShape(shape: MapShape): ReactElem
 
 export function NativeMarker({ marker }: { marker: MapMarker }): ReactElement {
   const tracksViewChanges = useTracksViewChanges();
+  const [initialContent] = useState(marker.content);
   return (
     <Marker
       coordinate={{ latitude: marker.position.lat, longitude: marker.position.lng }}
@@ -73,7 +74,7 @@ export function NativeMarker({ marker }: { marker: MapMarker }): ReactElement {
         aria-label={marker.label}
         collapsable={false}
       >
-        {marker.content}
+        {initialContent}
       </View>
     </Marker>
   );

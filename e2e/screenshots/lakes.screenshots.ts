@@ -1,0 +1,73 @@
+import type { Lake } from '@/types/api';
+
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { addLakesAndDowngrade, LAKE_ST_CLAIR, saveRejectedLake } from '../support/lakes';
+import { getButton, signIn } from '../support/navigation';
+
+const CUSTOMIZED_LAKE: Partial<Lake> = {
+  name: 'Lake Guntersville',
+  centerLat: 34.42,
+  centerLng: -86.26,
+  timeZone: 'America/Chicago',
+  clarity: 'stained',
+  depthType: 'mixed',
+  structureTags: ['grass', 'ledges', 'bridges'],
+  customSpots: [{ name: 'Causeway riprap', lat: 34.36, lng: -86.33 }],
+  notes: 'The bite picks up when they pull water at the dam.',
+};
+
+test('first lake', async ({ page, account }) => {
+  await signIn(page, account.email);
+  await page.getByText('From pin').waitFor();
+  await captureScreen(page, 'lake-form-new');
+  await captureScreen(page, 'lake-form-locked', () =>
+    getButton(page, 'Customize with Pro').scrollIntoViewIfNeeded(),
+  );
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'lakes-empty');
+  await getButton(page, 'Add lake').click();
+  await saveRejectedLake(page, account);
+  await page.getByText('Lake saved').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'lakes-rejected');
+});
+
+test.describe('without location permission', () => {
+  test.use({ permissions: [] });
+
+  test('invalid lake', async ({ page, account }) => {
+    await signIn(page, account.email);
+    await getButton(page, 'Save lake').click();
+    await captureScreen(page, 'lake-form-invalid');
+    await getButton(page, 'Zoom in').click({ clickCount: 2 });
+    await captureScreen(page, 'lake-form-states');
+  });
+});
+
+test('customized lake', async ({ page, account }) => {
+  await account.grantPro();
+  await account.addLake(CUSTOMIZED_LAKE);
+  await signIn(page, account.email);
+  await getButton(page, 'Edit Lake Guntersville').click();
+  await captureScreen(page, 'lake-form-pro', () =>
+    page.getByRole('checkbox', { name: 'Grass' }).scrollIntoViewIfNeeded(),
+  );
+  await captureScreen(page, 'lake-form-spots', () =>
+    getButton(page, 'Delete lake').scrollIntoViewIfNeeded(),
+  );
+  await getButton(page, 'Add spot').click();
+  await captureScreen(page, 'lake-form-add-spot');
+});
+
+test('downgraded account without weather', async ({ page, account }) => {
+  await addLakesAndDowngrade(account, [
+    CUSTOMIZED_LAKE,
+    { ...LAKE_ST_CLAIR, name: 'Lake St. Clair, with Anchor Bay and the whole South Channel' },
+    { name: 'Lake Fork', centerLat: 32.83, centerLng: -95.57, region: 'south_central' },
+  ]);
+  await page.route('**/weather/**', (route) => route.abort());
+  await signIn(page, account.email);
+  await captureScreen(page, 'lakes-downgraded');
+  await getButton(page, 'View Lake Guntersville').click();
+  await captureScreen(page, 'lake-read-only');
+});

@@ -1,0 +1,82 @@
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { getCatchPins, getSyncPill } from '../support/map';
+import { getButton, openTab, signIn } from '../support/navigation';
+import { listServerLakes } from '../support/lakes';
+import { ServerAccount } from '../support/ServerAccount';
+
+test('map of the Pro demo account', async ({ page }) => {
+  const account = await ServerAccount.signIn('pro@example.com');
+  const activeLakes = (await listServerLakes(account)).filter((lake) => lake.isActive);
+  await Promise.all(
+    activeLakes.map(({ id }) => account.generatePlan({ lakeId: id, useConfidence: false })),
+  );
+  await signIn(page, account.email);
+  await page.getByText(/Water about/).waitFor();
+  await captureScreen(page, 'lakes-pro');
+
+  await openTab(page, 'Map');
+  await getButton(page, /^Group of/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'map-pro');
+
+  await getButton(page, 'Map style').click();
+  await captureScreen(page, 'map-style');
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Switch lake/).click();
+  await captureScreen(page, 'map-lake-switcher');
+  await page.getByRole('radio', { name: 'All waters' }).click();
+  await captureScreen(page, 'map-all-waters');
+});
+
+test('map of a free angler', async ({ page, context, account }) => {
+  await signIn(page, account.email);
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Map');
+  await captureScreen(page, 'map-no-lake');
+
+  const { id: lakeId } = await account.addLake({
+    name: 'Lake Okeechobee, from Clewiston north to the Kissimmee River',
+  });
+  await getButton(page, /^Switch lake: Lake/).waitFor();
+  await captureScreen(page, 'map-no-catches');
+
+  await account.addCatches([
+    { lakeId, lat: 26.85, lng: -80.9, season: 'spawn', weightLb: 5.75, lureId: 'bladed_jig' },
+    { lakeId, lat: 26.85, lng: -80.9, season: 'fall', weightLb: 2.5, lureId: 'spinnerbait' },
+    { lakeId, lat: 27.1, lng: -80.78, season: 'post_spawn' },
+    { lakeId, lat: 26.88, lng: -80.68, season: 'summer' },
+  ]);
+  await getButton(page, 'Group of 2 catches').click();
+  await captureScreen(page, 'map-cluster-list');
+  await getButton(page, 'Close').click();
+
+  await context.setOffline(true);
+  await getButton(page, 'Quick log').click();
+  await getCatchPins(page, 'on this phone').waitFor();
+  await getButton(page, 'Undo').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'map-offline');
+  await getSyncPill(page).click();
+  await captureScreen(page, 'map-sync-offline');
+
+  await page.route('**/sync', (route) => {
+    const { changes } = route.request().postDataJSON() as { changes: { mutationId: string }[] };
+    const error = { code: 'invalid_request', message: 'rejected by the test' };
+    return route.fulfill({
+      json: {
+        results: changes.map(({ mutationId }) => ({ mutationId, status: 'rejected', error })),
+      },
+    });
+  });
+  await context.setOffline(false);
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'map-sync-failed');
+
+  await page.route('**/sync', (route) =>
+    route.fulfill({ status: 401, json: { code: 'unauthorized', message: 'token expired' } }),
+  );
+  await getButton(page, 'Retry').click();
+  await getButton(page, 'Sign in again').waitFor();
+  await captureScreen(page, 'map-sync-expired');
+});

@@ -1,0 +1,158 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { saveCatch } from '@/stores/catchActions';
+
+import { buildCatchInput, buildLakeInput } from '../../../test/builders';
+import { createErrorResponse } from '../../../test/fakeServer';
+import { layOutMaps } from '../../../test/mapEvents';
+import { renderWithAccount } from '../../../test/renderWithAccount';
+import { MapScreen } from './MapScreen';
+
+const Tab = createBottomTabNavigator();
+
+const homeLake = buildLakeInput();
+const farmPond = buildLakeInput({ name: 'Farm pond' });
+const CATCHES = [
+  buildCatchInput({ lakeId: homeLake.id, season: 'spawn', lng: -86.26 }),
+  buildCatchInput({ lakeId: homeLake.id, season: 'fall', lng: -86.16 }),
+  buildCatchInput({ lakeId: farmPond.id, season: 'summer', lng: -86.36 }),
+];
+
+async function renderMap(options = {}, params = undefined) {
+  const app = await renderWithAccount(
+    <Tab.Navigator screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Map" component={MapScreen} initialParams={params} />
+    </Tab.Navigator>,
+    { isPro: true, lakes: [homeLake, farmPond], catches: CATCHES, ...options },
+  );
+  await layOutMaps();
+  return app;
+}
+
+async function pressControl(name, role = 'button') {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+function expectPinSeasons(expectedSeasons) {
+  return waitFor(() => {
+    const labels = screen
+      .queryAllByLabelText(/^Catch pin/)
+      .map((pin) => pin.props.accessibilityLabel);
+    expect(labels.map((label) => label.split(', ')[1]).sort()).toEqual(expectedSeasons);
+  });
+}
+
+function logCatch(account) {
+  return act(() => saveCatch(account, { catch: buildCatchInput({ lakeId: homeLake.id }) }));
+}
+
+test('shows only the active lake’s pins', async () => {
+  await renderMap();
+
+  await expectPinSeasons(['Fall', 'Spawn']);
+});
+
+test.each([
+  ['Farm pond', ['Summer']],
+  ['All waters', ['Fall', 'Spawn', 'Summer']],
+])('switches to %s', async (choice, expectedSeasons) => {
+  await renderMap();
+
+  await pressControl('Switch lake: Lake Guntersville');
+  await pressControl(choice, 'radio');
+
+  await expectPinSeasons(expectedSeasons);
+});
+
+test('a filter without a match shows no pins and says so', async () => {
+  await renderMap();
+
+  await pressControl(/^Season(?! key)/);
+  await pressControl('Winter', 'radio');
+
+  expect(await screen.findByText('No catches match')).toBeOnTheScreen();
+  await expectPinSeasons([]);
+});
+
+test('a highlight narrows a free user’s pins until it is cleared', async () => {
+  const highlight = { title: 'Fall bass', filter: { lakeId: homeLake.id, season: 'fall' } };
+  await renderMap({ isPro: false }, { highlight });
+  await expectPinSeasons(['Fall']);
+
+  await pressControl('Clear Fall bass');
+
+  await expectPinSeasons(['Fall', 'Spawn']);
+});
+
+test('shows the angler’s position', async () => {
+  const { device } = await renderMap();
+
+  await act(() =>
+    device.location.emitFix({ lat: 34.4, lng: -86.2, timestampMs: device.clock.getTimeMs() }),
+  );
+
+  expect(await screen.findByLabelText('Your position')).toBeOnTheScreen();
+});
+
+test('offers logging and a first lake to an account without one', async () => {
+  await renderMap({ lakes: [], catches: [] });
+
+  expect(await screen.findByText('No pins here yet')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Add your lake' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Log catch' })).toBeEnabled();
+});
+
+test('falls back from the street map to the bundled map when the signal drops', async () => {
+  const { device } = await renderMap();
+  await pressControl('Map style');
+  await pressControl('Street map', 'radio');
+  expect(await screen.findByTestId('map-view')).not.toHaveProp('landColor', expect.any(String));
+
+  await act(() => device.connectivity.setState({ isConnected: false }));
+
+  expect(screen.getByTestId('map-view')).toHaveProp('landColor', expect.any(String));
+});
+
+describe('sync status', () => {
+  test('marks an offline catch on its pin and in the pill', async () => {
+    const { account } = await renderMap({ catches: [], isOnline: false });
+
+    await logCatch(account);
+
+    expect(
+      await screen.findByLabelText('Catch pin: Largemouth, Spawn, on this phone'),
+    ).toBeOnTheScreen();
+    expect(await screen.findByText('Offline, 1 to sync')).toBeVisible();
+  });
+
+  test('retries a rejected catch', async () => {
+    const { account, server } = await renderMap({ catches: [] });
+    server.setRoute('POST /sync', async (request) => {
+      const { changes } = await request.json();
+      const rejection = { status: 'rejected', error: { code: 'invalid_request', message: '' } };
+      const results = changes.map((change) => ({
+        mutationId: change.mutationId,
+        ...(change.catch ? rejection : { status: 'applied' }),
+      }));
+      return Response.json({ results });
+    });
+    await logCatch(account);
+    await pressControl('Sync status: 1 didn’t sync');
+    server.setRoute('POST /sync');
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText('Everything on this phone is backed up.')).toBeOnTheScreen();
+  });
+
+  test('offers sign-in when the token has expired', async () => {
+    const { account, server } = await renderMap({ catches: [] });
+    server.setRoute('POST /sync', () => createErrorResponse(401, 'unauthorized'));
+    await logCatch(account);
+
+    await pressControl('Sync status: Sign in again to sync');
+
+    expect(await screen.findByRole('button', { name: 'Sign in again' })).toBeEnabled();
+  });
+});
