@@ -149,7 +149,7 @@ test('a photo’s own time and position apply once accepted', async ({ page, acc
   await openLogCatch(page);
   await pickFile(page, 'Pick photo', EXIF_PHOTO_PATH);
 
-  await getButton(page, 'Use photo’s').click();
+  await getButton(page, 'Use both').click();
   await saveCatch(page);
 
   const { caughtAt } = await waitForServerCatch(account, { lat: 27.05, lng: -80.8 });

@@ -24,9 +24,6 @@ export function createTestFiles(): TestFiles {
     async copyFile(sourceUri, relativePath) {
       storedFiles.set(relativePath, getBytes(sourceFiles, sourceUri));
     },
-    async writeBytes(relativePath, bytes) {
-      storedFiles.set(relativePath, bytes);
-    },
     getSizeBytes: async (relativePath) => storedFiles.get(relativePath)?.length,
     readBytes: async (relativePath, offset, length) =>
       getBytes(storedFiles, relativePath).slice(offset, offset + length),

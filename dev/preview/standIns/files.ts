@@ -13,18 +13,12 @@ async function getBlob(relativePath: string): Promise<Blob> {
   return blob;
 }
 
-function storeBlob(relativePath: string, blob: Blob): Promise<void> {
-  objectUrls.delete(relativePath);
-  return set(relativePath, blob, blobStore);
-}
-
 /** Keeps the document directory in IndexedDB, so that it survives a reload. */
 export const files: FileStore = {
   async copyFile(sourceUri, relativePath) {
     const response = await fetch(sourceUri);
-    await storeBlob(relativePath, await response.blob());
+    await set(relativePath, await response.blob(), blobStore);
   },
-  writeBytes: (relativePath, bytes) => storeBlob(relativePath, new Blob([bytes])),
   getSizeBytes: async (relativePath) => (await get<Blob>(relativePath, blobStore))?.size,
   async readBytes(relativePath, offset, length) {
     const blob = await getBlob(relativePath);

@@ -16,6 +16,8 @@ interface ChipProps {
   hasMenu?: boolean;
   /** Draws a pill with a shadow, for use over the map. */
   isFloating?: boolean;
+  /** Reduces the padding, for a chip that grows to fill a row. */
+  isDense?: boolean;
   accessibilityLabel?: string;
   className?: string;
 }
@@ -28,11 +30,13 @@ export function Chip({
   icon,
   hasMenu = false,
   isFloating = false,
+  isDense = false,
   accessibilityLabel = label,
   className = '',
 }: ChipProps): ReactElement {
   const fillClassName = isSelected ? 'border-action bg-action' : 'border-border bg-surface';
-  const shapeClassName = isFloating ? 'rounded-full px-4' : 'rounded-control px-3';
+  const inlineClassName = isDense ? 'rounded-control px-1' : 'rounded-control px-3';
+  const shapeClassName = isFloating ? 'rounded-full px-4' : inlineClassName;
   return (
     <Pressable
       role={role}

@@ -5,7 +5,6 @@
 export interface FileStore {
   /** Copies `sourceUri` to `relativePath`, creating parent directories. */
   copyFile: (sourceUri: string, relativePath: string) => Promise<void>;
-  writeBytes: (relativePath: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
   /** Resolves to undefined when the file does not exist. */
   getSizeBytes: (relativePath: string) => Promise<number | undefined>;
   /** Reads one range without loading the rest of the file. */

@@ -7,6 +7,7 @@ import {
   formatDay,
   formatDuration,
   formatTime,
+  getDeviceTimeZone,
   getLocalDate,
   getWallTime,
   HOUR_MS,
@@ -96,4 +97,8 @@ it.each([
   ['America/Bassville', false],
 ])('isValidTimeZone(%s) is %s', (timeZone, expected) => {
   expect(isValidTimeZone(timeZone)).toBe(expected);
+});
+
+it('reads a zone that the device lacks in the device’s own zone', () => {
+  expect(getWallTime(0, 'America/Bassville')).toEqual(getWallTime(0, getDeviceTimeZone()));
 });

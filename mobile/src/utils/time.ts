@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { memoize } from './memoize';
+
 dayjs.extend(utc);
 
 export const SECOND_MS = 1000;
@@ -22,31 +24,36 @@ export interface WallTime {
 }
 
 interface ZoneCache {
+  isKnown: boolean;
   formatter: Intl.DateTimeFormat;
   /** UTC offset at the start of each UTC day, keyed by days since the epoch. */
   offsetMsByDay: Map<number, number>;
 }
 
-const zoneCaches = new Map<string, ZoneCache>();
-
-function getZoneCache(timeZone: string): ZoneCache {
-  let cache = zoneCaches.get(timeZone);
-  if (!cache) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      second: '2-digit',
-    });
-    cache = { formatter, offsetMsByDay: new Map() };
-    zoneCaches.set(timeZone, cache);
-  }
-  return cache;
+function createFormatter(timeZone: string | undefined): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    second: '2-digit',
+  });
 }
+
+/** An old phone lacks newer zones, such as America/Ciudad_Juarez. It uses its own zone for them. */
+function createZoneCache(timeZone: string): ZoneCache {
+  const offsetMsByDay = new Map<number, number>();
+  try {
+    return { isKnown: true, formatter: createFormatter(timeZone), offsetMsByDay };
+  } catch {
+    return { isKnown: false, formatter: createFormatter(undefined), offsetMsByDay };
+  }
+}
+
+const getZoneCache = memoize(createZoneCache);
 
 // The timezone plugin of dayjs passes toLocaleString's output to the Date constructor, which Hermes
 // cannot parse. This reads the digits of Intl.DateTimeFormat.format instead.
@@ -93,12 +100,7 @@ export function toIsoString(timeMs: number): string {
 }
 
 export function isValidTimeZone(timeZone: string): boolean {
-  try {
-    getZoneCache(timeZone);
-    return true;
-  } catch {
-    return false;
-  }
+  return getZoneCache(timeZone).isKnown;
 }
 
 export function getDeviceTimeZone(): string {

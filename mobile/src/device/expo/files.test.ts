@@ -6,10 +6,10 @@ import { files } from './files';
 const BYTES = new Uint8Array([1, 2, 3, 4, 5]);
 const RELATIVE_PATH = 'media/user/photo.jpg';
 
-function createCachedFile() {
+function createCachedFile(bytes = BYTES) {
   const file = new File(Paths.cache, 'picked.jpg');
   file.create({ overwrite: true, intermediates: true });
-  file.write(BYTES);
+  file.write(bytes);
   return file;
 }
 
@@ -23,12 +23,12 @@ it('keeps a copy after the cached original is deleted', async () => {
 });
 
 it('reads a range from its offset', async () => {
-  await files.writeBytes(RELATIVE_PATH, BYTES);
+  await files.copyFile(createCachedFile().uri, RELATIVE_PATH);
   expect(await files.readBytes(RELATIVE_PATH, 2, 2)).toEqual(new Uint8Array([3, 4]));
 });
 
 it('distinguishes an empty file from a missing one', async () => {
-  await files.writeBytes(RELATIVE_PATH, new Uint8Array());
+  await files.copyFile(createCachedFile(new Uint8Array()).uri, RELATIVE_PATH);
   expect(await files.getSizeBytes(RELATIVE_PATH)).toBe(0);
   expect(await files.getSizeBytes('media/missing.jpg')).toBeUndefined();
 });
@@ -42,7 +42,7 @@ it('ignores the deletion of a missing file', async () => {
 });
 
 it('deletes a directory with its files', async () => {
-  await files.writeBytes(RELATIVE_PATH, BYTES);
+  await files.copyFile(createCachedFile().uri, RELATIVE_PATH);
   await files.deleteDirectory('media/user');
   expect(await files.getSizeBytes(RELATIVE_PATH)).toBeUndefined();
 });

@@ -18,11 +18,6 @@ export const files: FileStore = {
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
     await new File(sourceUri).copy(destination, { overwrite: true });
   },
-  async writeBytes(relativePath, bytes) {
-    const file = getFile(relativePath);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
-  },
   async getSizeBytes(relativePath) {
     const file = getFile(relativePath);
     return file.exists ? file.size : undefined;

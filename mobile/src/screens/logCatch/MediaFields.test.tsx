@@ -73,7 +73,7 @@ describe('a photo with its own time and position', () => {
     const { account, device } = await openDraft();
     queuePickedMedia(device, { capture: CAPTURE });
     await pressButton('Pick photo');
-    await pressButton('Use photo’s');
+    await pressButton('Use both');
     await saveOpenDraft();
     expect(await listSavedCatches(account)).toMatchObject([
       { ...CAPTURE.position, caughtAt: '2025-07-04T10:30:00.000Z', season: 'summer' },

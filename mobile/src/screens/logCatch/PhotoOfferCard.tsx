@@ -69,7 +69,7 @@ export function PhotoOfferCard({ offer, draft }: PhotoOfferCardProps): ReactElem
           className="flex-1"
         />
         <Button
-          label="Use photo’s"
+          label={parts.length > 1 ? 'Use both' : 'Use it'}
           variant="outline"
           size="medium"
           onPress={acceptOffer}

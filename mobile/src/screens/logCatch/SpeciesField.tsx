@@ -2,9 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { ChipGroup } from '@/components/ChipGroup';
+import { Chip } from '@/components/Chip';
 import { TextField } from '@/components/TextField';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { CatchFormValues } from '@/types/catchDraft';
 import { listOptions, type Option } from '@/utils/options';
 import { BASS_SPECIES_LABELS, isBass } from '@/utils/species';
@@ -22,19 +23,31 @@ export function SpeciesField(): ReactElement {
   } = useController<CatchFormValues, 'species'>({ name: 'species' });
   // Not derived from the value, or typing "spotted gar" would close the field at "spotted".
   const [isOther, setIsOther] = useState(!isBass(value));
+  const isNarrow = useIsNarrow();
+  const selectedValue = isOther ? OTHER_SPECIES : value;
+
+  function selectSpecies(species: string): void {
+    if (species !== selectedValue) {
+      setIsOther(species === OTHER_SPECIES);
+      onChange(species);
+    }
+  }
+
   return (
     <View className="gap-2">
-      <ChipGroup
-        label="Species"
-        options={OPTIONS}
-        value={isOther ? OTHER_SPECIES : value}
-        onChange={(species) => {
-          if (!isOther || species !== OTHER_SPECIES) {
-            setIsOther(species === OTHER_SPECIES);
-            onChange(species);
-          }
-        }}
-      />
+      <View role="radiogroup" aria-label="Species" className="flex-row flex-wrap gap-1.5">
+        {OPTIONS.map((option) => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            isSelected={option.value === selectedValue}
+            isDense
+            onPress={() => selectSpecies(option.value)}
+            className={isNarrow ? 'grow basis-2/5' : 'grow'}
+          />
+        ))}
+      </View>
       {isOther && (
         <TextField
           ref={ref}

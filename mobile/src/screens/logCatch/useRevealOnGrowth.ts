@@ -1,21 +1,26 @@
 import { type RefObject, useRef } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
 
 const TOP_MARGIN = 12;
+const ROUNDING_TOLERANCE = 1;
+
+function hasGainedContent(previous: LayoutRectangle, current: LayoutRectangle): boolean {
+  return current.width === previous.width && current.height > previous.height + ROUNDING_TOLERANCE;
+}
 
 /**
  * Returns an `onLayout` handler for a child of the scroll view, which scrolls to that child when
- * it grows. Its first layout counts as growth only with `isRevealedOnMount`.
+ * it gains content. Its first layout counts as growth only with `isRevealedOnMount`.
  */
 export function useRevealOnGrowth(
   scrollViewRef: RefObject<ScrollView | null>,
   isRevealedOnMount: boolean,
 ): (event: LayoutChangeEvent) => void {
-  const previousHeightRef = useRef<number>(undefined);
+  const previousLayoutRef = useRef<LayoutRectangle>(undefined);
   return ({ nativeEvent: { layout } }) => {
-    const previousHeight = previousHeightRef.current;
-    previousHeightRef.current = layout.height;
-    if (previousHeight === undefined ? isRevealedOnMount : layout.height > previousHeight + 1) {
+    const previous = previousLayoutRef.current;
+    previousLayoutRef.current = layout;
+    if (previous ? hasGainedContent(previous, layout) : isRevealedOnMount) {
       scrollViewRef.current?.scrollTo({ y: layout.y - TOP_MARGIN });
     }
   };
