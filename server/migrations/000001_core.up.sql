@@ -102,8 +102,6 @@ CREATE TABLE catches (
 -- The predicate is always true, and reserves the index for the pull, which repeats it. Otherwise,
 -- until an import is analyzed, the planner finds a catch by ID by scanning all of its user's entries.
 CREATE INDEX catches_revision_index ON catches (user_id, revision) WHERE revision > 0;
-CREATE INDEX catches_history_index ON catches (lake_id, season, user_id)
-    WHERE deleted_at IS NULL AND lake_id IS NOT NULL;
 
 CREATE TABLE plans (
     user_id  uuid NOT NULL REFERENCES users ON DELETE CASCADE,

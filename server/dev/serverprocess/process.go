@@ -3,14 +3,15 @@
 package serverprocess
 
 import (
+	"bufio"
 	"context"
 	"fmt"
 	"io"
-	"net"
-	"net/http"
 	"os"
 	"os/exec"
 	"path/filepath"
+	"regexp"
+	"slices"
 	"syscall"
 	"time"
 )
@@ -21,10 +22,10 @@ const (
 	DevEntry        = "laydown/server/dev"
 )
 
-const (
-	startupTimeout = time.Minute
-	pollInterval   = 20 * time.Millisecond
-)
+const startupTimeout = time.Minute
+
+// listeningPattern finds the two addresses in the server's startup log line, as text or JSON.
+var listeningPattern = regexp.MustCompile(`listening\W+address\W+([\d.:]+)\W+metrics_address\W+([\d.:]+)`)
 
 // Process is a running server.
 type Process struct {
@@ -56,30 +57,39 @@ func ListStandInVariables(dataDirectory string) []string {
 // Start runs commandLine on free loopback ports and waits until it is ready. variables, as
 // NAME=value, are added to the environment. The process is killed when ctx is done.
 func Start(ctx context.Context, commandLine, variables []string, logOutput io.Writer) (*Process, error) {
-	addresses, err := findFreeAddresses(2)
+	process := &Process{command: exec.CommandContext(ctx, commandLine[0], commandLine[1:]...), exited: make(chan struct{})}
+	process.command.Env = slices.Concat(os.Environ(), variables,
+		[]string{"HTTP_ADDR=127.0.0.1:0", "METRICS_ADDR=127.0.0.1:0", "LOG_LEVEL=info"})
+	log, err := process.command.StderrPipe()
 	if err != nil {
 		return nil, err
 	}
-	process := &Process{
-		URL:        "http://" + addresses[0],
-		MetricsURL: "http://" + addresses[1] + "/metrics",
-		command:    exec.CommandContext(ctx, commandLine[0], commandLine[1:]...),
-		exited:     make(chan struct{}),
-	}
-	process.command.Env = append(append(os.Environ(), variables...), "HTTP_ADDR="+addresses[0], "METRICS_ADDR="+addresses[1])
-	process.command.Stderr = logOutput
 	if err := process.command.Start(); err != nil {
 		return nil, err
 	}
+
+	listening := make(chan []string, 1)
 	go func() {
+		for scanner := bufio.NewScanner(log); scanner.Scan(); {
+			fmt.Fprintln(logOutput, scanner.Text())
+			if match := listeningPattern.FindStringSubmatch(scanner.Text()); match != nil {
+				listening <- match
+			}
+		}
 		process.exitErr = process.command.Wait()
 		close(process.exited)
 	}()
-	if err := process.waitUntilReady(); err != nil {
+
+	select {
+	case match := <-listening:
+		process.URL, process.MetricsURL = "http://"+match[1], "http://"+match[2]+"/metrics"
+		return process, nil
+	case <-process.exited:
+		return nil, fmt.Errorf("the server ended during startup with %s", process.command.ProcessState)
+	case <-time.After(startupTimeout):
 		process.Kill()
-		return nil, err
+		return nil, fmt.Errorf("the server was not listening after %s", startupTimeout)
 	}
-	return process, nil
 }
 
 // Kill ends the process with SIGKILL, if it is still running, and waits for it.
@@ -95,34 +105,4 @@ func (p *Process) Stop() error {
 	}
 	<-p.exited
 	return p.exitErr
-}
-
-func (p *Process) waitUntilReady() error {
-	timeout := time.After(startupTimeout)
-	for {
-		select {
-		case <-p.exited:
-			return fmt.Errorf("the server ended during startup with %s", p.command.ProcessState)
-		case <-timeout:
-			return fmt.Errorf("the server was not ready after %s", startupTimeout)
-		case <-time.After(pollInterval):
-			if response, err := http.Get(p.URL + "/readyz"); err == nil {
-				return response.Body.Close()
-			}
-		}
-	}
-}
-
-func findFreeAddresses(addressCount int) ([]string, error) {
-	addresses := make([]string, addressCount)
-	for i := range addresses {
-		listener, err := net.Listen("tcp", "127.0.0.1:0")
-		if err != nil {
-			return nil, err
-		}
-		// The listeners stay open until the function returns, so the ports differ.
-		defer listener.Close()
-		addresses[i] = listener.Addr().String()
-	}
-	return addresses, nil
 }

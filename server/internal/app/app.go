@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -25,7 +26,12 @@ import (
 	"laydown/server/internal/weather"
 )
 
-const defaultQueueWorkerCount = 4
+const (
+	defaultQueueWorkerCount = 4
+	// A queue starts at most MaxWorkers jobs per cooldown, so river's default of 100 ms would cap the
+	// weather queue at 80 pushes per second.
+	jobFetchCooldown = 20 * time.Millisecond
+)
 
 // Config holds the settings that all entry points share.
 type Config struct {
@@ -94,7 +100,18 @@ func New(config Config, deps Dependencies) (*App, error) {
 
 // Run serves requests on listener and works jobs until ctx is done, then shuts down gracefully.
 func (a *App) Run(ctx context.Context, listener net.Listener) error {
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
 	group, ctx := errgroup.WithContext(ctx)
+	addresses := []any{"address", listener.Addr().String()}
+	if a.metricsAddress != "" {
+		metricsListener, err := net.Listen("tcp", a.metricsAddress)
+		if err != nil {
+			return fmt.Errorf("listen on METRICS_ADDR: %w", err)
+		}
+		addresses = append(addresses, "metrics_address", metricsListener.Addr().String())
+		group.Go(func() error { return httpserver.Serve(ctx, metricsListener, a.metricsHandler, a.logger) })
+	}
 	if err := a.jobs.Start(ctx); err != nil {
 		return fmt.Errorf("start the job client: %w", err)
 	}
@@ -103,27 +120,17 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 		return nil
 	})
 	a.hub.WaitUntilListening()
-	if a.metricsAddress != "" {
-		group.Go(func() error { return a.serveMetrics(ctx) })
-	}
 	group.Go(func() error { return httpserver.Serve(ctx, listener, a.Handler, a.logger) })
-	a.logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
+	a.logger.InfoContext(ctx, "listening", addresses...)
 
 	err := group.Wait()
 	<-a.jobs.Stopped()
 	return err
 }
 
-func (a *App) serveMetrics(ctx context.Context) error {
-	listener, err := net.Listen("tcp", a.metricsAddress)
-	if err != nil {
-		return fmt.Errorf("listen on METRICS_ADDR: %w", err)
-	}
-	return httpserver.Serve(ctx, listener, a.metricsHandler, a.logger)
-}
-
 func newJobClient(deps Dependencies) (*river.Client[pgx.Tx], error) {
 	config := &river.Config{
+		FetchCooldown:   jobFetchCooldown,
 		Logger:          deps.Logger,
 		Queues:          map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: defaultQueueWorkerCount}},
 		SoftStopTimeout: httpserver.ShutdownTimeout,

@@ -31,6 +31,8 @@ type routePolicy struct {
 	access       accessLevel
 	maxBodyBytes int64
 	timeout      time.Duration
+	// isCompressed marks the large JSON responses, which phones load over a weak signal.
+	isCompressed bool
 }
 
 // policyByRoute lists the exceptions, so a new route requires a token unless it is added here.
@@ -43,8 +45,12 @@ var policyByRoute = map[string]routePolicy{
 
 	// The limit holds 500 catches whose text fields are all at their maximum length.
 	"POST /sync":  {maxBodyBytes: 10_000_000, timeout: syncTimeout},
-	"GET /sync":   {timeout: syncTimeout},
+	"GET /sync":   {timeout: syncTimeout, isCompressed: true},
 	"GET /events": {timeout: unlimited},
+
+	"GET /catalog":          {isCompressed: true},
+	"POST /plans":           {isCompressed: true},
+	"GET /weather/forecast": {isCompressed: true},
 
 	"POST /media": {maxBodyBytes: unlimited, timeout: transferTimeout},
 	"PUT /media/uploads/{id}/parts/{partNumber}": {maxBodyBytes: unlimited, timeout: transferTimeout},

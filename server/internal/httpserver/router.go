@@ -9,6 +9,7 @@ import (
 
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
+	"github.com/klauspost/compress/gzhttp"
 	"github.com/prometheus/client_golang/prometheus"
 
 	"laydown/server/internal/api"
@@ -44,6 +45,7 @@ func NewRouter(config Config, deps Dependencies, handlers api.StrictServerInterf
 		resolveClientIP(config.TrustedProxies),
 		controlAccess(config, deps.Authenticator),
 		limitBodySize,
+		middleware.Maybe(compressResponse, func(r *http.Request) bool { return getRoutePolicy(r).isCompressed }),
 	)
 	router.NotFound(writeRouteNotFound)
 	router.MethodNotAllowed(writeRouteNotFound)
@@ -52,6 +54,8 @@ func NewRouter(config Config, deps Dependencies, handlers api.StrictServerInterf
 		api.StrictHTTPServerOptions{RequestErrorHandlerFunc: writeBindingError, ResponseErrorHandlerFunc: writeError})
 	return api.HandlerWithOptions(strictHandler, api.ChiServerOptions{BaseRouter: router, ErrorHandlerFunc: writeBindingError})
 }
+
+func compressResponse(next http.Handler) http.Handler { return gzhttp.GzipHandler(next) }
 
 func writeRouteNotFound(w http.ResponseWriter, r *http.Request) {
 	writeError(w, r, apierror.New(api.ErrorCodeNotFound, "no route matches %s %.100s", r.Method, r.URL.Path))

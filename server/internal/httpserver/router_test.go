@@ -46,3 +46,12 @@ func TestHangingHandlerTimesOutAsUnavailable(t *testing.T) {
 
 	response.RequireError(http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
 }
+
+func TestPullIsCompressedForClientsThatAcceptGzip(t *testing.T) {
+	client := testserver.Start(t).CreateFreeUser()
+	client.PushChanges(testserver.NewCatchChanges(10)...)
+	request := client.NewRequest(http.MethodGet, "/sync", nil)
+	request.Header.Set("Accept-Encoding", "gzip")
+
+	require.Equal(t, "gzip", client.SendRequest(request).Header.Get("Content-Encoding"))
+}
