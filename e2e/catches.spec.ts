@@ -130,7 +130,7 @@ test('a phone in New York shows a Chicago catch at its own time', async ({ page,
   await expect(page.getByText('Jul 18, 2024 · 11:50 PM')).toBeVisible();
 });
 
-test('a draft and its photo survive a restart', async ({ page, account }) => {
+test('a draft and its photo survive a restart', async ({ page, context, account }) => {
   await signInToMap(page, account);
   await openLogCatch(page);
   await getField(page, 'Length').fill('21.5');
@@ -138,8 +138,10 @@ test('a draft and its photo survive a restart', async ({ page, account }) => {
   await expect(getButton(page, 'Remove photo')).toBeVisible();
   await getButton(page, 'More').click();
 
-  await page.reload();
-  await saveCatch(page);
+  await page.close();
+  const restartedPage = await context.newPage();
+  await restartedPage.goto('/');
+  await saveCatch(restartedPage);
 
   await waitForServerCatch(account, { lengthIn: 21.5, photoKey: expect.any(String) });
 });

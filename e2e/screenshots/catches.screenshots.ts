@@ -18,7 +18,7 @@ import { getCatchPins } from '../support/map';
 import { getButton, getVisibleText } from '../support/navigation';
 
 /** Off the east shore of Lake Okeechobee. */
-const SPOT = { lat: 26.985, lng: -80.635 };
+const SPOT = { lat: 26.985, lng: -80.623 };
 const TACKLE = { lureId: 'bladed_jig', color: 'Fire craw', technique: 'Ripping grass' };
 const TROPHY: Partial<Catch> = {
   ...SPOT,
@@ -72,7 +72,7 @@ test('Log Catch', async ({ page, account }) => {
   await page.getByRole('radio', { name: 'Other' }).click();
   await getField(page, 'Weight').fill('31');
   await getButton(page, 'Save catch').click();
-  await captureScreen(page, 'log-catch-invalid');
+  await captureScreen(page, 'log-catch-invalid', scrollTo(page.getByRole('alert').last()));
   await getButton(page, 'Close').click();
   await captureScreen(page, 'log-catch-discard');
   await getButton(page, 'Discard').click();

@@ -36,7 +36,7 @@ export function WeightText({
     <AppText variant={variant} weight="bold" color={color}>
       {parts.map(({ value, unit }, index) => (
         <Fragment key={unit}>
-          {value}
+          {index === 0 ? value : ` ${value}`}
           <AppText
             // A nested text's line height applies to the whole line, so the variant must match.
             variant={variant}
@@ -44,7 +44,7 @@ export function WeightText({
             color={unitColor}
             style={{ fontSize: UNIT_FONT_SIZES[variant], letterSpacing: 0 }}
           >
-            {index < parts.length - 1 ? ` ${unit} ` : ` ${unit}`}
+            {` ${unit}`}
           </AppText>
         </Fragment>
       ))}

@@ -34,6 +34,8 @@ function CatchDetail({ record, deletion }: CatchDetailProps): ReactElement {
   const { caughtAt, timeZone } = record;
   const nowMs = useCurrentTimeMs();
   const lake = useLake(record.lakeId);
+  const map = hasPin(record) && <MapSnippet pins={[record]} label={lake?.name} />;
+  const isPinUnconfirmed = record.positionSource === 'stale_last_known';
   return (
     <View className="flex-1 bg-background">
       {/* The hero continues behind the header's rounded corners. */}
@@ -49,9 +51,10 @@ function CatchDetail({ record, deletion }: CatchDetailProps): ReactElement {
         <View className="-mt-8 gap-3 px-4 pb-4">
           <SummaryCard record={record} />
           <PositionNotice record={record} />
+          {isPinUnconfirmed && map}
           <SyncErrorNotices record={record} />
           <ConditionsCard record={record} />
-          {hasPin(record) && <MapSnippet pins={[record]} label={lake?.name} />}
+          {!isPinUnconfirmed && map}
           <MediaCard record={record} />
           <DetailsCard record={record} lakeName={lake?.name} />
         </View>

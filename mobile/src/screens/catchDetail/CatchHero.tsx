@@ -33,7 +33,7 @@ function HeroPhoto({ photo }: { photo: MediaRecord }): ReactElement {
           // A change of connection loads the photo again.
           key={String(isOnline)}
           source={source}
-          alt="Catch photo"
+          accessibilityLabel="Catch photo"
           contentFit="cover"
           onLoad={() => setHasFailed(false)}
           onError={() => setHasFailed(true)}

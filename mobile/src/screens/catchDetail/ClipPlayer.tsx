@@ -1,6 +1,6 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
 import type { MediaSource } from '@/device/network';
@@ -14,10 +14,15 @@ interface ClipPlayerProps {
 
 export function ClipPlayer({ source, label, onError }: ClipPlayerProps): ReactElement {
   const player = useVideoPlayer(source);
-  useEffect(() => player.play(), [player]);
+  const hasStartedRef = useRef(false);
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') {
       onError();
+    }
+    // The player is ready again after each seek, which must not resume a paused clip.
+    if (status === 'readyToPlay' && !hasStartedRef.current) {
+      hasStartedRef.current = true;
+      player.play();
     }
   });
   return (

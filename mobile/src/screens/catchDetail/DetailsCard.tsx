@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +8,7 @@ import { useUnits } from '@/hooks/usePreferences';
 import type { CatchRecord } from '@/types/records';
 import { hasPin } from '@/utils/catchPin';
 import { getPositionLabel } from '@/utils/positionLabel';
+import { getSpeciesLabel } from '@/utils/species';
 import { formatDepth, formatTemperature } from '@/utils/units';
 
 /** About one meter, and the precision that chartplotters take. */
@@ -18,11 +19,12 @@ interface DetailsCardProps {
   lakeName: string | undefined;
 }
 
-export function DetailsCard({ record, lakeName }: DetailsCardProps): ReactNode {
+export function DetailsCard({ record, lakeName }: DetailsCardProps): ReactElement {
   const { depthFt, notes, structureTag, waterTempC } = record;
   const units = useUnits();
   const pin = hasPin(record) ? record : undefined;
   const rows = [
+    { label: 'Species', value: getSpeciesLabel(record.species) },
     { label: 'Lake', value: lakeName },
     { label: 'Structure', value: structureTag && STRUCTURE_LABELS[structureTag] },
     { label: 'Depth', value: depthFt !== undefined && formatDepth(depthFt, units) },
@@ -37,9 +39,6 @@ export function DetailsCard({ record, lakeName }: DetailsCardProps): ReactNode {
     },
     { label: 'Pin', value: pin?.positionSource && getPositionLabel(pin, units) },
   ].filter(({ value }) => value);
-  if (rows.length === 0 && !notes) {
-    return null;
-  }
   return (
     <SectionCard icon="reader" title="Details">
       {notes ? (

@@ -85,7 +85,9 @@ export function WeatherReadings({ record }: { record: CatchRecord }): ReactEleme
           </View>
         ))}
       </View>
-      <WeatherAttribution attribution={weather.attribution} />
+      <View className="self-end">
+        <WeatherAttribution attribution={weather.attribution} />
+      </View>
     </View>
   );
 }

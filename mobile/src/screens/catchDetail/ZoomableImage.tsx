@@ -62,7 +62,8 @@ export function ZoomableImage({ source, label, onError }: ZoomableImageProps): R
         <Animated.View style={[{ flex: 1 }, animatedStyle]}>
           <Image
             source={source}
-            alt={label}
+            accessible
+            accessibilityLabel={label}
             contentFit="contain"
             allowDownscaling={false}
             onError={onError}
