@@ -55,5 +55,3 @@ SELECT user_id, lake_id, season, species, lure_id, count(*)
 FROM catches
 WHERE deleted_at IS NULL AND lake_id IS NOT NULL
 GROUP BY user_id, lake_id, season, species, lure_id;
-
-DROP INDEX IF EXISTS catches_history_index;

@@ -4,6 +4,7 @@ package faultproxy
 import (
 	"io"
 	"net"
+	"path/filepath"
 	"sync"
 	"testing"
 
@@ -22,7 +23,8 @@ type Proxy struct {
 	connections   []net.Conn
 }
 
-// Start returns an available proxy, which stops when the test ends.
+// Start returns an available proxy, which stops when the test ends. targetAddress is a host:port or
+// the path of a Unix socket.
 func Start(t testing.TB, targetAddress string) *Proxy {
 	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
@@ -70,7 +72,11 @@ func (p *Proxy) forwardConnection(client net.Conn) {
 		client.Close()
 		return
 	}
-	target, err := net.Dial("tcp", p.targetAddress)
+	network := "tcp"
+	if filepath.IsAbs(p.targetAddress) {
+		network = "unix"
+	}
+	target, err := net.Dial(network, p.targetAddress)
 	if err != nil {
 		client.Close()
 		return

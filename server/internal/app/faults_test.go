@@ -1,12 +1,11 @@
 package app_test
 
 import (
-	"net"
 	"net/http"
 	"net/url"
-	"strconv"
 	"testing"
 
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/stretchr/testify/require"
 
 	"laydown/server/dev/faultproxy"
@@ -19,10 +18,9 @@ import (
 // startProxiedInstance runs a second instance that reaches first's database through a proxy.
 func startProxiedInstance(t *testing.T, first *testserver.Server) (*testserver.Server, *faultproxy.Proxy) {
 	config := first.Pool.Config().ConnConfig
-	proxy := faultproxy.Start(t, net.JoinHostPort(config.Host, strconv.Itoa(int(config.Port))))
-	databaseURL, err := url.Parse(config.ConnString())
-	require.NoError(t, err)
-	databaseURL.Host = proxy.Address
+	_, databaseAddress := pgconn.NetworkAddress(config.Host, config.Port)
+	proxy := faultproxy.Start(t, databaseAddress)
+	databaseURL := url.URL{Scheme: "postgres", User: url.UserPassword(config.User, config.Password), Host: proxy.Address, Path: config.Database}
 	return testserver.Start(t, testserver.WithPool(testdb.Connect(t, databaseURL.String()))), proxy
 }
 
