@@ -62,6 +62,8 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      // An adapter is async so that a synchronous throw becomes a rejection.
+      '@typescript-eslint/require-await': 'off',
       'import/no-restricted-paths': [
         'error',
         { basePath: __dirname, zones: [...layerZones, ...boundaryZones] },

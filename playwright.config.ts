@@ -26,7 +26,8 @@ export default defineConfig({
     geolocation: { latitude: LAKE_CENTER.lat, longitude: LAKE_CENTER.lng, accuracy: 4 },
     permissions: ['geolocation'],
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, Chromium's software compositor is faster than its GPU emulation.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'acceptance', testMatch: '*.spec.ts' },

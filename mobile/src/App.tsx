@@ -14,6 +14,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ToastHost } from './components/ToastHost';
 import type { DeviceServices } from './device/deviceServices';
 import { SessionProvider } from './hooks/SessionProvider';
+import { ThemeProvider } from './hooks/ThemeProvider';
 import { DeviceContext } from './hooks/useDevice';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RenderErrorScreen } from './screens/startup/RenderErrorScreen';
@@ -42,15 +43,17 @@ export function App({ device, sessionStore }: AppProps): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <DeviceContext value={device}>
-            <ErrorBoundary
-              FallbackComponent={RenderErrorScreen}
-              onError={() => SplashScreen.hide()}
-            >
-              <SessionProvider store={sessionStore}>
-                <RootNavigator />
-              </SessionProvider>
-            </ErrorBoundary>
-            <ToastHost />
+            <ThemeProvider>
+              <ErrorBoundary
+                FallbackComponent={RenderErrorScreen}
+                onError={() => SplashScreen.hide()}
+              >
+                <SessionProvider store={sessionStore}>
+                  <RootNavigator />
+                </SessionProvider>
+              </ErrorBoundary>
+              <ToastHost />
+            </ThemeProvider>
           </DeviceContext>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -13,8 +13,6 @@ const BUBBLE_CLASS_NAMES = [
   'right-[18%] top-[20%] size-3',
   'right-[23%] top-[15%] size-2',
   'right-[9%] top-[58%] size-4',
-  'left-[10%] top-[66%] size-3',
-  'left-[7%] top-[60%] size-2',
 ];
 
 /** The gradient top of a full-page screen, ending in a wave of the `surface` color. */

@@ -1,8 +1,10 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
-import { DARK_THEME, LIGHT_THEME, type Theme } from '@/constants/theme';
+import { LIGHT_THEME, type Theme } from '@/constants/theme';
 
-/** Returns the tokens of the system's color scheme, for props that take no class name. */
+export const ThemeContext = createContext(LIGHT_THEME);
+
+/** Returns the current tokens, for props that take no class name. */
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return use(ThemeContext);
 }

@@ -16,7 +16,7 @@ interface OfferPickerProps {
 
 export function OfferPicker({ offers, selectedOffer, onSelect }: OfferPickerProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Subscription" className="flex-row gap-2 pt-2">
+    <View role="radiogroup" aria-label="Subscription" className="flex-row gap-2 pt-3">
       {offers.map((offer) => {
         const isSelected = offer === selectedOffer;
         const savingsPercent = getSavingsPercent(offer, offers);

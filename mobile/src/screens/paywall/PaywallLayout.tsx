@@ -29,7 +29,7 @@ export function PaywallLayout({
     <View className="flex-1 bg-surface">
       <ScrollView bounces={false}>
         <PaywallBanner headline={headline} />
-        <View className="gap-3 px-5 py-4">
+        <View className="gap-3 p-4">
           <BenefitList leadingBenefit={leadingBenefit} />
           {children}
         </View>

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 
 import { Card } from '@/components/Card';
@@ -12,7 +13,7 @@ import { formatCount } from '@/utils/counts';
 
 function describeSignOut(unsyncedCount: number): string {
   if (unsyncedCount === 0) {
-    return 'Everything is synced. Sign in again any time to get it back.';
+    return 'Your catches and lakes are synced. Sign in again any time to get them back.';
   }
   return `${formatCount(unsyncedCount, 'item hasn’t', 'items haven’t')} synced yet. This phone keeps everything and syncs it when you sign in again with the same email.`;
 }
@@ -32,7 +33,11 @@ export function AccountSection(): ReactElement {
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deletion'>();
   const signOut = useMutation({ mutationFn: () => session.signOut() });
   const deletion = useMutation({
-    mutationFn: () => session.deleteAccount(),
+    async mutationFn() {
+      await session.deleteAccount();
+      // Photos taken on other phones are cached there.
+      await Image.clearDiskCache();
+    },
     onSuccess: () => showToast({ title: 'Your account and data are deleted' }),
   });
 

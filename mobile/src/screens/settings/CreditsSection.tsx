@@ -25,7 +25,7 @@ export function CreditsSection(): ReactElement {
   return (
     <SectionCard icon="information-circle" title="Data credits">
       {tileset && <Credit subject="Offline map" source={tileset.attribution} />}
-      <Credit subject="Regions" source="US Census Bureau" />
+      <Credit subject="State outlines" source="US Census Bureau" />
       <Credit
         subject="Time zones"
         source="Timezone Boundary Builder, © OpenStreetMap contributors (ODbL)"

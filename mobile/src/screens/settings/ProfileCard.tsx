@@ -27,9 +27,7 @@ export function ProfileCard(): ReactElement {
           </View>
         </View>
         <View className="flex-1 gap-1">
-          <AppText variant="subheading" numberOfLines={2}>
-            {email}
-          </AppText>
+          <AppText weight="semibold">{email}</AppText>
           <View className="flex-row flex-wrap items-center gap-x-2">
             {isPro ? <Badge label="Pro" icon="star" tone="navy" /> : <Badge label="Free" />}
             <AppText variant="caption" color="muted">

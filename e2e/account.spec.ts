@@ -1,0 +1,65 @@
+import { addStoreSubscription } from './support/billing';
+import { openLogCatch, saveCatch } from './support/catches';
+import { expect, test } from './support/fixtures';
+import { listServerLakes, saveLakeAtOwnPosition } from './support/lakes';
+import { getButton, getVisibleText, openTab, signIn } from './support/navigation';
+
+test.beforeEach(async ({ account }) => {
+  await account.addLake();
+});
+
+test('acceptance 12: restore purchases', async ({ page, account }) => {
+  await addStoreSubscription(page);
+  await signIn(page, account.email);
+  await getButton(page, 'Add lake').click();
+
+  await getButton(page, 'Restore purchases').click();
+  await getButton(page, 'Continue').click();
+
+  expect((await account.getUser()).isPro).toBe(true);
+  await getButton(page, 'Add lake').click();
+  await saveLakeAtOwnPosition(page, 'Second Lake');
+  await expect.poll(() => listServerLakes(account)).toHaveLength(2);
+});
+
+test.describe('Settings', () => {
+  test.beforeEach(async ({ page, account }) => {
+    await signIn(page, account.email);
+    await getButton(page, 'Settings').click();
+  });
+
+  test('metric units apply to the weather', async ({ page }) => {
+    await page.getByRole('radio', { name: 'Metric' }).click();
+    await getButton(page, 'Back').click();
+
+    await expect(getVisibleText(page, 'km/h')).toBeVisible();
+  });
+
+  test('sign-out states the unsynced count', async ({ page, context }) => {
+    await getButton(page, 'Back').click();
+    await openTab(page, 'Map');
+    await context.setOffline(true);
+    await openLogCatch(page);
+    await saveCatch(page);
+    await getButton(page, 'Settings').click();
+
+    await getButton(page, 'Sign out').click();
+
+    await expect(page.getByText('1 item hasn’t synced yet')).toBeVisible();
+  });
+
+  test('sign-out returns to Sign-in', async ({ page }) => {
+    await getButton(page, 'Sign out').click();
+    await getButton(page, 'Yes, sign out').click();
+
+    await expect(getButton(page, 'Send my code')).toBeVisible();
+  });
+
+  test('deleting the account erases it on the server', async ({ page, account }) => {
+    await getButton(page, 'Delete account and all data').click();
+    await getButton(page, 'Delete everything').click();
+
+    await expect(page.getByText('Your account and data are deleted')).toBeVisible();
+    expect(await account.getResponseStatus('/me')).toBe(401);
+  });
+});
