@@ -14,7 +14,7 @@ import {
 } from '../support/catches';
 import { LAKE_CENTER } from '../support/environment';
 import { expect, test } from '../support/fixtures';
-import { getTripHeadings, openImport, pickCsvText, signInToLogbook } from '../support/logbook';
+import { getTripHeadings, openImport, pickSample, signInToLogbook } from '../support/logbook';
 import { getButton, getVisibleText, openTab, signIn } from '../support/navigation';
 import type { ServerAccount } from '../support/ServerAccount';
 
@@ -29,17 +29,6 @@ const TRIP_CATCHES: Partial<Catch>[] = [
   { weightLb: 3.6875, lureId: 'bladed_jig', color: 'Fire craw' },
   { weightLb: 1.75, lureId: 'texas_rig' },
 ];
-
-const MESSY_CSV = `My fishing log
-Date,Time,Lake,Species,Weight,Length (in),Bait,Color,Lat,Lon
-04/05/2024,6:42 AM,Lake Istokpoga,Largemouth,4.5,20,Chatterbait,Fire craw,27.38,-81.28
-04/05/2024,7:15 AM,Lake Istokpoga,Largemouth,6 lb 2 oz,22,Senko,Junebug,27.39,-81.27
-04/05/2024,9:30 AM,Lake Istokpoga,Largemouth,45,,Frog,Black,27.39,-81.27
-05/06/2024,,Farm pond,Largemouth,2.25,,Spinnerbait,White,,
-05/06/2024,,Farm pond,Bluegill,,8,Live cricket,,,
-06/07/2024,8:05 PM,,Spotted,1 3/4,,Whopper Plopper,Bone,,
-last summer,6:00 AM,,Largemouth,3,,Jig,,,
-07/08/2024,6:10 AM,Lake Istokpoga,Largemouth,3.1,,Jig,,27.39,`;
 
 function buildTrip(lakeId: string, daysAgo: number, catches: Partial<Catch>[]): Partial<Catch>[] {
   return catches.map((overrides, index) => ({
@@ -69,6 +58,21 @@ function scrollToTopEdge(locator: Locator): () => Promise<void> {
     await locator.evaluate((element) => element.scrollIntoView());
     await locator.page().waitForTimeout(300);
   };
+}
+
+// The preview's SQLite runs in a worker, so its messages are where a read can stall or fail.
+function stallDatabase(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    Worker.prototype.postMessage = () => undefined;
+  });
+}
+
+function failDatabase(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    Worker.prototype.postMessage = () => {
+      throw new Error('disk I/O error');
+    };
+  });
 }
 
 function getHeading(page: Page, name: string): Locator {
@@ -173,62 +177,29 @@ test('catch list', async ({ page, account }) => {
   await captureScreen(page, 'catch-list');
 });
 
-test('import', async ({ page, account }) => {
-  await account.grantPro();
+test('trip loading and failed', async ({ page, account }) => {
   const lake = await account.addLake();
+  await addCatchesWithWeather(account, buildTrip(lake.id, 1, TRIP_CATCHES));
   await signInToLogbook(page, account);
-  await getHeading(page, 'No catches yet').waitFor();
-  await captureScreen(page, 'logbook-empty');
-  await openImport(page);
-  await captureScreen(page, 'import-start');
-  await pickCsvText(page, 'PK\x03\x04\x14\0\0\0', 'Fishing log 2019-2024.xlsx');
-  await captureScreen(page, 'import-refusal');
+  await getTripHeadings(page).waitFor();
 
-  await pickCsvText(page, MESSY_CSV);
-  await page.getByRole('radio', { name: 'Apr 5, 2024' }).click();
-  await captureScreen(page, 'import-format');
-  await page.getByRole('radio', { name: 'lb', exact: true }).click();
-  await getButton(page, 'Continue').click();
+  await failDatabase(page);
+  await getTripHeadings(page).click();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'trip-error');
 
-  await getButton(page, /Farm pond/).click();
-  await page.getByRole('dialog').getByRole('radio', { name: lake.name }).click();
-  await captureScreen(page, 'import-lakes');
-  await getButton(page, /Pick a lake$/).click();
-  await page.getByRole('dialog').getByRole('radio', { name: lake.name }).click();
-  await getButton(page, 'Continue').click();
-
-  await getButton(page, 'Import 5 catches').waitFor();
-  await captureScreen(page, 'import-preview');
-  await page.getByRole('tab', { name: /^Problems/ }).click();
-  await captureScreen(page, 'import-problems');
-  await getButton(page, 'Import 5 catches').click();
-  await getButton(page, 'Undo import').waitFor();
-  await captureScreen(page, 'import-done');
-  await getButton(page, 'Undo import').click();
-  await captureScreen(page, 'import-undo');
-  await getButton(page, 'Cancel').click();
-
-  await getButton(page, 'Open Logbook').click();
-  await openImport(page);
-  await captureScreen(page, 'import-last-import');
-  await pickCsvText(
-    page,
-    'Date,Time,Lbs,Lure,Lat,Lon\n2024-04-05,6:42,4.5,Chatterbait,27.38,-81.28',
-  );
-  await captureScreen(page, 'import-duplicates');
+  await stallDatabase(page);
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'trip-loading');
 });
 
-test('large import', async ({ page, context, account }) => {
+test('Logbook loading', async ({ page, account }) => {
   await account.addLake();
-  await signInToLogbook(page, account);
-  await context.setOffline(true);
+  await signInToMap(page, account);
+  await stallDatabase(page);
+  await getButton(page, 'Logbook').click();
+  await captureScreen(page, 'logbook-loading');
   await openImport(page);
-  await pickCsvText(
-    page,
-    `Date,Time,Lake,Lbs,Lure,Lat,Lon\n${'2024-04-05,6:42,Lake Fork,4.5,Frog,32.8,-95.6\n'.repeat(100_000)}`,
-  );
-  await getButton(page, 'Import 100,000 catches').waitFor({ timeout: 120_000 });
-  await captureScreen(page, 'import-preview-free');
-  await getButton(page, 'Import 100,000 catches').click();
-  await captureScreen(page, 'import-progress');
+  await pickSample(page, 'clean.csv');
+  await captureScreen(page, 'import-reading');
 });

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useLure } from '@/hooks/useCatalog';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useUnits } from '@/hooks/usePreferences';
 import type { CatchInput, CatchRecord } from '@/types/records';
 import { DEFAULT_SPECIES, getSpeciesLabel } from '@/utils/species';
@@ -15,9 +16,9 @@ import { Icon } from './Icon';
 import { WeightText } from './WeightText';
 
 const SYNC_BADGES = {
-  local: { label: 'To sync', tone: 'warning' },
-  syncing: { label: 'To sync', tone: 'warning' },
-  error: { label: 'Sync failed', tone: 'error' },
+  local: { label: 'To sync', icon: 'cloud-upload', tone: 'warning' },
+  syncing: { label: 'To sync', icon: 'cloud-upload', tone: 'warning' },
+  error: { label: 'Sync failed', icon: 'alert-circle', tone: 'error' },
   synced: undefined,
 } as const;
 
@@ -27,19 +28,13 @@ interface CatchRowProps {
   onPress?: () => void;
   /** Shows the date instead of the time, for a list that is not grouped by day. */
   showsDate?: boolean;
-  /** Replaces the chevron. */
-  trailing?: ReactNode;
 }
 
 /** A catch in a list. The caller supplies the horizontal padding. */
-export function CatchRow({
-  record,
-  onPress,
-  showsDate = false,
-  trailing,
-}: CatchRowProps): ReactElement {
+export function CatchRow({ record, onPress, showsDate = false }: CatchRowProps): ReactElement {
   const { caughtAt, timeZone, weightLb, lengthIn } = record;
   const units = useUnits();
+  const isNarrow = useIsNarrow();
   const lure = useLure(record.lureId);
   const species = getSpeciesLabel(record.species);
   const length = lengthIn ? formatLength(lengthIn, units) : undefined;
@@ -47,6 +42,8 @@ export function CatchRow({
     ? formatInZone(caughtAt, timeZone, 'MMM D, YYYY')
     : formatTime(caughtAt, timeZone);
   const syncBadge = SYNC_BADGES[record.syncState ?? 'synced'];
+  const unusualSpecies = record.species === DEFAULT_SPECIES ? undefined : species;
+  const qualifier = weightLb ? unusualSpecies : length;
   const size = weightLb ? formatWeight(weightLb, units) : length;
   return (
     <Pressable
@@ -56,12 +53,12 @@ export function CatchRow({
         .join(', ')}
       pointerEvents={onPress ? 'auto' : 'none'}
       onPress={onPress}
-      className="min-h-16 flex-row items-center gap-3 py-2 active:opacity-70"
+      className="min-h-16 flex-row items-center gap-3 py-1.5 active:opacity-70"
     >
       <CatchThumbnail record={record} />
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-1">
-          <View className="max-w-full flex-row flex-wrap items-baseline gap-x-2">
+        <View className="flex-row items-center justify-between gap-1">
+          <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
             {weightLb ? (
               <WeightText weightLb={weightLb} units={units} />
             ) : (
@@ -69,24 +66,23 @@ export function CatchRow({
                 {species}
               </AppText>
             )}
-            <AppText variant="caption" color="muted" numberOfLines={1} className="max-w-full">
-              {weightLb ? record.species !== DEFAULT_SPECIES && species : length}
-            </AppText>
+            {qualifier !== undefined && (
+              <AppText variant="caption" color="muted" numberOfLines={1} className="max-w-full">
+                {qualifier}
+              </AppText>
+            )}
           </View>
-          {syncBadge && <Badge {...syncBadge} />}
+          {syncBadge && !isNarrow && <Badge label={syncBadge.label} tone={syncBadge.tone} />}
         </View>
-        <View className="flex-row">
-          {lure && (
-            <AppText variant="caption" color="muted" numberOfLines={1} className="shrink">
-              {lure.name}
-            </AppText>
-          )}
-          <AppText variant="caption" color="muted">
-            {lure ? ` · ${timeLabel}` : timeLabel}
-          </AppText>
-        </View>
+        <AppText variant="caption" color="muted">
+          {lure ? `${lure.name} · ${timeLabel.replaceAll(' ', '\u00A0')}` : timeLabel}
+        </AppText>
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} />)}
+      {syncBadge && isNarrow ? (
+        <Icon name={syncBadge.icon} color={syncBadge.tone} />
+      ) : (
+        onPress && <Icon name="chevron-forward" size={18} />
+      )}
     </Pressable>
   );
 }

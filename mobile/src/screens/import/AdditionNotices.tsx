@@ -59,7 +59,7 @@ export function AdditionNotices({ step, onDraftChange }: AdditionNoticesProps): 
         <InlineMessage
           tone="info"
           icon="time"
-          message={`${formatCount(untimedCount, 'catch has', 'catches have')} no exact time and will be set to noon, or to the part of the day in the file.`}
+          message={`${formatCount(untimedCount, 'catch has', 'catches have')} no exact time. A blank time becomes noon.`}
         />
       )}
     </>

@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CatchRow } from '@/components/CatchRow';
 import { Icon, type IconName } from '@/components/Icon';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { SectionCard } from '@/components/SectionCard';
+import { selectBestFive } from '@/utils/bestFive';
 import { formatCatchCount, formatCount } from '@/utils/counts';
 
 import { FishSchool } from './FishSchool';
@@ -32,7 +35,11 @@ interface DoneStepProps {
 
 export function DoneStep({ step, onOpenLogbook, onUndone }: DoneStepProps): ReactElement {
   const { receipt } = step;
-  const { duplicates, errors } = step.preview;
+  const { additions, duplicates, errors } = step.preview;
+  const [biggestBass] = useMemo(
+    () => selectBestFive(additions.map(({ record }) => record)),
+    [additions],
+  );
   return (
     <>
       <ScreenScrollView>
@@ -64,6 +71,11 @@ export function DoneStep({ step, onOpenLogbook, onUndone }: DoneStepProps): Reac
           )}
           <SummaryLine icon="partly-sunny-outline" text="Past weather fills in as they sync" />
         </Card>
+        {biggestBass && (
+          <SectionCard icon="trophy-outline" title="Biggest bass">
+            <CatchRow record={biggestBass} showsDate />
+          </SectionCard>
+        )}
       </ScreenScrollView>
       <BottomBar>
         <UndoImportButton receipt={receipt} onUndone={onUndone} className="min-w-28" />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { IconButton } from '@/components/IconButton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { RootScreenProps } from '@/navigation/routes';
 
@@ -15,11 +16,19 @@ import { useImportFlow } from './useImportFlow';
 export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactElement {
   const flow = useImportFlow();
   const { step, fileName } = flow;
+  const canRestart = ['format', 'lakes', 'preview'].includes(step.name);
 
   function renderStep(): ReactElement {
     switch (step.name) {
       case 'start':
-        return <StartStep fileName={fileName} refusal={step.refusal} onPickFile={flow.pickFile} />;
+        return (
+          <StartStep
+            key={step.refusal}
+            fileName={fileName}
+            refusal={step.refusal}
+            onPickFile={flow.pickFile}
+          />
+        );
       case 'reading':
         return <ReadingStep />;
       case 'format':
@@ -58,8 +67,13 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactEl
   return (
     <View className="flex-1 bg-background">
       <ScreenHeader
-        title="Import catches"
-        subtitle={step.name === 'start' ? undefined : fileName}
+        title="Import"
+        subtitle={step.name === 'start' ? 'Your past catches' : fileName}
+        actions={
+          canRestart && (
+            <IconButton icon="refresh" label="Start over" onPress={flow.restartImport} />
+          )
+        }
         hasBackButton
       />
       {renderStep()}

@@ -10,25 +10,36 @@ import { SelectField } from '@/components/SelectField';
 import { useLakes } from '@/hooks/useLakes';
 import { quoteCell } from '@/utils/catchCsv/cells';
 import type { LakeQuestion } from '@/utils/catchImport/lakes';
-import { formatCatchCount } from '@/utils/counts';
+import { formatCatchCount, formatCount } from '@/utils/counts';
 import type { Option } from '@/utils/options';
 
 import type { ImportDraft } from './importSteps';
 
 interface LakeFieldProps {
-  question: LakeQuestion;
+  label: string;
   options: Option<string>[];
   value: string | undefined;
   onChange: (lakeId: string) => void;
 }
 
-function LakeField({ question, options, value, onChange }: LakeFieldProps): ReactElement {
+function formatQuestionLabel(
+  { lakeName, catchCount }: LakeQuestion,
+  questionCount: number,
+): string {
+  if (lakeName !== '') {
+    return `${formatCatchCount(catchCount)} from ${quoteCell(lakeName)}`;
+  }
+  return questionCount > 1
+    ? formatCount(catchCount, 'other catch', 'other catches')
+    : formatCatchCount(catchCount);
+}
+
+function LakeField({ label, options, value, onChange }: LakeFieldProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const count = formatCatchCount(question.catchCount);
   return (
     <>
       <SelectField
-        label={question.lakeName === '' ? count : `${count} from ${quoteCell(question.lakeName)}`}
+        label={label}
         value={options.find((option) => option.value === value)?.label}
         placeholder="Pick a lake"
         onPress={() => setIsSheetVisible(true)}
@@ -70,7 +81,7 @@ export function LakesStep({ draft, questions, onSubmit }: LakesStepProps): React
           {questions.map((question) => (
             <LakeField
               key={question.lakeName}
-              question={question}
+              label={formatQuestionLabel(question, questions.length)}
               options={options}
               value={lakeAnswers.get(question.lakeName)}
               onChange={(lakeId) =>

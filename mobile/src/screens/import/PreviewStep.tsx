@@ -33,7 +33,7 @@ function getInitialTab({ additions, errors }: ImportPreview): PreviewTab {
 function BadRowItem({ line, message }: BadRow): ReactElement {
   return (
     <View accessible role="listitem" className="flex-row items-start gap-3 py-3">
-      <Badge label={`Line ${line}`} tone="error" />
+      <Badge label={`Line ${line}`} tone="error" className="min-w-[68px] justify-center" />
       <AppText className="flex-1 pt-[3px]">{message}</AppText>
     </View>
   );

@@ -26,13 +26,13 @@ const SOURCES: { icon: IconName; title: string; hint: string }[] = [
   {
     icon: 'grid-outline',
     title: 'A spreadsheet',
-    hint: 'Save it as CSV from Excel, Sheets or Numbers',
+    hint: 'Saved as CSV from Excel or Sheets',
   },
-  { icon: 'book-outline', title: 'Anglers’ Log', hint: 'Use the catches file from its CSV export' },
+  { icon: 'book-outline', title: 'Anglers’ Log', hint: 'The catches file from its CSV export' },
   {
     icon: 'share-outline',
     title: 'Laydown',
-    hint: 'An export restores everything but photos and video',
+    hint: 'Your own export, minus photos',
   },
 ];
 
@@ -122,7 +122,7 @@ export function StartStep({ fileName, refusal, onPickFile }: StartStepProps): Re
         <SectionCard
           icon="list-outline"
           title="Columns"
-          subtitle="In any order. Only the date is needed."
+          subtitle="The date and any others, in any order"
         >
           <View className="flex-row flex-wrap gap-1.5">
             <Badge label="Date" tone="action" />

@@ -7,6 +7,7 @@ import { ExportSheet } from '@/components/ExportSheet';
 import { IconButton } from '@/components/IconButton';
 import { OptionSheet } from '@/components/OptionSheet';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Skeleton } from '@/components/Skeleton';
 import { useLures } from '@/hooks/useCatalog';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useLake, useLakes } from '@/hooks/useLakes';
@@ -79,7 +80,13 @@ export function LogbookScreen({ navigation }: RootScreenProps<'Logbook'>): React
       return <ReadError onRetry={logbook.refetch} />;
     }
     if (!logbook.data) {
-      return <CatchListSkeleton />;
+      return (
+        <View>
+          <Skeleton className="mx-4 mt-3 h-11" />
+          <Skeleton className="mx-4 mt-3 h-44" />
+          <CatchListSkeleton />
+        </View>
+      );
     }
     if (!logbook.data.hasCatches) {
       return <NoCatches onImport={openImport} />;

@@ -109,7 +109,7 @@ export function TripConditionsCard({ records, subtitle }: TripConditionsCardProp
       {midTrip ? (
         <WeatherAttribution attribution={midTrip.attribution} />
       ) : (
-        <AppText color="muted">That day’s weather fills in after these catches sync.</AppText>
+        <AppText color="muted">Weather fills in after these catches sync.</AppText>
       )}
     </SectionCard>
   );

@@ -6,7 +6,9 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { SeasonBadge } from '@/components/SeasonBadge';
+import { SeasonDot } from '@/components/SeasonDot';
 import type { LogbookTrip } from '@/database/logbook';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLake } from '@/hooks/useLakes';
 import { useUnits } from '@/hooks/usePreferences';
 import { formatDay } from '@/utils/time';
@@ -24,6 +26,7 @@ interface TripHeadingProps {
 export function TripHeading({ trip, nowMs, showsLake }: TripHeadingProps): ReactElement {
   const navigation = useNavigation();
   const units = useUnits();
+  const isNarrow = useIsNarrow();
   const { records, isComplete } = trip;
   const firstCatch = records.at(-1) ?? records[0];
   const lake = useLake(firstCatch.lakeId);
@@ -50,7 +53,11 @@ export function TripHeading({ trip, nowMs, showsLake }: TripHeadingProps): React
               label={formatTemperature(weather.airTempC, units)}
             />
           )}
-          <SeasonBadge season={firstCatch.season} />
+          {isNarrow ? (
+            <SeasonDot season={firstCatch.season} size={28} />
+          ) : (
+            <SeasonBadge season={firstCatch.season} />
+          )}
         </View>
       </View>
       <AppText variant="caption" color="muted" numberOfLines={1}>

@@ -32,6 +32,27 @@ describe('duplicates', () => {
     expect(await listAdditions(`${HEADER}\n${ROW}`, { storedCatches })).toEqual([]);
   });
 
+  it.each([
+    ['lacks the weight', { weightLb: undefined }, 0],
+    ['has another weight', { weightLb: 2 }, 1],
+  ])(
+    'compares a row with a catch of the same minute that %s',
+    async (_name, size, expectedCount) => {
+      const storedCatches = [buildCatchInput({ caughtAt: '2024-04-13T11:42:00Z', ...size })];
+
+      expect(await listAdditions(`${HEADER}\n${ROW}`, { storedCatches })).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
+  it('requires every detail to match for a row without a time', async () => {
+    const storedCatches = [buildCatchInput({ caughtAt: '2024-04-13T17:00:00Z' })];
+    const text = `${HEADER}\n${ROW.replace('06:42', '')}`;
+
+    expect(await listAdditions(text, { storedCatches })).toHaveLength(1);
+  });
+
   it('treats identical rows as separate fish', async () => {
     const additions = await listAdditions(`${HEADER}\n${ROW}\n${ROW}`);
 

@@ -100,8 +100,7 @@ export async function previewImport(
       errorsByLine.set(line, { line, message: 'It has no coordinates, and no lake was picked.' });
     }
   });
-  const records = rows.map(({ record }) => record);
-  const duplicateIds = findDuplicateIds(records, context.storedCatches);
+  const duplicateIds = findDuplicateIds(rows, context.storedCatches);
   return {
     additions: rows.filter(({ record }) => !duplicateIds.has(record.id)),
     duplicates: rows.filter(({ record }) => duplicateIds.has(record.id)),
