@@ -21,6 +21,11 @@ test('map of the Pro demo account', async ({ page }) => {
     .waitFor();
   await captureScreen(page, 'map-pro');
 
+  await getButton(page, /^Season(?! key)/).click();
+  await page.getByRole('radio', { name: 'Spawn', exact: true }).click();
+  await getButton(page, /Clear filters$/).waitFor();
+  await captureScreen(page, 'map-filtered');
+  await getButton(page, /Clear filters$/).click();
   await getButton(page, 'Map style').click();
   await captureScreen(page, 'map-style');
   await getButton(page, 'Close').click();

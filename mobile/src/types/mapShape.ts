@@ -17,6 +17,7 @@ export interface LineShape extends BaseShape {
   kind: 'line';
   positions: LngLat[];
   width: number;
+  cap: 'butt' | 'round';
 }
 
 export interface CircleShape extends BaseShape {

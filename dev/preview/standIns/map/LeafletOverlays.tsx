@@ -38,7 +38,7 @@ function createLayer(shape: MapShape, pane: string): Leaflet.Layer {
         ...options,
         color: shape.color,
         weight: shape.width,
-        lineCap: 'butt',
+        lineCap: shape.cap,
       });
     case 'circle':
       return Leaflet.circle(shape.center, {

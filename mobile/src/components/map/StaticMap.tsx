@@ -41,6 +41,7 @@ function renderShape(shape: MapShape, viewport: Viewport): ReactNode {
         fill="none"
         stroke={shape.color}
         strokeWidth={shape.width}
+        strokeLinecap={shape.cap}
         strokeLinejoin="round"
       />
     )

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,7 +14,6 @@ import { WeatherChips } from './WeatherChips';
 interface ActiveLakeCardProps {
   lake: LakeRecord;
   catchCount: number | undefined;
-  footer: ReactNode;
   onOpenMap: () => void;
   onEdit: () => void;
 }
@@ -22,7 +21,7 @@ interface ActiveLakeCardProps {
 export function ActiveLakeCard({
   lake,
   catchCount,
-  footer,
+
   onOpenMap,
   onEdit,
 }: ActiveLakeCardProps): ReactElement {
@@ -59,7 +58,6 @@ export function ActiveLakeCard({
         </View>
         <WeatherChips lake={lake} />
       </View>
-      {footer}
     </View>
   );
 }

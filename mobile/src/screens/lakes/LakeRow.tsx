@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -15,7 +15,6 @@ interface LakeRowProps {
   lake: LakeRecord;
   catchCount: number | undefined;
   isLocked: boolean;
-  footer: ReactNode;
   onSwitch: () => void;
   onEdit: () => void;
 }
@@ -24,7 +23,7 @@ export function LakeRow({
   lake,
   catchCount,
   isLocked,
-  footer,
+
   onSwitch,
   onEdit,
 }: LakeRowProps): ReactElement {
@@ -62,7 +61,6 @@ export function LakeRow({
           onPress={onEdit}
         />
       </View>
-      {footer}
     </Card>
   );
 }

@@ -48,7 +48,6 @@ function LakeList({ lakes }: { lakes: LakeRecord[] }): ReactElement {
       lake,
       catchCount: catchCounts?.[lake.id],
       onEdit: () => navigation.navigate('LakeForm', { lakeId: lake.id }),
-      footer: isLakeOverLimit(lake) && <LakeLimitNotice lake={lake} />,
     };
     return lake.isActive ? (
       <ActiveLakeCard
@@ -73,12 +72,15 @@ function LakeList({ lakes }: { lakes: LakeRecord[] }): ReactElement {
       contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 12 }}
       ListHeaderComponent={
         <View className="gap-3">
+          {lakes.filter(isLakeOverLimit).map((lake) => (
+            <LakeLimitNotice key={lake.id} lake={lake} />
+          ))}
           {activeLake && renderLake(activeLake)}
           {isDowngraded && (
             <InlineMessage
               tone="info"
               icon="lock-closed"
-              message="Your other lakes are read-only without Pro. Their catches are safe."
+              message="Your other lakes are read-only. Their catches are safe."
               action={{ label: 'Get Pro', onPress: openPaywall }}
             />
           )}

@@ -5,7 +5,9 @@ import { ScrollView, View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { LocateButton } from '@/components/map/LocateButton';
+import { MapStyleButton } from '@/components/map/MapStyleButton';
 import { PinPicker } from '@/components/map/PinPicker';
 import { createSpotMarkers } from '@/components/map/SpotPin';
 import { TextField } from '@/components/TextField';
@@ -36,8 +38,14 @@ export function SpotSheet({
   onHidden,
 }: SpotSheetProps): ReactElement {
   const [isVisible, setIsVisible] = useState(true);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { deferAction, runDeferredAction } = useDeferredAction();
-  const { control, handleSubmit } = useForm({
+  const afterConfirmation = useDeferredAction();
+  const {
+    control,
+    formState: { isDirty },
+    handleSubmit,
+  } = useForm({
     resolver: zodResolver(spotFormSchema),
     defaultValues: {
       name: spot?.name ?? '',
@@ -60,7 +68,7 @@ export function SpotSheet({
       isVisible={isVisible}
       title={spot ? 'Edit spot' : 'Add spot'}
       closesOnBackdrop={false}
-      onClose={() => setIsVisible(false)}
+      onClose={() => (isDirty ? setIsConfirmingDiscard(true) : setIsVisible(false))}
       onHidden={() => {
         runDeferredAction();
         onHidden();
@@ -108,13 +116,27 @@ export function SpotSheet({
               height={280}
               markers={createSpotMarkers(otherSpots)}
             >
-              <View className="absolute bottom-2 left-2">
+              <View className="absolute bottom-2 left-2 flex-row gap-2">
                 <LocateButton onLocate={field.onChange} />
+                <MapStyleButton />
               </View>
             </PinPicker>
           )}
         />
       </ScrollView>
+      <ConfirmSheet
+        isVisible={isConfirmingDiscard}
+        title="Discard changes?"
+        message="What you entered for this spot isn’t saved yet."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={() => {
+          afterConfirmation.deferAction(() => setIsVisible(false));
+          setIsConfirmingDiscard(false);
+        }}
+        onClose={() => setIsConfirmingDiscard(false)}
+        onHidden={afterConfirmation.runDeferredAction}
+      />
     </BottomSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { CatchRow } from '@/components/CatchRow';
@@ -57,19 +57,17 @@ export function ClusterSheet({ cluster, filter, onHidden }: ClusterSheetProps): 
           <CatchRow record={item} showsDate onPress={() => openCatch(item.id)} />
         )}
         onEndReached={() => setLimit((records?.length ?? 0) + PAGE_SIZE)}
-        contentContainerClassName="px-1 pb-3"
+        contentContainerClassName="px-4 pb-3"
         ListEmptyComponent={
-          <View className="px-3">
-            {isError ? (
-              <InlineMessage
-                tone="error"
-                message="Couldn’t load these catches."
-                action={{ label: 'Retry', onPress: () => void refetch() }}
-              />
-            ) : (
-              <Skeleton className="h-32" />
-            )}
-          </View>
+          isError ? (
+            <InlineMessage
+              tone="error"
+              message="Couldn’t load these catches."
+              action={{ label: 'Retry', onPress: () => void refetch() }}
+            />
+          ) : (
+            <Skeleton className="h-32" />
+          )
         }
       />
     </BottomSheet>

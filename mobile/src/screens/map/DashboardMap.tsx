@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { type LayoutRectangle, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,7 +27,9 @@ import { useScopeFraming } from './useScopeFraming';
 const FRAME_MARGIN = 28;
 /** The shares of the open area that the sync pill above and the legend below partly cover. */
 const TOP_CONTROLS_FRACTION = 0.06;
-const BOTTOM_CONTROLS_FRACTION = 0.18;
+const BOTTOM_CONTROLS_FRACTION = 0.2;
+/** OpenStreetMap's attribution may collapse after five seconds; it remains under Map style. */
+const ATTRIBUTION_DURATION_MS = 6000;
 
 /** The controls arrive as elements, so that a camera change does not render them again. */
 interface DashboardMapProps {
@@ -65,7 +67,7 @@ export function DashboardMap({
   );
   const { camera, viewport, moveCamera } = controller;
   const [openArea, setOpenArea] = useState<LayoutRectangle>();
-  const [hasMovedMap, setHasMovedMap] = useState(false);
+  const [showsAttribution, setShowsAttribution] = useState(true);
   const [listedCluster, setListedCluster] = useState<PinCluster>();
   const padding = viewport && openArea && getFramePadding(viewport.size, openArea);
 
@@ -83,6 +85,10 @@ export function DashboardMap({
     }
   }
 
+  useEffect(() => {
+    const timeout = setTimeout(() => setShowsAttribution(false), ATTRIBUTION_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, []);
   useScopeFraming({
     controller,
     scope,
@@ -115,7 +121,6 @@ export function DashboardMap({
           controller={controller}
           markers={markers}
           accuracyCircle={fix?.accuracyM ? { center: fix, radiusM: fix.accuracyM } : undefined}
-          onGestureEnd={() => setHasMovedMap(true)}
         />
       </View>
       <View
@@ -133,7 +138,7 @@ export function DashboardMap({
             {topControls}
           </View>
           <View pointerEvents="box-none" className="gap-1.5">
-            <MapCaption center={camera.center} showsAttribution={!hasMovedMap} />
+            <MapCaption center={camera.center} showsAttribution={showsAttribution} />
             <View
               pointerEvents="box-none"
               className="flex-row flex-wrap-reverse items-center gap-2"

@@ -46,7 +46,12 @@ export function MapFilterRow({ scope, pinCount }: MapFilterRowProps): ReactEleme
           onPress={clearFilter}
         />
       ) : (
-        <Chip label={`All ${countText}`} isSelected isFloating onPress={clearFilter} />
+        <Chip
+          label={pinCount ? `All ${countText}` : 'All'}
+          isSelected
+          isFloating
+          onPress={clearFilter}
+        />
       )}
       <CatchFilterChips isFloating />
     </ScrollView>

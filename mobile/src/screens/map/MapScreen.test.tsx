@@ -2,11 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { saveCatch } from '@/stores/catchActions';
+import { setActiveLake } from '@/stores/lakeActions';
 
 import { buildCatchInput, buildLakeInput } from '../../../test/builders';
-import { createErrorResponse } from '../../../test/fakeServer';
+import { createTestDatabases } from '../../../test/createTestDatabases';
+import { createErrorResponse, hangRequest } from '../../../test/fakeServer';
 import { layOutMaps } from '../../../test/mapEvents';
 import { renderWithAccount } from '../../../test/renderWithAccount';
+import { pickVideo } from '../../../test/testMedia';
 import { MapScreen } from './MapScreen';
 
 const Tab = createBottomTabNavigator();
@@ -85,6 +88,23 @@ test('a highlight narrows a free user’s pins until it is cleared', async () =>
   await expectPinSeasons(['Fall', 'Spawn']);
 });
 
+test('switching lakes on another tab clears a highlight', async () => {
+  const highlight = { title: 'Fall bass', filter: { lakeId: homeLake.id, season: 'fall' } };
+  const { account } = await renderMap({}, { highlight });
+
+  await act(() => setActiveLake(account, farmPond.id));
+
+  await expectPinSeasons(['Summer']);
+});
+
+test('keeps its pins when the tileset cannot be opened', async () => {
+  const openTileset = () => Promise.reject(new Error('disk is full'));
+  await renderMap({ device: { databases: { ...createTestDatabases(), openTileset } } });
+
+  expect(await screen.findByText('Shorelines didn’t load. Pins still work.')).toBeVisible();
+  await expectPinSeasons(['Fall', 'Spawn']);
+});
+
 test('shows the angler’s position', async () => {
   const { device } = await renderMap();
 
@@ -144,6 +164,19 @@ describe('sync status', () => {
     await pressControl('Retry');
 
     expect(await screen.findByText('Everything on this phone is backed up.')).toBeOnTheScreen();
+  });
+
+  test('shows the progress of an upload', async () => {
+    const app = await renderMap({ catches: [] });
+    const clip = await pickVideo(app, 2000);
+    const halfSentUpload = { partCount: 2, partSizeBytes: 1000, receivedPartNumbers: [1] };
+    app.server.setRoute('POST /media/uploads', () => Response.json(halfSentUpload));
+    app.server.setRoute(`PUT /media/uploads/${clip.id}/parts/2`, hangRequest);
+    await act(() => saveCatch(app.account, { catch: buildCatchInput(), addedMedia: [clip] }));
+
+    await pressControl(/^Sync status/);
+
+    expect(await screen.findByLabelText('Clip 1 of Largemouth: Uploading 50%')).toBeOnTheScreen();
   });
 
   test('offers sign-in when the token has expired', async () => {

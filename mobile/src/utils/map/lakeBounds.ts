@@ -7,9 +7,9 @@ import type { WaterPolygon } from './waterTile';
 
 /** A larger water body, such as a Great Lake, is shown only this far from the lake's pin. */
 const MAX_RADIUS_DEGREES = 0.32;
-const MIN_RADIUS_DEGREES = 0.03;
+const MIN_RADIUS_DEGREES = 0.05;
 /** A pin this close to a water body, such as on a boat ramp, belongs to it. */
-const SHORE_TOLERANCE_DEGREES = 0.01;
+const SHORE_TOLERANCE_DEGREES = 0.025;
 
 export function getLakeSearchBounds(center: Coordinates): Bounds {
   return padBounds(getBounds([center]), MAX_RADIUS_DEGREES);

@@ -44,6 +44,7 @@ export function createBorderShapes(
             color,
             positions,
             width: 1,
+            cap: 'butt',
           },
         ]
       : [],

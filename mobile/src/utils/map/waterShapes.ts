@@ -45,15 +45,19 @@ function prioritizeVisibleItems<Item extends { bounds: Bounds }>(
 function listShorelines(polygons: WaterPolygon[]): Shoreline[] {
   return polygons
     .flatMap((polygon) =>
-      polygon
-        .getGeometry()
-        .shorelines.map((positions, index) => ({
-          id: `${polygon.id}/${index}`,
-          positions,
-          bounds: getLineBounds(positions),
-        })),
+      polygon.getGeometry().shorelines.map((positions, index) => ({
+        id: `${polygon.id}/${index}`,
+        positions,
+        bounds: getLineBounds(positions),
+      })),
     )
     .sort((first, second) => getBoundsArea(second.bounds) - getBoundsArea(first.bounds));
+}
+
+/** A round cap closes the seam of a ring, but would overlap the next tile's band on an open line. */
+function getCap(positions: LngLat[]): LineShape['cap'] {
+  const [first, last] = [positions.at(0), positions.at(-1)];
+  return first?.[0] === last?.[0] && first?.[1] === last?.[1] ? 'round' : 'butt';
 }
 
 function createStrokes(
@@ -78,6 +82,7 @@ function createStrokes(
           color: colors[role],
           positions,
           width,
+          cap: getCap(positions),
         }),
       ),
     );

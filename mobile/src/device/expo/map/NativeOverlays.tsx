@@ -36,7 +36,7 @@ export const NativeShape = memo(function NativeShape(shape: MapShape): ReactElem
           coordinates={convertLine(shape.positions)}
           strokeColor={shape.color}
           strokeWidth={shape.width}
-          lineCap="butt"
+          lineCap={shape.cap}
           lineJoin="round"
           zIndex={shape.zIndex}
         />
