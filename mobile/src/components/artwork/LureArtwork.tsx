@@ -15,6 +15,7 @@ interface LureArtworkProps {
   color?: string;
   /** The height is half of it. */
   width: number;
+  isOnLightTile?: boolean;
 }
 
 /** Draws a bare hook for an empty or unknown `lureId`. */
@@ -22,12 +23,13 @@ export const LureArtwork = memo(function LureArtwork({
   lureId,
   color,
   width,
+  isOnLightTile,
 }: LureArtworkProps): ReactElement {
   const defaultPalette = useLure(lureId)?.colors[0]?.palette;
   const palette = useLurePalette(lureId, color) ?? defaultPalette;
   const Drawing = LURE_DRAWINGS[lureId];
   return (
-    <Canvas width={width} viewBox={LURE_VIEW_BOX}>
+    <Canvas width={width} viewBox={LURE_VIEW_BOX} isOnLightTile={isOnLightTile}>
       {Drawing && palette ? <Drawing palette={palette} /> : <Wire d={BARE_HOOK} width={6} />}
     </Canvas>
   );

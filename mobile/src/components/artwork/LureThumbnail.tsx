@@ -16,6 +16,7 @@ interface LureThumbnailProps {
   isOnTint?: boolean;
 }
 
+/** The tile stays light in the dark theme: at this size an outline cannot keep a black lure visible. */
 export function LureThumbnail({
   lureId,
   color,
@@ -28,11 +29,12 @@ export function LureThumbnail({
   return (
     <View
       style={{ width, height }}
-      className={`items-center justify-center rounded-control ${isDark ? 'bg-field-border' : lightClassName}`}
+      className={`items-center justify-center rounded-control ${isDark ? 'bg-muted' : lightClassName}`}
     >
       <LureArtwork
         lureId={lureId}
         color={color}
+        isOnLightTile
         width={Math.min(width, height * 2) - 2 * PADDING}
       />
     </View>

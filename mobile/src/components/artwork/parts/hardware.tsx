@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { Circle, G } from 'react-native-svg';
 
-import { useTheme } from '@/hooks/useTheme';
-
+import { WireColorContext } from './Canvas';
 import { MATERIALS } from './materials';
 import { Body, Gloss, Marking, Shade } from './shapes';
 
@@ -17,21 +16,17 @@ export function createTransform({ x, y, angle = 0, scale = 1 }: Placement): stri
   return `translate(${x} ${y}) rotate(${angle}) scale(${scale})`;
 }
 
-function useWireColor(): string {
-  return useTheme().isDark ? MATERIALS.brightWire : MATERIALS.wire;
-}
-
 export function Wire({ d, width = 2.6 }: { d: string; width?: number }): ReactElement {
-  const color = useWireColor();
+  const color = use(WireColorContext);
   return <Marking d={d} color={color} width={width} />;
 }
 
 export function FishingLine({ d }: { d: string }): ReactElement {
-  return <Marking d={d} color={MATERIALS.line} width={1.2} />;
+  return <Wire d={d} width={1} />;
 }
 
 export function Ring({ x, y, radius = 3.5 }: Placement & { radius?: number }): ReactElement {
-  const color = useWireColor();
+  const color = use(WireColorContext);
   return <Circle cx={x} cy={y} r={radius} stroke={color} strokeWidth={1.8} />;
 }
 

@@ -2,8 +2,7 @@
 export const MATERIALS = {
   shadow: '#0F172A',
   gloss: '#FFFFFF',
-  wire: '#64748B',
-  brightWire: '#B4C0D1',
+  wire: '#5A6A82',
   line: '#94A3B8',
   steel: '#CBD5E1',
   lead: '#7B8798',

@@ -35,8 +35,8 @@ export function PlanHeading({ plan }: { plan: Plan }): ReactElement {
         <SeasonDot season={plan.season} />
         <AppText variant="caption" color="muted" className="flex-1">
           {formatSeasonPeriod(plan)}
-          {conditions && ` · ${formatWaterConditions(conditions, units)} water`}
-          {conditions?.isWaterTempEstimated && ' (est.)'}
+          {conditions && ` · ${formatWaterConditions(conditions, units)}`}
+          {conditions?.isWaterTempEstimated && ' est.'}
         </AppText>
       </View>
     </View>

@@ -41,7 +41,6 @@ export function TargetsCard({
 }): ReactElement {
   return (
     <SectionCard icon="locate" title="Targets" subtitle="Where they’re likely holding, best first">
-      {summary !== undefined && <AppText>{summary}</AppText>}
       {targets.map((target, index) => (
         <TargetRow
           key={target.title}
@@ -55,6 +54,11 @@ export function TargetsCard({
           }
         />
       ))}
+      {summary !== undefined && (
+        <View className="rounded-control bg-background p-3">
+          <AppText>{summary}</AppText>
+        </View>
+      )}
     </SectionCard>
   );
 }

@@ -48,7 +48,7 @@ export function WeatherCard({ lake, date, isCollapsible }: WeatherCardProps): Re
 
   if (!forecast || !weather) {
     return isLoading ? (
-      <Skeleton className={isCollapsed ? 'h-[100px]' : 'h-[340px]'} />
+      <Skeleton className={isCollapsed ? 'h-[95px]' : 'h-[338px]'} />
     ) : (
       <InlineMessage
         tone="info"
@@ -63,7 +63,8 @@ export function WeatherCard({ lake, date, isCollapsible }: WeatherCardProps): Re
   }
 
   const outlook = describeOutlook(hours, lake.timeZone);
-  const timeLabel = weather.time === currentHour?.time ? 'Now' : formatHour(weather, lake.timeZone);
+  const isCurrent = weather.time === currentHour?.time;
+  const timeLabel = isCurrent ? 'Now' : formatHour(weather, lake.timeZone);
   return (
     <Card
       role="region"
@@ -75,9 +76,12 @@ export function WeatherCard({ lake, date, isCollapsible }: WeatherCardProps): Re
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
           <AppText variant="headline">{formatTemperature(weather.airTempC, units)}</AppText>
           <View className="min-w-20 flex-1">
-            <AppText weight="semibold">{describeSky(weather)}</AppText>
+            <AppText weight="semibold">
+              {describeSky(weather)}
+              {isCollapsed && !isCurrent && ` at ${timeLabel}`}
+            </AppText>
             <AppText variant="caption" color="muted">
-              {isCollapsed ? `${timeLabel} · ${formatWind(weather, units)}` : timeLabel}
+              {isCollapsed ? formatWind(weather, units) : timeLabel}
             </AppText>
           </View>
         </View>

@@ -47,5 +47,5 @@ export function describeOutlook(hours: WeatherSnapshot[], timeZone: string): Out
       advice: 'Pack the rain suit.',
     };
   }
-  return { headline: 'Settled weather.', advice: 'Patterns should hold.' };
+  return { headline: 'Settled weather.', advice: 'Trust the pattern.' };
 }
