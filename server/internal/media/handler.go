@@ -35,6 +35,10 @@ func (h *Handler) UploadMedia(ctx context.Context, request api.UploadMediaReques
 		return nil, err
 	}
 	key, err := h.service.uploadItem(ctx, requestctx.GetUserID(ctx), reservation, content)
+	// A refused clip is not read, so that its refusal does not wait for up to 500 MB.
+	if err == nil || reservation.SizeBytes <= maxImageBytes {
+		discardRequestBody(ctx, reservation.SizeBytes)
+	}
 	if err != nil {
 		return nil, mapStoreError(err)
 	}
@@ -69,9 +73,7 @@ func (h *Handler) GetUpload(ctx context.Context, request api.GetUploadRequestObj
 
 // PutUploadPart implements PUT /media/uploads/{id}/parts/{partNumber}.
 func (h *Handler) PutUploadPart(ctx context.Context, request api.PutUploadPartRequestObject) (api.PutUploadPartResponseObject, error) {
-	// A client that reads the response only after sending the body would see an early refusal as a
-	// connection reset, and retry it forever.
-	defer func() { _, _ = io.CopyN(io.Discard, request.Body, partSizeBytes) }()
+	defer discardRequestBody(ctx, partSizeBytes)
 
 	item, err := h.findCallerItem(ctx, request.ID)
 	if err != nil {
@@ -122,6 +124,12 @@ func (h *Handler) DownloadMedia(ctx context.Context, request api.DownloadMediaRe
 
 func (h *Handler) findCallerItem(ctx context.Context, id uuid.UUID) (mediaItem, error) {
 	return findItem(ctx, h.service.pool, requestctx.GetUserID(ctx), id)
+}
+
+// discardRequestBody reads up to maxBytes of what is unread. A client that reads the response only
+// after sending the body would see an early response as a connection reset, and retry forever.
+func discardRequestBody(ctx context.Context, maxBytes int64) {
+	_, _ = io.CopyN(io.Discard, requestctx.GetRequest(ctx).Body, maxBytes)
 }
 
 // parseItemID accepts a key or a bare ID. For other text it returns the nil UUID, which no item has.

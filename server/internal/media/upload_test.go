@@ -14,7 +14,7 @@ import (
 
 func TestUploadedPhotoDownloadsUnchanged(t *testing.T) {
 	f := newFixture(t)
-	photo := testserver.NewMedia(f.catch.ID, api.MediaTypePhoto, testserver.JPEGSignature, 12_000_000)
+	photo := f.newLargestPhoto()
 
 	f.requireContent(f.UploadMedia(photo).RequireMediaKey(), photo)
 }
