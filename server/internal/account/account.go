@@ -5,18 +5,13 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"net/mail"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"laydown/server/internal/api"
-	"laydown/server/internal/apierror"
 	"laydown/server/internal/database"
 )
-
-const maxEmailLength = 254
 
 // GetUser returns the user, or database.ErrUserNotFound.
 func GetUser(ctx context.Context, db database.Querier, userID uuid.UUID) (api.User, error) {
@@ -36,21 +31,4 @@ func GetUser(ctx context.Context, db database.Querier, userID uuid.UUID) (api.Us
 		return api.User{}, fmt.Errorf("read user %s: %w", userID, err)
 	}
 	return user, nil
-}
-
-// NormalizeEmail returns the trimmed, lowercase form that identifies an account. It accepts one
-// bare address: no display name, list or line break.
-func NormalizeEmail(input string) (string, error) {
-	email := strings.ToLower(strings.TrimSpace(input))
-	if len(email) > maxEmailLength {
-		return "", apierror.New(api.ErrorCodeInvalidRequest,
-			"email must be at most %d bytes, got %d", maxEmailLength, len(email))
-	}
-	address, err := mail.ParseAddress(email)
-	_, domain, _ := strings.Cut(email, "@")
-	if err != nil || address.Address != email || !strings.Contains(domain, ".") || strings.HasPrefix(domain, "[") {
-		return "", apierror.New(api.ErrorCodeInvalidRequest,
-			"email must be one address such as name@example.com, got %q", email)
-	}
-	return email, nil
 }

@@ -55,6 +55,14 @@ func TestSignInIgnoresEmailCaseAndPadding(t *testing.T) {
 	require.Equal(t, expectedUserID, session.User.ID)
 }
 
+func TestSignInIgnoresInvisibleCharactersOfPastedEmail(t *testing.T) {
+	server, client := startServer(t)
+
+	response := client.VerifyCode("\u202a"+email+"\u202c\u200b", client.ReceiveCode(server.Mailbox, email))
+
+	require.Equal(t, email, testserver.DecodeBody[api.Session](response, http.StatusOK).User.Email)
+}
+
 func TestVerifyAcceptsPastedCodeWithSeparators(t *testing.T) {
 	server, client := startServer(t)
 

@@ -34,6 +34,8 @@ type (
 	}
 	catchInput struct {
 		api.Catch
+		// LakeID is text because an empty one means no lake, as in the activeLakeId preference.
+		LakeID    string       `json:"lakeId"`
 		Lat       *float64     `json:"lat"`
 		Lng       *float64     `json:"lng"`
 		UserID    ignoredField `json:"userId"`

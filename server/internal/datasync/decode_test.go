@@ -147,6 +147,13 @@ func TestDecoderIgnoresUnknownAndMalformedServerOwnedFields(t *testing.T) {
 	require.Equal(t, expected, decoded)
 }
 
+func TestDecoderTreatsEmptyOrNullLakeIDAsNoLake(t *testing.T) {
+	expected := decodeWithFields(t, "catch", nil)
+
+	require.Equal(t, expected, decodeWithFields(t, "catch", fields{"lakeId": ""}))
+	require.Equal(t, expected, decodeWithFields(t, "catch", fields{"lakeId": nil}))
+}
+
 func TestDecoderNormalizesInstantsToUTCMilliseconds(t *testing.T) {
 	decoded := decodeWithFields(t, "catch", fields{"updatedAt": "2026-04-10T07:00:00.123999-05:00"})
 

@@ -5,8 +5,6 @@ import (
 	"math"
 	"slices"
 
-	"github.com/google/uuid"
-
 	"laydown/server/internal/api"
 )
 
@@ -56,6 +54,9 @@ func (in *changeInput) toChange() (*change, error) {
 func (in *catchInput) toRecord(v *validator) *api.Catch {
 	catch := &in.Catch
 	v.checkID("id", catch.ID)
+	if in.LakeID != "" {
+		catch.LakeID = new(v.parseLakeID("lakeId", in.LakeID))
+	}
 	catch.Lat = v.getLatitude("lat", in.Lat)
 	catch.Lng = v.getLongitude("lng", in.Lng)
 	checkEnum(v, "positionSource", catch.PositionSource)
@@ -149,11 +150,7 @@ func (in *preferenceInput) toRecord(v *validator) *api.Preference {
 	case preference.Key == api.PreferenceKeyUnits:
 		checkEnum(v, "value", new(api.Units(preference.Value)))
 	case preference.Key == api.PreferenceKeyActiveLakeID && preference.Value != "":
-		lakeID, err := uuid.Parse(preference.Value)
-		if err != nil {
-			v.addError("value of activeLakeId must be empty or a UUID, got %q", preference.Value)
-		}
-		preference.Value = lakeID.String()
+		preference.Value = v.parseLakeID("value of activeLakeId", preference.Value).String()
 	}
 	return preference
 }

@@ -61,6 +61,14 @@ func (v *validator) checkID(field string, id uuid.UUID) {
 	}
 }
 
+func (v *validator) parseLakeID(field, text string) uuid.UUID {
+	lakeID, err := uuid.Parse(text)
+	if err != nil {
+		v.addError("%s must be empty or a UUID, got %q", field, text)
+	}
+	return lakeID
+}
+
 func (v *validator) checkRange(field string, value *float64, minimum, maximum float64) {
 	if value != nil && (*value < minimum || *value > maximum) {
 		v.addError("%s must be between %g and %g, got %g", field, minimum, maximum, *value)
