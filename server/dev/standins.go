@@ -83,9 +83,9 @@ func selectWeatherSource() (weather.Source, error) {
 	if os.Getenv("WEATHER_FORECAST_URL") == "" && os.Getenv("WEATHER_ARCHIVE_URL") == "" {
 		return sampleweather.NewSource(), nil
 	}
-	config, err := env.ParseAs[app.WeatherConfig]()
+	config, err := env.ParseAs[weather.Config]()
 	if err != nil {
 		return nil, err
 	}
-	return weather.NewOpenMeteoClient(config.ForecastURL, config.ArchiveURL), nil
+	return weather.NewSource(config)
 }

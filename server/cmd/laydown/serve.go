@@ -23,7 +23,7 @@ type serverConfig struct {
 	App         app.Config
 	SMTP        auth.SMTPConfig
 	ObjectStore objectstore.Config
-	Weather     app.WeatherConfig
+	Weather     weather.Config
 }
 
 func runServer(ctx context.Context) error {
@@ -32,9 +32,13 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 
+	weatherSource, err := weather.NewSource(config.Weather)
+	if err != nil {
+		return err
+	}
 	deps := app.Dependencies{
 		Logger:  slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.App.LogLevel})),
-		Weather: weather.NewService(weather.NewOpenMeteoClient(config.Weather.ForecastURL, config.Weather.ArchiveURL), time.Now),
+		Weather: weather.NewService(weatherSource, time.Now),
 	}
 	if deps.Mailer, err = auth.NewSMTPMailer(config.SMTP); err != nil {
 		return err

@@ -47,12 +47,6 @@ type Config struct {
 	Media            media.Config
 }
 
-// WeatherConfig holds the base URLs of an Open-Meteo instance.
-type WeatherConfig struct {
-	ForecastURL string `env:"WEATHER_FORECAST_URL,notEmpty"`
-	ArchiveURL  string `env:"WEATHER_ARCHIVE_URL,notEmpty"`
-}
-
 // Dependencies are the services that an entry point hands in.
 type Dependencies struct {
 	Pool        *pgxpool.Pool

@@ -1,6 +1,8 @@
 package app
 
 import (
+	"fmt"
+
 	"github.com/jackc/pgx/v5"
 	"github.com/riverqueue/river"
 
@@ -8,9 +10,11 @@ import (
 	"laydown/server/internal/api"
 	"laydown/server/internal/auth"
 	"laydown/server/internal/billing"
+	"laydown/server/internal/catalog"
 	"laydown/server/internal/datasync"
 	"laydown/server/internal/events"
 	"laydown/server/internal/media"
+	"laydown/server/internal/plan"
 	"laydown/server/internal/weather"
 )
 
@@ -19,8 +23,10 @@ type (
 	accountHandler = account.Handler
 	authHandler    = auth.Handler
 	billingHandler = billing.Handler
+	catalogHandler = catalog.Handler
 	eventsHandler  = events.Handler
 	mediaHandler   = media.Handler
+	planHandler    = plan.Handler
 	syncHandler    = datasync.Handler
 	weatherHandler = weather.Handler
 )
@@ -30,16 +36,21 @@ type handlers struct {
 	*accountHandler
 	*authHandler
 	*billingHandler
+	*catalogHandler
 	*eventsHandler
 	*mediaHandler
+	*planHandler
 	*syncHandler
 	*weatherHandler
 	healthHandler
-	planHandlers
 }
 
 func newHandlers(config Config, deps Dependencies, jobs *river.Client[pgx.Tx], eventStream *events.Handler) (api.StrictServerInterface, error) {
-	plans, err := newPlanHandlers(deps)
+	catalogData, err := catalog.Load()
+	if err != nil {
+		return nil, fmt.Errorf("load the catalog: %w", err)
+	}
+	catalogRoutes, err := catalog.NewHandler(catalogData)
 	if err != nil {
 		return nil, err
 	}
@@ -52,11 +63,12 @@ func newHandlers(config Config, deps Dependencies, jobs *river.Client[pgx.Tx], e
 		accountHandler: account.NewHandler(deps.Pool, mediaService.DeleteUserMedia),
 		authHandler:    auth.NewHandler(deps.Pool, deps.Mailer, config.SignInCodeKey),
 		billingHandler: billing.NewHandler(deps.Pool, config.ReceiptPublicKey),
+		catalogHandler: catalogRoutes,
 		eventsHandler:  eventStream,
 		syncHandler:    datasync.NewHandler(deps.Pool, config.Quotas, syncHooks),
 		healthHandler:  healthHandler{pool: deps.Pool},
 		mediaHandler:   media.NewHandler(mediaService),
 		weatherHandler: weather.NewHandler(deps.Weather),
-		planHandlers:   plans,
+		planHandler:    plan.NewHandler(deps.Pool, catalogData, deps.Weather, deps.Logger),
 	}, nil
 }

@@ -28,7 +28,8 @@ func (h *Handler) GetWeather(ctx context.Context, request api.GetWeatherRequestO
 		return nil, err
 	}
 	at := time.Now()
-	if params.Time != nil {
+	// An empty time parameter binds as the zero instant.
+	if params.Time != nil && !params.Time.IsZero() {
 		at = *params.Time
 	}
 	snapshot, err := h.provider.GetSnapshot(ctx, params.Lat, params.Lng, at)

@@ -27,10 +27,12 @@ func TestWeatherRoutes(t *testing.T) {
 		assert.Equal(t, testserver.BaseTime, testserver.DecodeBody[api.WeatherSnapshot](response, http.StatusOK).Time)
 	})
 
-	t.Run("time defaults to now", func(t *testing.T) {
-		snapshot := testserver.DecodeBody[api.WeatherSnapshot](sendGet(t, "/weather"+positionQuery), http.StatusOK)
+	t.Run("absent or empty time defaults to now", func(t *testing.T) {
+		for _, query := range []string{positionQuery, positionQuery + "&time="} {
+			snapshot := testserver.DecodeBody[api.WeatherSnapshot](sendGet(t, "/weather"+query), http.StatusOK)
 
-		assert.WithinDuration(t, time.Now(), snapshot.Time, time.Hour)
+			assert.WithinDuration(t, time.Now(), snapshot.Time, time.Hour)
+		}
 	})
 
 	t.Run("forecast runs from the current hour through 7 days", func(t *testing.T) {
