@@ -1,6 +1,7 @@
 package plan_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 	"time"
@@ -25,6 +26,8 @@ func newFreeFixture(t testing.TB, options ...testserver.Option) fixture {
 	t.Helper()
 	server := testserver.Start(t, options...)
 	client, lake := server.CreateFreeUser(), testserver.NewLake()
+	// It is about noon in this zone, so the lake's date cannot change during the test.
+	lake.TimeZone = fmt.Sprintf("Etc/GMT%+d", time.Now().UTC().Hour()-12)
 	client.SaveRecords(lake)
 	location, err := time.LoadLocation(lake.TimeZone)
 	require.NoError(t, err)

@@ -13,6 +13,7 @@ import (
 
 	"laydown/server/internal/account"
 	"laydown/server/internal/api"
+	"laydown/server/internal/apierror"
 	"laydown/server/internal/catalog"
 	"laydown/server/internal/datasync"
 	"laydown/server/internal/plan/engine"
@@ -74,6 +75,9 @@ func (h *Handler) findOrCreatePlan(ctx context.Context, request api.PlanRequest)
 
 // loadInput checks that user may make request, and returns every input but the weather.
 func (h *Handler) loadInput(ctx context.Context, user api.User, request api.PlanRequest) (engine.Input, error) {
+	if request.LakeID == uuid.Nil {
+		return engine.Input{}, apierror.New(api.ErrorCodeInvalidRequest, "lakeId is required")
+	}
 	lake, err := datasync.GetUsableLake(ctx, h.pool, user, request.LakeID)
 	if err != nil {
 		return engine.Input{}, err

@@ -159,3 +159,9 @@ func TestGeneratePlanRejectsInvalidRequest(t *testing.T) {
 		})
 	}
 }
+
+func TestGeneratePlanRequiresLakeID(t *testing.T) {
+	response := newFreeFixture(t).SendJSON(http.MethodPost, "/plans", map[string]any{"useConfidence": false})
+
+	response.RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+}

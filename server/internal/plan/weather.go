@@ -20,15 +20,12 @@ const (
 
 // loadWeather sets the weather fields of input, whose Date must be local noon.
 func loadWeather(ctx context.Context, provider weather.Provider, input *engine.Input) error {
-	lake, dayStart := input.Lake, input.Date.Add(-halfDay)
-	hours, err := provider.ListSnapshots(ctx, lake.CenterLat, lake.CenterLng, dayStart, input.Date.Add(halfDay))
+	lake := input.Lake
+	hours, err := provider.ListSnapshots(ctx, lake.CenterLat, lake.CenterLng, input.Date.Add(-halfDay), input.Date.Add(halfDay))
 	if err != nil {
 		return fmt.Errorf("list the hours of the planned day: %w", err)
 	}
-	cardTime := input.Now
-	if cardTime.Before(dayStart) {
-		cardTime = input.Date.Add(morningOffsetFromNoon)
-	}
+	cardTime := selectCardTime(input.Date, input.Now)
 	snapshot := engine.FindNearestHour(hours, cardTime)
 	if snapshot.Time.Sub(cardTime).Abs() > maxCardHourDistance {
 		return fmt.Errorf("%w: no reading within %s of the cards' hour", weather.ErrUnavailable, maxCardHourDistance)
@@ -43,4 +40,12 @@ func loadWeather(ctx context.Context, provider weather.Provider, input *engine.I
 	isDeep := lake.DepthType != nil && *lake.DepthType == api.DepthTypeDeep
 	input.EstimatedWaterTempC = weather.EstimateWaterTempC(dailyMeansC, isDeep)
 	return nil
+}
+
+// selectCardTime returns now if it falls on the local date of noon, and that date's morning otherwise.
+func selectCardTime(noon, now time.Time) time.Time {
+	if getNoon(now.In(noon.Location()), noon.Location()).Equal(noon) {
+		return now
+	}
+	return noon.Add(morningOffsetFromNoon)
 }
