@@ -78,7 +78,8 @@ func pushChanges(ctx context.Context, syncHandler *datasync.Handler, userID uuid
 		return err
 	}
 	for index, result := range results {
-		if result.Error != nil {
+		// A free demo account that was erased and created again may have a lake of its own.
+		if result.Error != nil && result.Error.Code != api.ErrorCodeLakeLimit {
 			return fmt.Errorf("change %d was rejected: %s", index, result.Error.Message)
 		}
 	}

@@ -69,3 +69,15 @@ func TestSeed(t *testing.T) {
 		assert.Equal(t, expected, client.PullAll())
 	})
 }
+
+func TestSeedKeepsOwnLakeOfRecreatedFreeAccount(t *testing.T) {
+	server := testserver.Start(t)
+	client, lake := testserver.NewClient(t, server.URL).SignIn(server.Mailbox, "free@example.com"), testserver.NewLake()
+	client.SaveRecords(lake)
+
+	seedAccounts(t, server)
+
+	lakes := client.PullAll().Lakes
+	require.Len(t, lakes, 1)
+	assert.Equal(t, lake.ID, lakes[0].ID)
+}
