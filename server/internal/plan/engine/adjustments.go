@@ -13,12 +13,14 @@ const (
 	overcastOktas      = 8
 )
 
-// conditionChanges holds, for each trigger but no_bites, its effect and its explanation.
-var conditionChanges = []struct {
+// conditionChange is the effect and the usual explanation of a trigger other than no_bites.
+type conditionChange struct {
 	trigger api.AdjustmentTrigger
 	apply   func(*conditions)
 	reason  string
-}{
+}
+
+var conditionChanges = []conditionChange{
 	{
 		api.AdjustmentTriggerMuddier,
 		func(c *conditions) { c.clarity = shiftClarity(c.clarity, 1) },
@@ -34,7 +36,7 @@ var conditionChanges = []struct {
 		func(c *conditions) {
 			c.weather.WindSpeedMs = max(increasedMinWindMs, c.weather.WindSpeedMs+windIncreaseMs)
 		},
-		"A chop makes bass bolder and light baits harder to control.",
+		"A chop hides you and your line, so bass get bolder.",
 	},
 	{
 		api.AdjustmentTriggerWindDied,
@@ -61,13 +63,35 @@ func (p *planner) buildAdjustments(current conditions, primary, pivot pattern) [
 	for _, change := range conditionChanges {
 		changed := current
 		change.apply(&changed)
-		chosen, reason := p.selectAdjustedPattern(current, changed), change.reason
+		chosen, reason := p.selectAdjustedPattern(current, changed), explainChange(change, current, changed)
 		if chosen.lure == primary.lure {
-			reason += " Keep the same bait on."
+			reason += " " + p.describeKeptLure(chosen.lure, current, changed)
 		}
 		adjustments = append(adjustments, p.buildAdjustment(change.trigger, changed, chosen, reason))
 	}
 	return adjustments
+}
+
+// explainChange replaces the usual explanation when the change reaches the end of its scale.
+func explainChange(change conditionChange, current, changed conditions) string {
+	switch {
+	case change.trigger == api.AdjustmentTriggerMuddier && current.clarity == api.ClarityMuddy:
+		return "The plan already allows for mud, so just slow down and cast tighter to cover."
+	case change.trigger == api.AdjustmentTriggerClearer && current.clarity == api.ClarityClear:
+		return "The plan already allows for clear water, so just back off and cast farther."
+	case change.trigger == api.AdjustmentTriggerWindUp && changed.isWindDangerous():
+		return "Any more wind makes open water dangerous, so get to a sheltered bank or head in."
+	default:
+		return change.reason
+	}
+}
+
+func (p *planner) describeKeptLure(lure *catalog.Lure, current, changed conditions) string {
+	currentColor, _ := p.selectColor(lure, current)
+	if changedColor, _ := p.selectColor(lure, changed); changedColor != currentColor {
+		return "Stay with the same bait in a new color."
+	}
+	return "Keep the same bait on."
 }
 
 func (p *planner) selectAdjustedPattern(current, changed conditions) pattern {

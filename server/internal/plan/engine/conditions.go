@@ -97,10 +97,12 @@ func (c *conditions) isPostFront() bool {
 	return isClearing || c.isColdSnap && !c.isPreFront()
 }
 
-// isBeforePostSpawn reports whether the stage is winter, pre-spawn or spawn.
+func (c *conditions) isBeforeSpawn() bool {
+	return c.stage.Season == api.SeasonWinter || c.stage.Season == api.SeasonPreSpawn
+}
+
 func (c *conditions) isBeforePostSpawn() bool {
-	season := c.stage.Season
-	return season == api.SeasonWinter || season == api.SeasonPreSpawn || season == api.SeasonSpawn
+	return c.isBeforeSpawn() || c.stage.Season == api.SeasonSpawn
 }
 
 // isSpawnInterrupted reports whether a cold snap has pushed spawning bass off their beds.
@@ -110,5 +112,5 @@ func (c *conditions) isSpawnInterrupted() bool {
 
 // isCanopyDormant reports whether pads and mats have died back for the cold months.
 func (c *conditions) isCanopyDormant() bool {
-	return !c.lake.isSubtropical && (c.stage.Season == api.SeasonWinter || c.stage.Season == api.SeasonPreSpawn)
+	return !c.lake.isSubtropical && c.isBeforeSpawn()
 }

@@ -46,7 +46,7 @@ func TestColdSnapStopsBedFishing(t *testing.T) {
 }
 
 func TestColdWaterGetsNoFastRetrieve(t *testing.T) {
-	clearWater := func(input *Input) { input.Lake.Clarity = new(api.ClarityClear) }
+	clearWater := withClarity(api.ClarityClear)
 
 	plan := buildTestPlan(t, withDay(time.November, 20, 9), withWind(7), clearWater, withConfidenceBaits("jerkbait"))
 
@@ -80,7 +80,9 @@ func TestMetricPlanHasNoImperialMeasure(t *testing.T) {
 func TestConvertTackleToMetric(t *testing.T) {
 	expectedByText := map[string]string{
 		"1/2 oz":                   "14 g",
-		"1 1/2 oz":                 "42.5 g",
+		"3/8 oz":                   "10.5 g",
+		"3/4 oz":                   "21 g",
+		"1 1/2 oz":                 "43 g",
 		"3.8 in on 1/4 oz":         "9.5 cm on 7 g",
 		"7 ft, medium":             "2.13 m, medium",
 		"6 ft 10 in, medium-light": "2.08 m, medium-light",
@@ -108,6 +110,13 @@ func TestTargetsNameBank(t *testing.T) {
 			assert.Contains(t, buildTestPlan(t, testCase.options...).Targets[0], testCase.expectedText)
 		})
 	}
+}
+
+func TestDeepTargetDoesNotFollowWarmingBank(t *testing.T) {
+	plan := buildTestPlan(t, withDay(time.January, 10, 7), withWind(0), withDepthType(api.DepthTypeDeep))
+
+	assert.Equal(t, "Main-lake points", plan.TargetDetails[0].Title)
+	assert.NotContains(t, plan.TargetDetails[0].Detail, "warm first")
 }
 
 func TestDeriveStage(t *testing.T) {

@@ -16,7 +16,7 @@ var stageTexts = map[api.Season]stageText{
 	api.SeasonPreSpawn:  {"pre-spawn", "staging", "feeding on their way to the spawning flats"},
 	api.SeasonSpawn:     {"spawn", "spawning", "on or near their beds"},
 	api.SeasonPostSpawn: {"post-spawn", "post-spawn", "leaving the beds and starting to feed again"},
-	api.SeasonSummer:    {"summer", "summer", "settled wherever they find shade, depth or current"},
+	api.SeasonSummer:    {"summer", "summer", "using shade, depth or current to stay cool"},
 	api.SeasonFall:      {"fall", "fall", "following baitfish to fatten up for winter"},
 }
 
@@ -32,7 +32,7 @@ func (p *planner) describeConditions(current conditions, calendar api.SeasonPeri
 	stage := getStageText(current)
 	sentences := []string{
 		fmt.Sprintf("Bass are %s, with the best odds in %s.", stage.behavior, p.units.formatDepth(best.depthFt)),
-		describeActivity(estimateActivity(current)),
+		describeActivity(current),
 	}
 	if current.stage.Season != calendar.Season && !current.isSpawnInterrupted() {
 		sentences = append(sentences, fmt.Sprintf("The calendar says %s, but %s water says %s.",
@@ -44,10 +44,12 @@ func (p *planner) describeConditions(current conditions, calendar api.SeasonPeri
 	return strings.Join(sentences, " ")
 }
 
-func describeActivity(activity float64) string {
-	switch {
+func describeActivity(current conditions) string {
+	switch activity := estimateActivity(current); {
 	case activity >= activeMinActivity:
 		return "Expect them to roam and chase."
+	case current.isPostFront():
+		return "A front just came through, so expect them to hold tight."
 	case activity <= inactiveMaxActivity:
 		return "They won’t chase far, so take your time."
 	default:
@@ -59,8 +61,11 @@ func describeActivity(activity float64) string {
 func (p *planner) explainPrimary(current conditions, lure *catalog.Lure) string {
 	stage, waterTemp := getStageText(current), p.units.formatTemp(current.waterTempC)
 	causes, effect := p.listFeedingCauses(current), "will move for a meal"
-	if lure.Pace == catalog.PaceSlow {
+	switch {
+	case lure.Pace == catalog.PaceSlow:
 		causes, effect = listCautionCauses(current), "are slow to chase"
+	case current.isPostFront():
+		effect = "will still react to a bait that passes close"
 	}
 	if len(causes) == 0 {
 		return fmt.Sprintf("In %s water, bass are %s.", waterTemp, stage.behavior)
@@ -97,7 +102,8 @@ func listCautionCauses(current conditions) []string {
 	if current.isPostFront() {
 		causes = append(causes, "a front just past")
 	}
-	if current.isSunny() && !current.isColdWater() {
+	// Until the spawn, sun warms the shallows and helps the bite.
+	if current.isSunny() && !current.isColdWater() && !current.isBeforeSpawn() {
 		causes = append(causes, "a clear sky")
 	}
 	if current.isCalm() {
@@ -108,13 +114,17 @@ func listCautionCauses(current conditions) []string {
 
 func (p *planner) explainPivot(current conditions, primary, pivot pattern) string {
 	waterTemp, spot := p.units.formatTemp(current.waterTempC), lowercaseFirst(pivot.location.spot.Title)
-	switch findContrast(primary, pivot.lure, pivot.location) {
-	case contrastSlower:
+	switch contrast := findContrast(primary, pivot.lure, pivot.location); {
+	case contrast == contrastSlower:
 		return fmt.Sprintf("If bass won’t chase in %s water, slow down and pick apart the %s.", waterTemp, spot)
-	case contrastFaster:
+	case contrast == contrastFaster && pivot.lure.Pace == catalog.PaceFast:
 		return fmt.Sprintf("If bass ignore a slow bait in %s water, make them react around the %s.", waterTemp, spot)
-	case contrastDeeper:
+	case contrast == contrastFaster:
+		return fmt.Sprintf("If bass ignore a slow bait in %s water, search the %s with a moving one.", waterTemp, spot)
+	case contrast == contrastDeeper:
 		return fmt.Sprintf("In %s water some bass stay deeper, around the %s.", waterTemp, spot)
+	case current.isColdWater():
+		return fmt.Sprintf("In %s water a few bass slide up to the %s in the warmest hours.", waterTemp, spot)
 	default:
 		return fmt.Sprintf("In %s water some bass move shallower to feed, around the %s.", waterTemp, spot)
 	}
@@ -145,6 +155,8 @@ func describeSwitchSignal(current conditions, primary, pivot pattern) string {
 		return "you find bait on the move"
 	case contrast == contrastDeeper:
 		return "you catch only small fish"
+	case current.isColdWater():
+		return "the water warms a degree or two"
 	default:
 		return "bait shows up near the bank"
 	}

@@ -81,6 +81,14 @@ func withStructures(tags ...api.StructureTag) option {
 	return func(input *Input) { input.Lake.StructureTags = &tags }
 }
 
+func withClarity(clarity api.Clarity) option {
+	return func(input *Input) { input.Lake.Clarity = &clarity }
+}
+
+func withDepthType(depthType api.DepthType) option {
+	return func(input *Input) { input.Lake.DepthType = &depthType }
+}
+
 func withHistory(history History) option {
 	return func(input *Input) { input.History = history }
 }

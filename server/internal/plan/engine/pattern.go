@@ -66,3 +66,7 @@ func rateDepth(lure *catalog.Lure, location location, clarity api.Clarity) float
 	_, coverage := findFishableDepth(lure, location.depthFt, clarity)
 	return depthFactorByCoverage.interpolate(coverage)
 }
+
+func isTooShallow(location location, lure *catalog.Lure) bool {
+	return location.depthFt.Max <= lure.DepthFt.Min
+}

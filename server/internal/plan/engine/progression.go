@@ -27,9 +27,9 @@ var dayParts = []dayPart{
 	{label: "Evening", endFraction: 1, isSunLow: true, warming: 0.04},
 }
 
-// minPivotRatios holds the fraction of the primary's score that the pivot needs to take its best
-// block and its second-best block. The primary keeps the others.
-var minPivotRatios = []float64{0.45, 0.95}
+// minPivotRatios holds the fraction of the primary's score that the pivot needs to take its best,
+// second-best and third-best block. The primary keeps the others.
+var minPivotRatios = []float64{0.45, 0.95, 1 / poorFitMaxRatio}
 
 const (
 	boundaryInterval = 15 * time.Minute
@@ -80,8 +80,8 @@ func selectPivotBlocks(pivotRatios []float64) []bool {
 
 // relocatePattern moves a pattern to the best of targets under the conditions of a block.
 func (p *planner) relocatePattern(original pattern, during conditions, targets []location, visitCounts map[*catalog.Spot]int) pattern {
-	preferFreshTarget := func(_ *catalog.Lure, candidate location) float64 {
-		if !containsSpot(targets, candidate.spot) {
+	preferFreshTarget := func(lure *catalog.Lure, candidate location) float64 {
+		if !containsSpot(targets, candidate.spot) || isTooShallow(candidate, lure) {
 			return 0
 		}
 		return math.Pow(revisitFactor, float64(visitCounts[candidate.spot]))

@@ -49,3 +49,13 @@ func TestSurfacePrimaryKeepsDawnAndYieldsSunnyMidday(t *testing.T) {
 	assert.Equal(t, api.TechniqueRefPrimary, blocks[0].TechniqueRef)
 	assert.Equal(t, api.TechniqueRefPivot, blocks[2].TechniqueRef)
 }
+
+func TestPoorlyFittingConfidenceBaitKeepsOneBlock(t *testing.T) {
+	plan := buildTestPlan(t, withDay(time.January, 10, 6), withConfidenceBaits("hollow_frog"))
+
+	blockCountByRef := map[api.TechniqueRef]int{}
+	for _, block := range plan.Progression {
+		blockCountByRef[block.TechniqueRef]++
+	}
+	assert.Equal(t, 1, blockCountByRef[api.TechniqueRefPrimary])
+}

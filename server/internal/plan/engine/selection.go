@@ -15,7 +15,7 @@ func (p *planner) selectPrimary(current conditions, ranking []pattern) pattern {
 		return ranking[0]
 	}
 	for _, candidate := range ranking {
-		if p.findConfidenceBait(candidate.lure) != nil {
+		if p.findConfidenceBait(candidate.lure) != nil && !isTooShallow(candidate.location, candidate.lure) {
 			return candidate
 		}
 	}
@@ -31,13 +31,17 @@ func (p *planner) selectPrimary(current conditions, ranking []pattern) pattern {
 	return slices.MaxFunc(unranked, func(a, b pattern) int { return cmp.Compare(a.score, b.score) })
 }
 
-// buildOpenWaterPatterns places a lure that suits none of the lake's structures beside one of
-// them, once per zone, so that no plan sends treble hooks into a mat.
+// buildOpenWaterPatterns places a lure that suits none of the lake's spots beside one of its
+// structures, once per zone, so that no plan sends treble hooks into a mat. A lure that runs deeper
+// than the whole lake gets the deep zone.
 func buildOpenWaterPatterns(lure *catalog.Lure, structure api.StructureTag, current conditions) []pattern {
 	var patterns []pattern
 	for _, zone := range catalog.Zones {
 		spot := &catalog.Spot{Title: "Open water nearby", Detail: "Clean lanes just off the other targets", Structure: structure, Zone: zone}
 		openWater := location{spot: spot, depthFt: getSpotDepth(spot, current)}
+		if zone != catalog.ZoneDeep && isTooShallow(openWater, lure) {
+			continue
+		}
 		score := minFactor * rateDepth(lure, openWater, current.clarity) * rateFit(lure, current).multiplyFactors()
 		patterns = append(patterns, pattern{lure, openWater, score})
 	}

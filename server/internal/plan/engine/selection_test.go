@@ -45,6 +45,14 @@ func TestConfidenceCrankbaitIsAimedBesideMats(t *testing.T) {
 	assert.Equal(t, "Open water nearby", plan.TargetDetails[0].Title)
 }
 
+func TestConfidenceBaitThatOutdivesLakeGetsItsDeepestWater(t *testing.T) {
+	muddyWater := withClarity(api.ClarityMuddy)
+
+	plan := buildTestPlan(t, withConfidenceBaits("deep_crankbait"), withDepthType(api.DepthTypeShallow), muddyWater)
+
+	assert.Equal(t, new("5–8 ft"), plan.Primary.Depth)
+}
+
 func TestHistoryDecidesCloseChoice(t *testing.T) {
 	plan := buildTestPlan(t, withHistory(History{"spinnerbait": 6, "tube": 2, "": 1}))
 

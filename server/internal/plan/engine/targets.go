@@ -89,7 +89,7 @@ func describeSide(spot *catalog.Spot, current conditions) string {
 		return fmt.Sprintf("Sheltered %s banks", upwind)
 	case !current.isCalm():
 		return fmt.Sprintf("Wind-blown %s banks", downwind)
-	case current.isBeforePostSpawn():
+	case current.isBeforePostSpawn() && spot.Zone != catalog.ZoneDeep:
 		return fmt.Sprintf("The %s banks warm first", sunFacing)
 	case current.isSunny() && current.isWarmWater() && spot.Zone != catalog.ZoneDeep:
 		return fmt.Sprintf("The %s banks keep some shade", sunShaded)

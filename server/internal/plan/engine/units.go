@@ -18,6 +18,8 @@ const (
 	kilogramsPerPound  = 0.4536
 	mphPerMs           = 2.23694
 	kmhPerMs           = 3.6
+
+	minWholeTackleMeasure = 15
 )
 
 var (
@@ -72,11 +74,11 @@ func convertMeasure(text string) string {
 	groups := measurePattern.FindStringSubmatch(text)
 	switch quantity := parseQuantity(groups[1]); groups[2] {
 	case "oz":
-		return fmt.Sprintf("%g g", roundToHalf(quantity*gramsPerOunce))
+		return fmt.Sprintf("%g g", roundTackleMeasure(quantity*gramsPerOunce))
 	case "in":
-		return fmt.Sprintf("%g cm", roundToHalf(quantity*centimetersPerInch))
+		return fmt.Sprintf("%g cm", roundTackleMeasure(quantity*centimetersPerInch))
 	default:
-		return fmt.Sprintf("%g kg", roundToHalf(quantity*kilogramsPerPound))
+		return fmt.Sprintf("%g kg", roundTackleMeasure(quantity*kilogramsPerPound))
 	}
 }
 
@@ -90,6 +92,14 @@ func parseQuantity(text string) float64 {
 		}
 	}
 	return sum
+}
+
+// roundTackleMeasure keeps halves only in small values, as tackle labels do: 10.5 g, but 21 g.
+func roundTackleMeasure(value float64) float64 {
+	if value >= minWholeTackleMeasure {
+		return math.Round(value)
+	}
+	return roundToHalf(value)
 }
 
 func roundToHalf(value float64) float64 { return math.Round(value*2) / 2 }

@@ -35,7 +35,7 @@ techniques:
       rock: 6
       grass: 6
 
-sizes: { shallow: lizard on 1/2 oz, middle: lizard on 3/4 oz, deep: creature on 1 oz }
+sizes: { shallow: Lizard on 1/2 oz, middle: Lizard on 3/4 oz, deep: Creature on 1 oz }
 signatureColor: Watermelon red
 colors:
   clear: { bright: Watermelon red, low: Green pumpkin }

@@ -44,7 +44,7 @@ techniques:
       flats: 7.5
       grass: 6.5
 
-sizes: { shallow: worm on 3/16 oz, middle: worm on 1/4 oz, deep: worm on 3/8 oz }
+sizes: { shallow: Worm on 3/16 oz, middle: Worm on 1/4 oz, deep: Worm on 3/8 oz }
 signatureColor: Morning dawn
 colors:
   clear: { bright: Morning dawn, low: Green pumpkin }

@@ -28,7 +28,7 @@ techniques:
   - name: Punching mats
     structures: { matted_vegetation: 10, lily_pads: 7, grass: 6 }
 
-sizes: { shallow: craw on 1 oz, middle: craw on 1 1/2 oz, deep: craw on 1 1/2 oz }
+sizes: { shallow: Craw on 1 oz, middle: Craw on 1 1/2 oz, deep: Craw on 1 1/2 oz }
 signatureColor: Junebug
 colors:
   clear: { bright: Green pumpkin, low: Watermelon red }

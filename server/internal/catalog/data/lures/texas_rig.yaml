@@ -62,7 +62,7 @@ techniques:
       bluffs: 5.5
       bridges: 5
 
-sizes: { shallow: creature on 1/4 oz, middle: creature on 3/8 oz, deep: worm on 1/2 oz }
+sizes: { shallow: Creature on 1/4 oz, middle: Creature on 3/8 oz, deep: Worm on 1/2 oz }
 signatureColor: Junebug
 colors:
   clear: { bright: Watermelon red, low: Green pumpkin }

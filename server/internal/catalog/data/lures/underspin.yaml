@@ -4,7 +4,7 @@ category: bladed
 summary: >-
   A small swimbait with a blade under its chin, for bass that follow bait in cool, clear water.
 appeal: >-
-  One small flash makes it the baitfish that stands out from the school.
+  One small flash makes an underspin the baitfish that stands out from the school.
 aliases:
   - under spin
   - fish head spin
