@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -17,7 +17,7 @@ interface BottomSheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
-  /** Runs after the closing animation. iOS cannot present another modal before then. */
+  /** Runs once the sheet is dismissed. iOS cannot present a modal or a picker before then. */
   onHidden?: () => void;
   closesOnBackdrop?: boolean;
   /** Fills the screen's height, which a FlashList child requires. */
@@ -43,13 +43,17 @@ export function BottomSheet({
   const frame = useSafeAreaFrame();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const animationMs = useReducedMotion() ? REDUCED_ANIMATION_MS : ANIMATION_MS;
+  // On iOS, onModalHide precedes the dismissal of the view controller. A picker presented in
+  // between is dismissed in its place, and the invisible sheet then blocks every touch.
+  const hiddenEventProps =
+    Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
   return (
     <Modal
       isVisible={isVisible}
       aria-label={title}
       onBackButtonPress={onClose}
       onBackdropPress={closesOnBackdrop ? onClose : undefined}
-      onModalHide={onHidden}
+      {...hiddenEventProps}
       animationInTiming={animationMs}
       animationOutTiming={animationMs}
       backdropTransitionInTiming={animationMs}
@@ -62,6 +66,7 @@ export function BottomSheet({
       style={{ margin: 0, justifyContent: 'flex-end', paddingTop: insets.top + 8 }}
     >
       <View
+        onAccessibilityEscape={onClose}
         style={{ paddingBottom: Math.max(keyboardHeight, insets.bottom) }}
         className={`shrink overflow-hidden rounded-t-sheet bg-surface ${isFullHeight ? 'grow' : ''}`}
       >
