@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TONES } from './tones';
@@ -28,6 +30,7 @@ export function InlineMessage({
   action,
 }: InlineMessageProps): ReactElement {
   const { className: fillClassName, color } = TONES[tone];
+  useVoiceOverAnnouncement(tone === 'error' ? (title ?? message) : undefined);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

@@ -77,5 +77,5 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} />;
+  return <Toast type="card" config={TOAST_CONFIG} topOffset={insets.top + 8} />;
 }
