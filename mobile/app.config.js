@@ -52,7 +52,9 @@ module.exports = {
           'Laydown pins each catch where you caught it. Your spots stay private.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never requested. expo-location links CoreMotion, so App Store Connect rejects an upload
+        // without this text (ITMS-90683, https://github.com/expo/expo/issues/49319).
+        motionUsagePermission: 'Laydown doesn’t read your motion or fitness activity.',
       },
     ],
     [

@@ -15,7 +15,11 @@ const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
 const EXPECTED_FONT_COUNT = 5;
 const EXPECTED_IOS_PERMISSIONS = [
   'NSCameraUsageDescription',
+  // Added by the workspace's expo-dev-client, whose Xcode build phase strips it from a release.
+  'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  // Never requested; app.config.js explains it.
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 const EXPECTED_ANDROID_PERMISSIONS = [
