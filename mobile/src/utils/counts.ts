@@ -1,5 +1,8 @@
+// On Hermes, each toLocaleString call constructs a native formatter.
+const INTEGER_FORMAT = new Intl.NumberFormat('en-US');
+
 export function formatInteger(value: number): string {
-  return value.toLocaleString('en-US');
+  return INTEGER_FORMAT.format(value);
 }
 
 /** Examples: `1 catch`, `1,204 catches`. */
