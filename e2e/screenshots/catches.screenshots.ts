@@ -100,6 +100,7 @@ test('a catch without a GPS fix', async ({ page, context, account }) => {
   await page.getByText('Your catch needs a pin').waitFor({ state: 'hidden' });
   await getButton(page, 'Logbook').click();
   await getButton(page, /^Largemouth/).click();
+  await getButton(page, 'Drop pin').waitFor();
   await captureScreen(page, 'catch-detail-needs-pin');
 });
 
@@ -151,6 +152,7 @@ test('Catch Detail with long text, clips and problems', async ({ page, account }
   ]);
   await signInToMap(page, account);
   await getCatchPins(page).click();
+  await getButton(page, 'Move pin').waitFor();
   await captureScreen(page, 'catch-detail-confirm-position');
 
   await getButton(page, 'Edit').click();

@@ -83,7 +83,7 @@ it('asks for the pin of a catch that never got a position', async () => {
     catch: { ...CATCH, lat: undefined, lng: undefined, positionRequestedAtMs: 0 },
   });
   await renderScreen(app);
-  expect(await screen.findByText('Where did you catch it?')).toBeOnTheScreen();
+  expect(await screen.findByText('Needs a pin')).toBeOnTheScreen();
 });
 
 it('shows no map for a catch imported with only a lake', async () => {

@@ -49,8 +49,8 @@ export function PositionNotice({ record }: { record: CatchRecord }): ReactNode {
       <InlineMessage
         tone="warning"
         icon="location"
-        title="Where did you catch it?"
-        message="It syncs once it has a pin."
+        title="Needs a pin"
+        message="It syncs once it has one."
         action={dropPinAction}
       />
     );

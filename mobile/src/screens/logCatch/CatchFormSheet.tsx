@@ -6,16 +6,13 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
-import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { InlineMessage } from '@/components/InlineMessage';
-import { SeasonBadge } from '@/components/SeasonBadge';
 import { useAccount } from '@/hooks/useAccount';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useCullMessage } from '@/hooks/useCullMessage';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLake, useLakes } from '@/hooks/useLakes';
 import { discardDraft, saveDraft } from '@/stores/catchDraftActions';
 import type { CatchDraftState } from '@/stores/catchDraftStore';
@@ -55,9 +52,9 @@ export function CatchFormSheet({
   const paywall = usePaywallNavigation();
   const describeCull = useCullMessage();
   const nowMs = useCurrentTimeMs();
-  const isOnline = useIsOnline();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const revealMedia = useRevealOnGrowth(scrollViewRef, Boolean(mediaRefusal ?? draft.photoOffer));
+  const revealMoreFields = useRevealOnGrowth(scrollViewRef, false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const sources = { lakes: useLakes(), catalog: useCatalog() };
   const { lakeId, timeZone, season } = getDraftContext(sources, draft);
@@ -139,13 +136,9 @@ export function CatchFormSheet({
             <MediaFields draft={draft} refusal={mediaRefusal} onLockedPress={paywall.openPaywall} />
             {draft.photoOffer && <PhotoOfferCard offer={draft.photoOffer} draft={draft} />}
           </View>
-          <View className="flex-row items-center gap-2">
-            <SeasonBadge season={season} />
-            <AppText variant="caption" color="muted" className="flex-1">
-              {isOnline ? 'Weather is added for you.' : 'Weather is added once you’re online.'}
-            </AppText>
+          <View onLayout={revealMoreFields}>
+            <MoreFields draft={draft} lake={lake} season={season} timeZone={timeZone} />
           </View>
-          <MoreFields draft={draft} lake={lake} timeZone={timeZone} />
         </KeyboardAwareScrollView>
       </FormProvider>
       <DiscardSheet

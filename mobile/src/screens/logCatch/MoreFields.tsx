@@ -6,10 +6,13 @@ import { AppText } from '@/components/AppText';
 import { FieldError } from '@/components/FieldError';
 import { Icon } from '@/components/Icon';
 import { OptionSheet } from '@/components/OptionSheet';
+import { SeasonBadge } from '@/components/SeasonBadge';
 import { SelectField } from '@/components/SelectField';
 import { TextField } from '@/components/TextField';
 import { STRUCTURE_LABELS } from '@/constants/labels';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLakes } from '@/hooks/useLakes';
+import type { Season } from '@/types/api';
 import type { CatchDraft, CatchFormValues } from '@/types/catchDraft';
 import type { LakeRecord } from '@/types/records';
 import { listOptions } from '@/utils/options';
@@ -25,14 +28,16 @@ const NO_LAKE_OPTION = { value: '', label: 'Other water' };
 interface MoreFieldsProps {
   draft: CatchDraft;
   lake: LakeRecord | undefined;
+  season: Season;
   timeZone: string;
 }
 
-export function MoreFields({ draft, lake, timeZone }: MoreFieldsProps): ReactElement {
+export function MoreFields({ draft, lake, season, timeZone }: MoreFieldsProps): ReactElement {
   const { values, units } = draft;
   const { control, setValue } = useFormContext<CatchFormValues>();
   const { errors } = useFormState({ control });
   const lakes = useLakes();
+  const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(OPTIONAL_FIELDS.some((name) => values[name] !== ''));
   const [visiblePicker, setVisiblePicker] = useState<'lake' | 'structure'>();
   if (!isOpen && (errors.caughtAtMs || OPTIONAL_FIELDS.some((name) => errors[name]))) {
@@ -45,22 +50,26 @@ export function MoreFields({ draft, lake, timeZone }: MoreFieldsProps): ReactEle
   }
 
   return (
-    <View className="gap-3 border-t border-border">
-      <Pressable
-        role="button"
-        aria-label="More"
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-        className="min-h-12 flex-row items-center gap-2 active:opacity-70"
-      >
-        <AppText weight="semibold" color="accent">
-          More
+    <View className="gap-3">
+      <View className="-my-1 flex-row items-center gap-2">
+        <SeasonBadge season={season} />
+        <AppText variant="caption" color="muted" className="flex-1">
+          {isOnline ? 'Weather is added for you.' : 'Weather is added once you’re online.'}
         </AppText>
-        <AppText variant="caption" color="muted" numberOfLines={1} className="flex-1">
-          Time, lake, water, structure, notes
-        </AppText>
-        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="accent" />
-      </Pressable>
+        <Pressable
+          role="button"
+          aria-label="More"
+          aria-expanded={isOpen}
+          accessibilityHint="Time, lake, water, structure and notes"
+          onPress={() => setIsOpen(!isOpen)}
+          className="min-h-12 flex-row items-center gap-1 pl-1 active:opacity-70"
+        >
+          <AppText weight="semibold" color="accent">
+            More
+          </AppText>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="accent" />
+        </Pressable>
+      </View>
       {isOpen && (
         <>
           <TimeField timeZone={timeZone} />

@@ -2,10 +2,11 @@ import { type RefObject, useRef } from 'react';
 import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
 
 const TOP_MARGIN = 12;
-const ROUNDING_TOLERANCE = 1;
+/** More than a line of text, so that typing a note does not scroll. */
+const MIN_GROWTH = 40;
 
 function hasGainedContent(previous: LayoutRectangle, current: LayoutRectangle): boolean {
-  return current.width === previous.width && current.height > previous.height + ROUNDING_TOLERANCE;
+  return current.width === previous.width && current.height >= previous.height + MIN_GROWTH;
 }
 
 /**
