@@ -33,7 +33,7 @@ export function AdditionNotices({ step, onDraftChange }: AdditionNoticesProps): 
   const untimedCount = preview.additions.filter((row) => row.hasApproximateTime).length;
   const lakeLimit = isPro
     ? `One import saves up to ${MAX_NEW_LAKE_COUNT} lakes`
-    : 'The free plan has one lake';
+    : 'A free account keeps one lake';
   return (
     <>
       {newLakes.length > 0 && (

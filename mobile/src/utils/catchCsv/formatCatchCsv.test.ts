@@ -34,6 +34,7 @@ const typedText = fc.oneof(
   fc.string({ unit: fc.constantFrom(...`=+-@'",; \t\na`) }),
   fc.constantFrom('n/a', 'none', 'BROWN', 'Total', 'bass'),
 );
+const typedLabel = typedText.map((text) => text.trim());
 const storedCatch = fc.record({
   id: fc.uuid(),
   lakeId: optional(fc.constantFrom(...LAKES.map(({ id }) => id))),
@@ -52,8 +53,8 @@ const storedCatch = fc.record({
   weightLb: optional(createDecimals(0, 25)),
   lengthIn: optional(createDecimals(0, 35)),
   lureId: fc.constantFrom('', ...IMPORT_CATALOG.lures.map(({ id }) => id)),
-  color: typedText,
-  technique: typedText,
+  color: typedLabel,
+  technique: typedLabel,
   season: fc.constantFrom(...SEASONS),
   waterTempC: optional(createDecimals(-2, 45)),
   depthFt: optional(createDecimals(0, 500)),

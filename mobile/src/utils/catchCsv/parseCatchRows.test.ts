@@ -24,6 +24,7 @@ describe('values', () => {
     ['Bait', 'Topwater - Frog (Black, 1/2 oz)', { lureId: 'hollow_frog', color: 'Black' }],
     ['Bait', 'Buzzbait (3/8 oz)', { color: '' }],
     ['Lure;Notes', 'Live shiner;Big one', { lureId: '', notes: 'Big one\nLure: Live shiner' }],
+    ['Bait', 'Live frog', { lureId: '', notes: 'Lure: Live frog' }],
     ['Cover', 'dock', { structureTag: 'docks' }],
     ['Cover', 'Sunken barge', { structureTag: undefined, notes: 'Structure: Sunken barge' }],
     ['Color;Method', 'GREEN PUMPKIN;flipping', { color: 'Green pumpkin', technique: 'Flipping' }],

@@ -26,6 +26,8 @@ type FreeText = Record<'species' | 'color' | 'technique' | 'notes' | 'lakeName',
 
 /** Anglers' Log writes `Football Jig (Brown, 3/4 oz)` and `East Point (Pine Lake)`. */
 const TRAILING_BRACKETS_PATTERN = /\(([^()]*)\)$/;
+/** A live minnow or frog is not the lure of that name. Live Target is a lure brand. */
+const LIVE_BAIT_PATTERN = /\blive\b(?! target)/i;
 const UNSPECIFIED_BASS_PATTERN = /^(?:(?:black )?bass)?$/;
 
 /** Gives `BROWN` and `brown` one spelling, so that Insights counts them together. */
@@ -52,8 +54,8 @@ function readExportedText(row: TableRow, columns: Columns): FreeText {
   };
   return {
     species: normalizeSpecies(readText('species')) || DEFAULT_SPECIES,
-    color: readText('color'),
-    technique: readText('technique'),
+    color: readText('color').trim(),
+    technique: readText('technique').trim(),
     notes: readText('notes'),
     lakeName: readText('lake').trim(),
   };
@@ -88,7 +90,7 @@ export function createTextReader(
     // In `Jigs - Football Jig (Brown)`, neither the category nor the variant names the lure.
     const text = cell.slice(0, MAX_LABEL_LENGTH).normalize('NFKC');
     const name = text.replace(/^.*? - /, '').replace(TRAILING_BRACKETS_PATTERN, '');
-    return matchLure(name) ?? matchLure(text);
+    return LIVE_BAIT_PATTERN.test(text) ? undefined : (matchLure(name) ?? matchLure(text));
   });
   const findStructureTag = memoize((cell: string) => findLabeledValue(STRUCTURE_LABELS, cell));
 

@@ -12,6 +12,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** Title rows above the header may fill this many rows and characters. */
 const HEADER_SEARCH_ROW_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 20_000;
+/** A spreadsheet can save its unused rows too, but has no more than this. */
+const SPREADSHEET_ROW_COUNT = 2 ** 20;
 /** Workbooks and UTF-16 files have a NUL among their first bytes. */
 const BINARY_START_PATTERN = /^[^\0]{0,15}\0/;
 const NON_DATA_ROW_PATTERN = /^(?:(?:grand |sub)?totals?\b|sum\b|average\b|avg\b|```)/i;
@@ -103,7 +105,7 @@ function readRowsBelowHeader(text: string, header: Header): TableRow[] {
       if (rowIndex > header.rowIndex && content.trim() !== '') {
         rows.push({ line, cells, hasUnclosedQuote: errors.length > 0 });
       }
-      if (rows.length > MAX_IMPORT_ROW_COUNT) {
+      if (rows.length > MAX_IMPORT_ROW_COUNT || rowIndex > SPREADSHEET_ROW_COUNT) {
         throw new FileRefusal(TOO_MANY_ROWS_MESSAGE);
       }
       rowIndex += 1;
