@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
@@ -11,6 +11,8 @@ import {
   getRegion,
   openPlanTab,
 } from '../support/plan';
+
+const FORECAST_URL = '**/weather/forecast?*';
 
 function captureRegion(page: Page, name: string, regionName: string): Promise<void> {
   return captureScreen(page, name, () =>
@@ -67,10 +69,15 @@ test('plan without a forecast or a lake', async ({ page, account }) => {
   const lake = await account.addLake({
     name: 'Lake Chargoggagoggmanchauggagoggchaubunagungamaugg North Arm',
   });
-  await page.route('**/weather/forecast?*', (route) => route.abort());
+  const heldRoutes: Route[] = [];
+  await page.route(FORECAST_URL, (route) => void heldRoutes.push(route));
   await page.route('**/plans', () => undefined);
   await signIn(page, account.email);
   await openTab(page, 'Plan');
+  await captureScreen(page, 'plan-loading');
+
+  await page.route(FORECAST_URL, (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
   await getVisibleText(page, 'No forecast yet').waitFor();
   await getGenerateButton(page).click();
   await captureScreen(page, 'plan-generating');

@@ -27,7 +27,8 @@ export function DayPicker({
   value,
   onChange,
 }: DayPickerProps): ReactElement {
-  const hours = useForecast(lake).forecast?.hours ?? [];
+  const { forecast, isLoading } = useForecast(lake);
+  const hours = forecast?.hours ?? [];
   return (
     <ScrollView
       horizontal
@@ -50,15 +51,14 @@ export function DayPicker({
             aria-label={hasPlan ? `${label}, planned` : label}
             aria-checked={isSelected}
             onPress={() => onChange(date)}
-            className={`min-h-12 flex-row items-center gap-1.5 rounded-control border px-2.5 active:opacity-70 ${isSelected ? 'border-action bg-action' : 'border-border bg-surface'}`}
+            className={`min-h-12 flex-row items-center gap-1.5 rounded-control border px-3 active:opacity-70 ${isSelected ? 'border-action bg-action' : 'border-border bg-surface'}`}
           >
-            {weather && (
+            {(weather || isLoading) && (
               <View className="size-5 items-center justify-center">
-                {isSelected ? (
+                {weather && isSelected && (
                   <Icon name={SKY_ICONS[getSkyDetail(weather)]} size={18} color="on-action" />
-                ) : (
-                  <WeatherIcon weather={weather} size={20} />
                 )}
+                {weather && !isSelected && <WeatherIcon weather={weather} size={20} />}
               </View>
             )}
             <AppText variant="label" color={isSelected ? 'on-action' : 'foreground'}>

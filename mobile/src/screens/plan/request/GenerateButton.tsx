@@ -26,7 +26,7 @@ export function GenerateButton({ generation }: { generation: PlanGeneration }): 
         <InlineMessage
           tone="error"
           title="Couldn’t make your plan"
-          message={`${FAILURE_CAUSES[failure]} ${creditLabel ? 'That one didn’t count.' : 'Try again soon.'}`}
+          message={`${FAILURE_CAUSES[failure]} ${creditLabel ? 'No credit used.' : 'Try again soon.'}`}
         />
       )}
       <Button
