@@ -100,6 +100,16 @@ test('repeats a camera move that was requested before the map was ready', async 
   );
 });
 
+test('keeps a panned camera when the ready event repeats', async () => {
+  await renderReadyMap();
+  await stopCamera(OTHER_CAMERA);
+
+  await fireEvent(screen.getByTestId('map'), 'mapReady');
+
+  const [region] = mockAnimateToRegion.mock.lastCall;
+  expect(region.longitude).toBeCloseTo(OTHER_CAMERA.center.lng);
+});
+
 test('replaces the base map with the land tile', async () => {
   await renderReadyMap();
 

@@ -26,7 +26,7 @@ export function MapView({
   onPress,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<NativeMapView>(null);
-  const requestedCameraRef = useRef(initialCamera);
+  const latestCameraRef = useRef(initialCamera);
   // Apple Maps never sets `isGesture`, so a touch since the last moveCamera stands for it.
   const hasTouchRef = useRef(false);
   const [isReady, setIsReady] = useState(false);
@@ -41,15 +41,16 @@ export function MapView({
   useImperativeHandle(ref, () => ({
     moveCamera: (camera, { isAnimated }) => {
       hasTouchRef.current = false;
-      requestedCameraRef.current = camera;
+      latestCameraRef.current = camera;
       const durationMs = isAnimated && !isMotionReduced ? ANIMATION_MS : 0;
       mapRef.current?.animateToRegion(convertCameraToRegion(camera, size), durationMs);
     },
   }));
 
   function handleMapReady(): void {
-    // Android drops the camera moves and children that arrive before this event.
-    mapRef.current?.animateToRegion(convertCameraToRegion(requestedCameraRef.current, size), 0);
+    // Android drops the camera moves and children that arrive before this event, and repeats the
+    // event each time the map's screen is shown again.
+    mapRef.current?.animateToRegion(convertCameraToRegion(latestCameraRef.current, size), 0);
     setIsReady(true);
   }
 
@@ -72,7 +73,8 @@ export function MapView({
         onMapReady={handleMapReady}
         onRegionChangeComplete={(region) => {
           if (isReady) {
-            onCameraChange(convertRegionToCamera(region, size), { isGesture: hasTouchRef.current });
+            latestCameraRef.current = convertRegionToCamera(region, size);
+            onCameraChange(latestCameraRef.current, { isGesture: hasTouchRef.current });
           }
         }}
         onPress={({ nativeEvent: { coordinate } }) =>
