@@ -35,6 +35,15 @@ test('opens a copy of the bundled tileset', async () => {
   expect(await readOpenedFile()).toBe('tiles of v1');
 });
 
+test('does not share the connection of an earlier session', async () => {
+  bundleAsset('v1');
+
+  await openTileset();
+
+  const [, options] = jest.mocked(openDatabaseAsync).mock.lastCall;
+  expect(options).toEqual({ useNewConnection: true });
+});
+
 test('copies the tileset only on the first launch', async () => {
   const asset = bundleAsset('v1');
 

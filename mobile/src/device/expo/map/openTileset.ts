@@ -35,5 +35,7 @@ export async function openTileset(): Promise<SQLiteDatabase> {
   if (!new File(directory, fileName).exists) {
     await replaceTilesetCopy(asset, directory, fileName);
   }
-  return openDatabaseAsync(fileName, undefined, directory.uri);
+  // Each sign-in opens the file again. By default the handles share one native connection, which
+  // Android closes when the earlier handle is garbage-collected.
+  return openDatabaseAsync(fileName, { useNewConnection: true }, directory.uri);
 }
