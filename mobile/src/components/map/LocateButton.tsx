@@ -2,16 +2,18 @@ import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { Linking } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
-import { showToast } from '@/components/ToastHost';
+import { showToast, type ToastContent } from '@/components/ToastHost';
 import { useWarmPosition } from '@/hooks/useWarmPosition';
 import type { Coordinates } from '@/types/geo';
 
-/** Asks for location permission if necessary. Its screen must keep the position warm. */
-export function LocateButton({
-  onLocate,
-}: {
+interface LocateButtonProps {
   onLocate: (position: Coordinates) => void;
-}): ReactElement {
+  /** Replaces the toast inside a sheet, which would cover it. */
+  onNotice?: (notice: ToastContent) => void;
+}
+
+/** Asks for location permission if necessary. Its screen must keep the position warm. */
+export function LocateButton({ onLocate, onNotice = showToast }: LocateButtonProps): ReactElement {
   const { fix, requestPermission } = useWarmPosition(false);
   const isAwaitingFixRef = useRef(false);
 
@@ -34,14 +36,14 @@ export function LocateButton({
     }
     isAwaitingFixRef.current = true;
     if ((await requestPermission()) !== 'granted') {
-      showToast({
+      onNotice({
         tone: 'error',
         title: 'Location is off',
         message: 'Allow location to see yourself on the map.',
         actions: [{ label: 'Open Settings', onPress: () => void Linking.openSettings() }],
       });
     } else if (isAwaitingFixRef.current) {
-      showToast({ title: 'Finding you…', message: 'The map moves when GPS locks on.' });
+      onNotice({ title: 'Finding you…', message: 'The map moves when GPS locks on.' });
     }
   }
 

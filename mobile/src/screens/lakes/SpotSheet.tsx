@@ -6,11 +6,13 @@ import { ScrollView, View } from 'react-native';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { InlineMessage } from '@/components/InlineMessage';
 import { LocateButton } from '@/components/map/LocateButton';
 import { MapStyleButton } from '@/components/map/MapStyleButton';
 import { PinPicker } from '@/components/map/PinPicker';
 import { createSpotMarkers } from '@/components/map/SpotPin';
 import { TextField } from '@/components/TextField';
+import type { ToastContent } from '@/components/ToastHost';
 import { LAKE_ZOOM } from '@/constants/map';
 import { useDeferredAction } from '@/hooks/useDeferredAction';
 import type { CustomSpot } from '@/types/api';
@@ -39,6 +41,7 @@ export function SpotSheet({
 }: SpotSheetProps): ReactElement {
   const [isVisible, setIsVisible] = useState(true);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [locationNotice, setLocationNotice] = useState<ToastContent>();
   const { deferAction, runDeferredAction } = useDeferredAction();
   const afterConfirmation = useDeferredAction();
   const {
@@ -103,6 +106,13 @@ export function SpotSheet({
             />
           )}
         />
+        {locationNotice && (
+          <InlineMessage
+            tone={locationNotice.tone ?? 'info'}
+            message={locationNotice.title}
+            action={locationNotice.actions?.[0]}
+          />
+        )}
         <Controller
           control={control}
           name="position"
@@ -117,7 +127,13 @@ export function SpotSheet({
               markers={createSpotMarkers(otherSpots)}
             >
               <View className="absolute bottom-2 left-2 flex-row gap-2">
-                <LocateButton onLocate={field.onChange} />
+                <LocateButton
+                  onLocate={(position) => {
+                    setLocationNotice(undefined);
+                    field.onChange(position);
+                  }}
+                  onNotice={setLocationNotice}
+                />
                 <MapStyleButton />
               </View>
             </PinPicker>
