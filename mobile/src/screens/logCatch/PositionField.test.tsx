@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { GPS_TIMEOUT_MS } from '@/constants/limits';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
@@ -30,12 +30,12 @@ async function dropPin() {
 }
 
 async function expectSavedCatch({ account }: TestAccount, expected: object) {
-  await waitFor(async () => expect(await listSavedCatches(account)).toMatchObject([expected]));
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  expect(await listSavedCatches(account)).toMatchObject([expected]);
 }
 
 beforeEach(() =>
   jest.useFakeTimers({
-    advanceTimers: true,
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   }),
 );
