@@ -38,5 +38,6 @@ export function createTestFiles(): TestFiles {
         }
       }
     },
+    deleteCachedCopies: async () => sourceFiles.clear(),
   };
 }

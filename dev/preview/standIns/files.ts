@@ -37,4 +37,6 @@ export const files: FileStore = {
       paths.filter((path) => path.startsWith(`${relativePath}/`)).map(files.deleteFile),
     );
   },
+  // A browser keeps no copy of a picked or downloaded file.
+  deleteCachedCopies: () => Promise.resolve(),
 };

@@ -78,9 +78,10 @@ export async function closeAccount(account: Account): Promise<void> {
   await account.database.close();
 }
 
-/** Deletes the database and media of a closed account. It can be repeated. */
+/** Deletes the database, media and cached files of a closed account. It can be repeated. */
 export async function eraseAccountFiles(device: DeviceServices, storageId: string): Promise<void> {
   await device.files.deleteDirectory(getMediaDirectory(storageId));
+  await device.files.deleteCachedCopies();
   // expo-sqlite throws when asked to delete a missing database, and opening creates it.
   const fileName = getDatabaseFileName(storageId);
   const connection = await device.databases.openDatabase(fileName);

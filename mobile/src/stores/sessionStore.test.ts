@@ -138,6 +138,15 @@ describe('account deletion', () => {
     expect(listStoredNames(device)).toEqual([]);
   });
 
+  test('erases the cached originals of picked files', async () => {
+    const { device, sessionStore } = await openAccountWithPhoto();
+    expect(device.files.sourceFiles.size).toBe(1);
+
+    await sessionStore.getState().deleteAccount();
+
+    expect(device.files.sourceFiles.size).toBe(0);
+  });
+
   test('erases nothing unless the server confirms', async () => {
     const { device, server, sessionStore } = await openAccountWithPhoto();
     const expectedNames = listStoredNames(device);

@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { DocumentExchange } from '../documents';
+import { EXPORT_DIRECTORY_NAME } from './files';
 
 // Android's document providers report a CSV file under any of these types.
 const CSV_MIME_TYPES = [
@@ -27,7 +28,7 @@ export const documents: DocumentExchange = {
   async shareDocument({ fileName, mimeType, text }) {
     // On Android the receiving app may read the file after shareAsync resolves, so each export
     // deletes the previous one instead of its own.
-    const directory = new Directory(Paths.cache, 'exports');
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
     if (directory.exists) {
       directory.delete();
     }

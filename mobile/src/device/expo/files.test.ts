@@ -46,3 +46,23 @@ it('deletes a directory with its files', async () => {
   await files.deleteDirectory('media/user');
   expect(await files.getSizeBytes(RELATIVE_PATH)).toBeUndefined();
 });
+
+it('rejects a copy that is shorter than its source', async () => {
+  jest
+    .spyOn(File.prototype, 'copy')
+    .mockImplementationOnce(async (destination) => destination.create());
+  await expect(files.copyFile(createCachedFile().uri, RELATIVE_PATH)).rejects.toThrow(
+    'must have 5 bytes, got 0',
+  );
+});
+
+it.each([
+  ['exports/catches.csv', false],
+  ['ImagePicker/original.heic', false],
+  ['tileset/overview.mbtiles', true],
+])('after deleteCachedCopies, the existence of %s is %s', async (cachePath, expected) => {
+  const file = new File(Paths.cache, cachePath);
+  file.create({ overwrite: true, intermediates: true });
+  await files.deleteCachedCopies();
+  expect(file.exists).toBe(expected);
+});

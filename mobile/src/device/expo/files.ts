@@ -2,6 +2,10 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStore } from '../files';
 
+export const EXPORT_DIRECTORY_NAME = 'exports';
+/** The cache directories of expo-document-picker, expo-image-manipulator and expo-image-picker. */
+const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+
 function getFile(relativePath: string): File {
   return new File(Paths.document, relativePath);
 }
@@ -14,9 +18,14 @@ function deleteIfExists(entry: File | Directory): void {
 
 export const files: FileStore = {
   async copyFile(sourceUri, relativePath) {
+    const source = new File(sourceUri);
     const destination = getFile(relativePath);
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    await new File(sourceUri).copy(destination, { overwrite: true });
+    await source.copy(destination, { overwrite: true });
+    // From an Android provider that streams through a pipe, copy succeeds with no bytes.
+    if (destination.size < source.size) {
+      throw new Error(`${relativePath} must have ${source.size} bytes, got ${destination.size}`);
+    }
   },
   async getSizeBytes(relativePath) {
     const file = getFile(relativePath);
@@ -36,4 +45,9 @@ export const files: FileStore = {
   deleteFile: async (relativePath) => deleteIfExists(getFile(relativePath)),
   deleteDirectory: async (relativePath) =>
     deleteIfExists(new Directory(Paths.document, relativePath)),
+  async deleteCachedCopies() {
+    for (const directoryName of [EXPORT_DIRECTORY_NAME, ...PICKER_DIRECTORY_NAMES]) {
+      deleteIfExists(new Directory(Paths.cache, directoryName));
+    }
+  },
 };
