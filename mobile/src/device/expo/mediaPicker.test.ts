@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { mediaPicker } from './mediaPicker';
 
@@ -107,6 +108,14 @@ describe('action-camera media', () => {
     expect(await mediaPicker.pickActionCameraMedia('library')).toMatchObject({
       media: { uri: asset.uri, kind: 'video', extension: 'mov' },
     });
+  });
+
+  it('lets the document picker copy a file only on iOS', async () => {
+    (getDocumentAsync as jest.Mock).mockResolvedValue({ assets: null });
+    await mediaPicker.pickActionCameraMedia('files');
+    expect(getDocumentAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ copyToCacheDirectory: Platform.OS === 'ios' }),
+    );
   });
 
   it.each([

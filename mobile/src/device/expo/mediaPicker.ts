@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import {
   ACTION_CAMERA_MIME_TYPES,
@@ -47,7 +48,12 @@ async function convertPickerResult(result: ImagePicker.ImagePickerResult): Promi
 }
 
 async function pickFromFiles(): Promise<PickResult> {
-  const asset = (await getDocumentAsync({ type: ACTION_CAMERA_MIME_TYPES })).assets?.[0];
+  const { assets } = await getDocumentAsync({
+    type: ACTION_CAMERA_MIME_TYPES,
+    // Android would copy the whole clip on the UI thread. File reads its content URI instead.
+    copyToCacheDirectory: Platform.OS !== 'android',
+  });
+  const asset = assets?.[0];
   if (!asset) {
     return { status: 'cancelled' };
   }
