@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 
 import { BottomSheet } from '@/components/BottomSheet';
@@ -14,14 +15,16 @@ import { useCatalog } from '@/hooks/useCatalog';
 import { useCullMessage } from '@/hooks/useCullMessage';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useLake, useLakes } from '@/hooks/useLakes';
+import { usePlanForDate } from '@/hooks/usePlans';
 import { discardDraft, saveDraft } from '@/stores/catchDraftActions';
 import type { CatchDraftState } from '@/stores/catchDraftStore';
 import { finishSave } from '@/hooks/catchLogging';
 import type { CatchDraft, CatchFormValues } from '@/types/catchDraft';
 import { getDraftContext } from '@/utils/catchContext';
-import { formatDayAndTime } from '@/utils/time';
+import { formatDayAndTime, getLocalDate } from '@/utils/time';
 
 import { DiscardSheet } from './DiscardSheet';
+import { DraftNotice } from './DraftNotice';
 import { MediaFields } from './MediaFields';
 import { MoreFields } from './MoreFields';
 import { PhotoOfferCard } from './PhotoOfferCard';
@@ -52,6 +55,7 @@ export function CatchFormSheet({
   const paywall = usePaywallNavigation();
   const describeCull = useCullMessage();
   const nowMs = useCurrentTimeMs();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const revealMedia = useRevealOnGrowth(scrollViewRef, Boolean(mediaRefusal ?? draft.photoOffer));
   const revealMoreFields = useRevealOnGrowth(scrollViewRef, false);
@@ -59,15 +63,15 @@ export function CatchFormSheet({
   const sources = { lakes: useLakes(), catalog: useCatalog() };
   const { lakeId, timeZone, season } = getDraftContext(sources, draft);
   const lake = useLake(lakeId);
+  const plan =
+    usePlanForDate(lakeId, getLocalDate(draft.values.caughtAtMs, timeZone)).data ?? undefined;
   const timeText = formatDayAndTime(draft.values.caughtAtMs, timeZone, nowMs);
 
   async function submitDraft(): Promise<void> {
     Keyboard.dismiss();
     const saved = await saveDraft(account);
     if (saved) {
-      const hasNewWeight = saved.weightLb !== draft.original?.weightLb;
-      const message = hasNewWeight ? await describeCull(saved.id) : undefined;
-      finishSave(account, saved, { message });
+      finishSave(account, saved, { message: await describeCull(saved.id, draft.original) });
     }
   }
 
@@ -119,19 +123,16 @@ export function CatchFormSheet({
         <KeyboardAwareScrollView
           ref={scrollViewRef}
           bottomOffset={KEYBOARD_CLEARANCE}
+          // BottomSheet already pads for the keyboard; a second inset lets the form scroll away.
+          extraKeyboardSpace={-keyboardHeight}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ gap: 12, paddingHorizontal: 16, paddingBottom: 12 }}
         >
-          {isRestored && (
-            <InlineMessage
-              tone="info"
-              message="Picking up where you left off. This isn’t saved yet."
-            />
-          )}
+          <DraftNotice draft={draft} isRestored={isRestored} />
           <PositionField draft={draft} lake={lake} season={season} />
           <SpeciesField />
           <SizeFields units={draft.units} />
-          <TackleFields prefilledLureId={draft.prefilledLureId} />
+          <TackleFields prefilledLureId={draft.prefilledLureId} plan={plan} />
           <View onLayout={revealMedia} className="gap-2">
             <MediaFields draft={draft} refusal={mediaRefusal} onLockedPress={paywall.openPaywall} />
             {draft.photoOffer && <PhotoOfferCard offer={draft.photoOffer} draft={draft} />}
