@@ -20,6 +20,22 @@ describe('saveCatch', () => {
   });
 
   test.each([
+    [{ weightLb: 3 }, 'ned_rig'],
+    [{ lureId: 'flipping_jig' }, 'flipping_jig'],
+  ])(
+    'after the edit %j of an earlier catch, the prefill is %s',
+    async (changes, expectedLureId) => {
+      const earlier = buildCatchInput({ lureId: 'spinnerbait' });
+      const { account } = await openTestAccount({ catches: [earlier] });
+      await saveCatch(account, { catch: buildCatchInput({ lureId: 'ned_rig' }) });
+
+      await saveCatch(account, { catch: { ...earlier, ...changes } });
+
+      expect(await getCatchPrefill(account.database)).toMatchObject({ lureId: expectedLureId });
+    },
+  );
+
+  test.each([
     [{ lureId: 'ned_rig' }, true],
     [{ lat: 35 }, false],
     [{ caughtAt: '2026-04-09T14:00:00Z' }, false],

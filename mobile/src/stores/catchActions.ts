@@ -12,6 +12,7 @@ import { enqueueChanges, PUSH_PRIORITY, removeEntries } from '@/database/outboxR
 import { getNextUpdatedAt, toTombstone } from '@/database/versions';
 import type { Coordinates } from '@/types/geo';
 import type { CatchInput, MediaAttachment, StoredCatch } from '@/types/records';
+import { mergeCatchEdit } from '@/utils/catchMerge';
 import { toTimeMs } from '@/utils/time';
 
 import type { Account } from './account';
@@ -19,6 +20,8 @@ import { commitLocalChange } from './localChange';
 
 export interface SaveCatchInput {
   catch: CatchInput;
+  /** The version that the edit started from, which a pull may have replaced since. */
+  original?: CatchInput;
   addedMedia?: MediaAttachment[];
   removedMediaIds?: string[];
 }
@@ -54,6 +57,14 @@ function hasSameTimeAndPosition(first: CatchInput, second: CatchInput): boolean 
     first.lat === second.lat &&
     first.lng === second.lng &&
     toTimeMs(first.caughtAt) === toTimeMs(second.caughtAt)
+  );
+}
+
+function hasSameTackle(first: CatchInput, second: CatchInput): boolean {
+  return (
+    first.lureId === second.lureId &&
+    first.color === second.color &&
+    first.technique === second.technique
   );
 }
 
@@ -94,14 +105,16 @@ async function writeMediaChanges(
 export function saveCatch(account: Account, input: SaveCatchInput): Promise<void> {
   return commitLocalChange(account, async (transaction, nowMs) => {
     const [previous] = await listStoredCatches(transaction, [input.catch.id]);
-    await writeCatchVersion(
-      transaction,
-      keepStoredPosition(input.catch, previous),
-      previous,
-      nowMs,
-    );
+    const merged =
+      input.original && previous
+        ? mergeCatchEdit(input.original, input.catch, previous)
+        : input.catch;
+    await writeCatchVersion(transaction, keepStoredPosition(merged, previous), previous, nowMs);
     await writeMediaChanges(transaction, input);
-    await storeCatchPrefill(transaction, input.catch, nowMs);
+    // Adding a weight or a photo to an earlier catch does not change the lure in use.
+    if (!previous || !hasSameTackle(merged, previous)) {
+      await storeCatchPrefill(transaction, merged, nowMs);
+    }
   });
 }
 
