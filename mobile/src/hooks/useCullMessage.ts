@@ -1,16 +1,22 @@
 import { findTripCull } from '@/database/trips';
-import { formatCull } from '@/utils/bestFive';
+import type { CatchInput } from '@/types/records';
+import { formatCull, selectBestFive } from '@/utils/bestFive';
 
 import { useAccount } from './useAccount';
 import { useUnits } from './usePreferences';
 
 /** Returns a function that words how a saved catch changed its trip's best five, if it did. */
-export function useCullMessage(): (catchId: string) => Promise<string | undefined> {
+export function useCullMessage(): (
+  catchId: string,
+  original?: CatchInput,
+) => Promise<string | undefined> {
   const { database } = useAccount();
   const units = useUnits();
-  return async (catchId) => {
+  return async (catchId, original) => {
     // The catch is already stored, so a failed read must not surface as a failed save.
     const cull = await findTripCull(database, catchId).catch(() => undefined);
-    return cull && formatCull(cull, units);
+    // A fish that was in the best five before its edit replaces no other.
+    const originalWeightLb = (original && selectBestFive([original])[0]?.weightLb) ?? 0;
+    return cull && originalWeightLb <= cull.replacedWeightLb ? formatCull(cull, units) : undefined;
   };
 }

@@ -37,6 +37,7 @@ export async function createNewDraft(account: Account): Promise<CatchDraft> {
     catchId: device.createUuid(),
     units,
     values: createFormValues(details, units),
+    prefilledTimeMs: nowMs,
     prefilledLureId: prefill.lureId || undefined,
     location: createLocation(position, nowMs),
     addedMedia: [],
@@ -124,6 +125,14 @@ export async function restoreDraft(account: Account): Promise<void> {
   await resumePendingPick(account);
 }
 
+/** Replaces the open draft's position with the current one. */
+export function relocateDraft(account: Account, draft: CatchDraft): void {
+  const nowMs = account.device.clock.getTimeMs();
+  setDraftState(account, { isRestored: false });
+  updateDraft(account, { location: { status: 'locating', requestedAtMs: nowMs } });
+  void locateDraft(account, draft, nowMs);
+}
+
 export function setDraftPosition(account: Account, position: CatchPosition): void {
   updateDraft(account, { location: { status: 'located', position }, isDirty: true });
 }
@@ -140,8 +149,8 @@ export async function saveDraft(account: Account): Promise<CatchInput | undefine
   setDraftState(account, { saveStatus: 'saving' });
   try {
     const input = convertDraftToCatch(account.snapshot.getState(), draft);
-    const { addedMedia, removedMediaIds } = draft;
-    await saveCatch(account, { catch: input, addedMedia, removedMediaIds });
+    const { original, addedMedia, removedMediaIds } = draft;
+    await saveCatch(account, { catch: input, original, addedMedia, removedMediaIds });
     setDraftState(account, { phase: 'closed', saveStatus: 'idle' });
     return input;
   } catch {

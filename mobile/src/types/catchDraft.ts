@@ -45,6 +45,8 @@ export interface CatchDraft {
   original?: CatchRecord;
   units: Units;
   values: CatchFormValues;
+  /** The time that a new catch was given when its draft opened. */
+  prefilledTimeMs?: number;
   /** The lure that a new catch took from the previous one. */
   prefilledLureId?: string;
   location: DraftLocation;

@@ -31,6 +31,12 @@ describe('findCull', () => {
     );
   });
 
+  it('words weights of whole ounces in pounds and ounces', () => {
+    expect(formatCull({ replacedWeightLb: 2.125, gainLb: 0.4375, totalLb: 15.5 }, 'imperial')).toBe(
+      'Replaces your 2 lb 2 oz. Best five up 7 oz to 15 lb 8 oz.',
+    );
+  });
+
   it('finds none for the fifth bass', () => {
     const tripCatches = [...FULL_LIMIT.slice(1), buildFish(6, 'largemouth', 'added')];
 

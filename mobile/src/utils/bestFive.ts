@@ -1,7 +1,7 @@
 import type { Units } from '@/types/api';
 
 import { isBass } from './species';
-import { formatDecimalWeight } from './units';
+import { formatDecimalWeight, formatWeight, OUNCES_PER_POUND } from './units';
 
 export const BEST_FIVE_COUNT = 5;
 
@@ -48,8 +48,13 @@ export function findCull(tripCatches: Fish[], catchId: string): Cull | undefined
   };
 }
 
+/** Follows the angler's scale: pounds and ounces if every weight is whole ounces, else decimals. */
 export function formatCull({ replacedWeightLb, gainLb, totalLb }: Cull, units: Units): string {
-  const replaced = formatDecimalWeight(replacedWeightLb, units);
-  const gain = formatDecimalWeight(gainLb, units);
-  return `Replaces your ${replaced}. Best five up ${gain} to ${formatDecimalWeight(totalLb, units)}.`;
+  const weightsLb = [replacedWeightLb, gainLb, totalLb];
+  const isWholeOunces = weightsLb.every((weightLb) =>
+    Number.isInteger(weightLb * OUNCES_PER_POUND),
+  );
+  const formatValue = isWholeOunces ? formatWeight : formatDecimalWeight;
+  const [replaced, gain, total] = weightsLb.map((weightLb) => formatValue(weightLb, units));
+  return `Replaces your ${replaced}. Best five up ${gain} to ${total}.`;
 }

@@ -4,7 +4,7 @@ import { saveCatch } from '@/stores/catchActions';
 import { saveDraft } from '@/stores/catchDraftActions';
 import { HOUR_MS, MINUTE_MS, toIsoString } from '@/utils/time';
 
-import { buildCatchInput } from '../../../test/builders';
+import { buildCatchInput, buildPlan } from '../../../test/builders';
 import { BOAT_POSITION, buildFix, listSavedCatches } from '../../../test/catchLoggingFixtures';
 import { TEST_TIME } from '../../../test/createTestSystem';
 import {
@@ -58,6 +58,18 @@ it('brings back the color and technique of a recent lure', async () => {
   expect(
     screen.getByLabelText('Color: Black and blue', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
+});
+
+it('offers the lures of the day’s plan with their color and technique', async () => {
+  const plan = buildPlan({ lakeId: TEST_LAKE.id });
+  const { lureId, color, technique } = plan.primary;
+  const { account } = await launchOnLake({ plans: [plan] });
+  await pressButton('Log catch');
+  await pressButton('Lure: Choose');
+  await screen.findByText('In your plan');
+  await fireEvent.press(screen.getByRole('radio', { name: 'Spinnerbait' }));
+  await saveOpenDraft();
+  expect(await listSavedCatches(account)).toMatchObject([{ lureId, color, technique }]);
 });
 
 it('shows the limit for an impossible weight and saves nothing', async () => {

@@ -14,7 +14,7 @@ import { listRecentTackle } from '@/database/recentTackle';
 import { useLures } from '@/hooks/useCatalog';
 import { useConfidenceBaits } from '@/hooks/useConfidenceBaits';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import type { Lure } from '@/types/api';
+import type { Lure, Plan } from '@/types/api';
 
 import { listLurePickerRows, type LurePickerRow } from './lurePickerRows';
 
@@ -23,6 +23,7 @@ const NO_TACKLE: CatchPrefill = { lureId: '', color: '', technique: '' };
 interface LurePickerSheetProps {
   isVisible: boolean;
   lureId: string;
+  plan: Plan | undefined;
   onChange: (tackle: CatchPrefill) => void;
   onClose: () => void;
 }
@@ -30,6 +31,7 @@ interface LurePickerSheetProps {
 export function LurePickerSheet({
   isVisible,
   lureId,
+  plan,
   onChange,
   onClose,
 }: LurePickerSheetProps): ReactElement {
@@ -42,18 +44,22 @@ export function LurePickerSheet({
     read: listRecentTackle,
   });
   const recentTackle = data ?? [];
+  const planCards = [plan?.primary, plan?.pivot].filter((card) => card !== undefined);
   const rows = listLurePickerRows(
     lures,
     query,
     recentTackle.map((tackle) => tackle.lureId),
     confidenceBaits.map((bait) => bait.lureId),
+    planCards.map((card) => card.lureId),
   );
 
-  /** A lure comes with the color and technique that the angler last used it with. */
+  /** A lure comes with the color and technique of its last catch, or else of the plan. */
   function getUsualTackle(lure: Lure): CatchPrefill {
     const recent = recentTackle.find((tackle) => tackle.lureId === lure.id);
     const confidenceBait = confidenceBaits.find((bait) => bait.lureId === lure.id);
-    return recent ?? { lureId: lure.id, color: confidenceBait?.color ?? '', technique: '' };
+    const card = planCards.find((planCard) => planCard.lureId === lure.id);
+    const color = card?.color ?? confidenceBait?.color ?? '';
+    return recent ?? { lureId: lure.id, color, technique: card?.technique ?? '' };
   }
 
   function selectTackle(tackle: CatchPrefill): void {

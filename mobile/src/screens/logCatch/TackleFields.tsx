@@ -8,6 +8,7 @@ import { IconTile } from '@/components/IconTile';
 import { SelectField } from '@/components/SelectField';
 import type { CatchPrefill } from '@/database/catchPrefill';
 import { useLure } from '@/hooks/useCatalog';
+import type { Plan } from '@/types/api';
 import type { CatchFormValues } from '@/types/catchDraft';
 
 import { LurePickerSheet } from './LurePickerSheet';
@@ -15,7 +16,13 @@ import { SuggestionSheet } from './SuggestionSheet';
 
 type Picker = 'lure' | 'color' | 'technique';
 
-export function TackleFields({ prefilledLureId }: { prefilledLureId?: string }): ReactElement {
+interface TackleFieldsProps {
+  prefilledLureId: string | undefined;
+  /** The plan for the catch's lake and day. */
+  plan: Plan | undefined;
+}
+
+export function TackleFields({ prefilledLureId, plan }: TackleFieldsProps): ReactElement {
   const { control, setValue } = useFormContext<CatchFormValues>();
   const [lureId, color, technique] = useWatch({ control, name: ['lureId', 'color', 'technique'] });
   const lure = useLure(lureId);
@@ -75,6 +82,7 @@ export function TackleFields({ prefilledLureId }: { prefilledLureId?: string }):
       <LurePickerSheet
         isVisible={visiblePicker === 'lure'}
         lureId={lureId}
+        plan={plan}
         onChange={changeTackle}
         onClose={closePicker}
       />

@@ -2,7 +2,13 @@ import { buildCatalog } from '../../../test/builders';
 import { listLurePickerRows } from './lurePickerRows';
 
 function listLabels(query: string, recentLureIds: string[], confidenceLureIds: string[]) {
-  const rows = listLurePickerRows(buildCatalog().lures, query, recentLureIds, confidenceLureIds);
+  const rows = listLurePickerRows(
+    buildCatalog().lures,
+    query,
+    recentLureIds,
+    confidenceLureIds,
+    [],
+  );
   return rows.map((row) => (row.type === 'heading' ? row.title : row.lure.id));
 }
 
