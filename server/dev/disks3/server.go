@@ -3,7 +3,6 @@ package disks3
 
 import (
 	"fmt"
-	"net/http"
 	"net/http/httptest"
 
 	"github.com/johannesboyne/gofakes3"
@@ -18,20 +17,11 @@ type Server struct {
 
 // Start serves the objects and open uploads in directory, which it creates if absent.
 func Start(directory string) (*Server, error) {
-	handler, err := NewHandler(directory)
-	if err != nil {
-		return nil, err
-	}
-	return &Server{httpServer: httptest.NewServer(handler)}, nil
-}
-
-// NewHandler returns the S3 API over directory.
-func NewHandler(directory string) (http.Handler, error) {
 	backend, err := newDiskBackend(directory)
 	if err != nil {
 		return nil, fmt.Errorf("open object directory %s: %w", directory, err)
 	}
-	return gofakes3.New(backend).Server(), nil
+	return &Server{httpServer: httptest.NewServer(gofakes3.New(backend).Server())}, nil
 }
 
 // Config returns the configuration with which objectstore reaches the server.
