@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { type LayoutRectangle, View } from 'react-native';
+import { type LayoutRectangle, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LandView } from '@/components/map/LandView';
 import { LocateButton } from '@/components/map/LocateButton';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { MapCaption } from '@/components/map/MapCaption';
@@ -59,7 +60,11 @@ export function DashboardMap({
   const insets = useSafeAreaInsets();
   const lakes = useLakes();
   const hasPlatformLogo = useBaseMap() === 'platform';
-  const { fix } = useWarmPosition(useIsFocused());
+  const isFocused = useIsFocused();
+  // Android detaches an unfocused screen. If that happens while the map is still loading,
+  // react-native-maps 1.29 loses its children and can crash when React removes one.
+  const isMapMounted = isFocused || Platform.OS !== 'android';
+  const { fix } = useWarmPosition(isFocused);
   const controller = useMapController(
     scope.lake
       ? { center: getLakeCenter(scope.lake), zoom: LAKE_ZOOM }
@@ -117,11 +122,15 @@ export function DashboardMap({
     <>
       {/* Apple's and Google's logos must stay visible, above the 16 pt that the tab bar overlaps. */}
       <View className={`absolute inset-x-0 top-0 ${hasPlatformLogo ? 'bottom-4' : 'bottom-0'}`}>
-        <MapCanvas
-          controller={controller}
-          markers={markers}
-          accuracyCircle={fix?.accuracyM ? { center: fix, radiusM: fix.accuracyM } : undefined}
-        />
+        {isMapMounted ? (
+          <MapCanvas
+            controller={controller}
+            markers={markers}
+            accuracyCircle={fix?.accuracyM ? { center: fix, radiusM: fix.accuracyM } : undefined}
+          />
+        ) : (
+          <LandView onResize={controller.reportSize} />
+        )}
       </View>
       <View
         pointerEvents="box-none"

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform, View } from 'react-native';
 
 import { saveCatch } from '@/stores/catchActions';
 import { setActiveLake } from '@/stores/lakeActions';
@@ -7,7 +8,7 @@ import { setActiveLake } from '@/stores/lakeActions';
 import { buildCatchInput, buildLakeInput } from '../../../test/builders';
 import { createTestDatabases } from '../../../test/createTestDatabases';
 import { createErrorResponse, hangRequest } from '../../../test/fakeServer';
-import { layOutMaps } from '../../../test/mapEvents';
+import { layOutMaps, moveTestCamera } from '../../../test/mapEvents';
 import { renderWithAccount } from '../../../test/renderWithAccount';
 import { pickVideo } from '../../../test/testMedia';
 import { MapScreen } from './MapScreen';
@@ -26,6 +27,7 @@ async function renderMap(options = {}, params = undefined) {
   const app = await renderWithAccount(
     <Tab.Navigator screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Map" component={MapScreen} initialParams={params} />
+      <Tab.Screen name="Insights">{() => <View />}</Tab.Screen>
     </Tab.Navigator>,
     { isPro: true, lakes: [homeLake, farmPond], catches: CATCHES, ...options },
   );
@@ -66,6 +68,27 @@ test.each([
   await pressControl(choice, 'radio');
 
   await expectPinSeasons(expectedSeasons);
+});
+
+test('unmounts the map behind another tab only on Android', async () => {
+  await renderMap();
+
+  await fireEvent.press(screen.getByText('Insights'));
+
+  const maps = screen.queryAllByTestId('map-view', { includeHiddenElements: true });
+  expect(maps).toHaveLength(Platform.OS === 'android' ? 0 : 1);
+});
+
+test('keeps the camera after a visit to another tab', async () => {
+  const camera = { center: { lat: 34.5, lng: -86.2 }, zoom: 13 };
+  await renderMap();
+  await expectPinSeasons(['Fall', 'Spawn']);
+  await moveTestCamera(camera);
+
+  await fireEvent.press(screen.getByText('Insights'));
+  await fireEvent.press(screen.getByText('Map'));
+
+  expect(screen.getByTestId('map-view').props.initialCamera).toMatchObject(camera);
 });
 
 test('a filter without a match shows no pins and says so', async () => {
