@@ -58,6 +58,14 @@ test('shows only the active lake’s pins', async () => {
   await expectPinSeasons(['Fall', 'Spawn']);
 });
 
+test('a lake without pins leads to the pins on other waters', async () => {
+  await renderMap({ catches: [buildCatchInput({ lakeId: undefined, season: 'fall' })] });
+
+  await pressControl(/^No pins on this lake/);
+
+  await expectPinSeasons(['Fall']);
+});
+
 test.each([
   ['Farm pond', ['Summer']],
   ['All waters', ['Fall', 'Spawn', 'Summer']],

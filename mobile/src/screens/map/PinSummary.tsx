@@ -9,6 +9,7 @@ import { useCatchFilter } from '@/hooks/useCatchFilter';
 import { useLogCatch } from '@/hooks/useLogCatch';
 
 import { SeasonLegend } from './SeasonLegend';
+import { useLatestPin } from './useLatestPin';
 import type { MapScope } from './useMapScope';
 
 interface NoticeProps {
@@ -48,6 +49,7 @@ interface PinSummaryProps {
 export function PinSummary({ scope, pinCountQuery, isCompact }: PinSummaryProps): ReactNode {
   const { hasFilter, clearFilter } = useCatchFilter();
   const { openLogCatch } = useLogCatch();
+  const latestPin = useLatestPin();
   if (pinCountQuery.isError) {
     return (
       <Notice
@@ -71,6 +73,17 @@ export function PinSummary({ scope, pinCountQuery, isCompact }: PinSummaryProps)
         title="No catches match"
         hint="Tap to show them all"
         onPress={scope.highlight ? scope.clearHighlight : clearFilter}
+      />
+    );
+  }
+  // Catches from before this lake was added, or from a deleted one, would otherwise look lost.
+  if (scope.lake && latestPin) {
+    return (
+      <Notice
+        icon="earth"
+        title="No pins on this lake"
+        hint="Tap to see all waters"
+        onPress={() => scope.selectAllWaters(true)}
       />
     );
   }
