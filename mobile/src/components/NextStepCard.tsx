@@ -26,7 +26,8 @@ interface NextStepCardProps {
 export function NextStepCard({ lake, isCompact = false }: NextStepCardProps): ReactElement {
   const navigation = useNavigation();
   const nowMs = useCurrentTimeMs();
-  const { data: plan, isPending } = usePlanForDate(lake.id, getLocalDate(nowMs, lake.timeZone));
+  const today = getLocalDate(nowMs, lake.timeZone);
+  const { data: plan, isPending } = usePlanForDate(lake.id, today);
   const step = plan ? getNextStep(plan, nowMs) : undefined;
   const content = step ? (
     <StepSummary step={step} lake={lake} isCompact={isCompact} />
@@ -37,7 +38,7 @@ export function NextStepCard({ lake, isCompact = false }: NextStepCardProps): Re
     <Pressable
       role="button"
       accessibilityHint="Opens the plan"
-      onPress={() => navigation.navigate('Tabs', { screen: 'Plan' })}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Plan', params: { date: today } })}
       style={SHADOWS.floating}
       className="min-h-14 flex-row items-center gap-3 rounded-card bg-surface p-2 active:opacity-70"
     >

@@ -9,7 +9,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 const VISIBILITY_MS = 3500;
-const VISIBILITY_WITH_ACTIONS_MS = 8000;
+/** For a toast with a message to read or an action to reach, while holding a fish. */
+const LONG_VISIBILITY_MS = 8000;
 
 export interface ToastContent {
   title: string;
@@ -23,8 +24,12 @@ export function showToast(content: ToastContent): void {
   Toast.show({
     type: 'card',
     props: content,
-    visibilityTime: content.actions ? VISIBILITY_WITH_ACTIONS_MS : VISIBILITY_MS,
+    visibilityTime: content.message || content.actions ? LONG_VISIBILITY_MS : VISIBILITY_MS,
   });
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 function ToastCard({ title, message, tone = 'success', actions }: ToastContent): ReactElement {
@@ -53,7 +58,7 @@ function ToastCard({ title, message, tone = 'success', actions }: ToastContent):
               role="button"
               aria-label={label}
               onPress={() => {
-                Toast.hide();
+                hideToast();
                 onPress();
               }}
               className="min-h-12 flex-1 items-center justify-center rounded-control bg-tint active:opacity-70"

@@ -37,7 +37,7 @@ export function useLakeActions(): LakeActions {
     if (canAddLake(lakes, isPro)) {
       navigation.navigate('LakeForm');
     } else {
-      openPaywall();
+      navigation.navigate('Paywall', { benefit: 'lakes', nextRoute: 'LakeForm' });
     }
   }
 

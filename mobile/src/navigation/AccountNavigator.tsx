@@ -1,6 +1,7 @@
 import { type InitialState, NavigationContainer } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
+import { hideToast } from '@/components/ToastHost';
 import { FilterContext } from '@/hooks/useCatchFilter';
 import { useLakes } from '@/hooks/useLakes';
 import { CatchDetailScreen } from '@/screens/catchDetail/CatchDetailScreen';
@@ -33,6 +34,8 @@ export function AccountNavigator({ initialTab }: { initialTab: keyof TabParamLis
   const theme = useNavigationTheme();
   const hasLake = useLakes().length > 0;
   const [filterStore] = useState(createFilterStore);
+  // A toast's text and actions belong to this account, and must not outlive its sign-out.
+  useEffect(() => hideToast, []);
   const tabState = { routes: [{ name: 'Tabs', state: { routes: [{ name: initialTab }] } }] };
   return (
     <FilterContext value={filterStore}>

@@ -11,7 +11,8 @@ export type TabParamList = {
   /** `highlight` shows only the matching pins, for every tier, until the angler clears it. */
   Map: { highlight?: { title: string; filter: CatchFilter } } | undefined;
   Lakes: undefined;
-  Plan: undefined;
+  /** `date` is the selected day, and defaults to today on the lake. */
+  Plan: { date: string } | undefined;
   Insights: undefined;
 };
 
@@ -29,7 +30,8 @@ export type RootStackParamList = {
   PlanDetail: { planId: string };
   LureLibrary: undefined;
   LureDetail: { lureId: string };
-  Paywall: { benefit?: ProBenefit } | undefined;
+  /** `nextRoute` is the screen that the angler asked for, which opens after an upgrade. */
+  Paywall: { benefit?: ProBenefit; nextRoute?: 'LakeForm' } | undefined;
   Settings: undefined;
 };
 

@@ -3,10 +3,12 @@ import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { ExpiredSignInNotice } from '@/components/ExpiredSignInNotice';
 import { InlineMessage } from '@/components/InlineMessage';
 import { LegalLinks } from '@/components/LegalLinks';
 import { Skeleton } from '@/components/Skeleton';
 import { useDevice } from '@/hooks/useDevice';
+import { useNeedsSignIn } from '@/hooks/useNeedsSignIn';
 import { useIsPro } from '@/hooks/useUser';
 import type { RootScreenProps } from '@/navigation/routes';
 
@@ -19,6 +21,7 @@ import { useSubscription } from './useSubscription';
 export function PaywallScreen({ route, navigation }: RootScreenProps<'Paywall'>): ReactElement {
   const { billing } = useDevice();
   const isPro = useIsPro();
+  const needsSignIn = useNeedsSignIn();
   const subscription = useSubscription();
   const offersQuery = useQuery({ queryKey: ['offers'], queryFn: billing.getOffers, staleTime: 0 });
   const [selectedOfferId, setSelectedOfferId] = useState<string>();
@@ -26,12 +29,20 @@ export function PaywallScreen({ route, navigation }: RootScreenProps<'Paywall'>)
   const offers = offersQuery.data ?? [];
   const offer = offers.find(({ id }) => id === selectedOfferId) ?? offers[0];
 
+  function leavePaywall(): void {
+    if (route.params?.nextRoute) {
+      navigation.replace(route.params.nextRoute);
+    } else {
+      navigation.goBack();
+    }
+  }
+
   if (isPro) {
     return (
       <PaywallLayout
         headline={'You’re Pro.\nGo get ’em.'}
         leadingBenefit={leadingBenefit}
-        footer={<Button label="Continue" onPress={() => navigation.goBack()} />}
+        footer={<Button label="Continue" onPress={leavePaywall} />}
       >
         <InlineMessage
           tone="success"
@@ -43,6 +54,7 @@ export function PaywallScreen({ route, navigation }: RootScreenProps<'Paywall'>)
 
   const footer = (
     <>
+      <ExpiredSignInNotice />
       {subscription.outcome && <InlineMessage {...subscription.outcome} />}
       {offersQuery.isPending && <Skeleton className="h-14" />}
       {offersQuery.isError && (
@@ -62,7 +74,8 @@ export function PaywallScreen({ route, navigation }: RootScreenProps<'Paywall'>)
         <Button
           label={`Subscribe ${PERIOD_LABELS[offer.period].toLowerCase()}, ${offer.formattedPrice}`}
           isLoading={subscription.isPurchasing}
-          isDisabled={subscription.isRestoring}
+          // The store would charge for a receipt that the server then refuses.
+          isDisabled={subscription.isRestoring || needsSignIn}
           onPress={() => subscription.startPurchase(offer.id)}
         />
       )}

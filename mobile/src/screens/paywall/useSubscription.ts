@@ -6,6 +6,7 @@ import type { ErrorCode } from '@/types/api';
 const RECEIPT_MESSAGES: Partial<Record<ErrorCode, string>> = {
   invalid_receipt: 'We couldn’t verify that purchase.',
   receipt_expired: 'That subscription has ended. Subscribe to get Pro again.',
+  unauthorized: 'If you were charged, tap Restore purchases once you’re signed in.',
   receipt_in_use: 'That subscription belongs to another Laydown account. Sign in with its email.',
 };
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ExpiredSignInNotice } from '@/components/ExpiredSignInNotice';
 import { LegalLinks } from '@/components/LegalLinks';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
     <View className="flex-1 bg-background">
       <ScreenHeader title="Settings" subtitle="Units, data and account" hasBackButton />
       <ScreenScrollView>
+        <ExpiredSignInNotice />
         <ProfileCard />
         <UnitsSection />
         <CatchDataSection />

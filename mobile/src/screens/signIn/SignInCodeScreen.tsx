@@ -15,6 +15,8 @@ import { describeSignInError } from './describeSignInError';
 import { CODE_LENGTH } from './extractCode';
 import { SignInLayout } from './SignInLayout';
 
+const SIGN_IN_SCREEN_COUNT = 2;
+
 export function SignInCodeScreen({
   route,
   navigation,
@@ -28,8 +30,8 @@ export function SignInCodeScreen({
     mutationFn: (enteredCode: string) => verifyCode(email, enteredCode),
     onSuccess() {
       // After a first sign-in, the account's navigator replaces this one.
-      if (isReauthentication) {
-        navigation.popToTop();
+      if (isReauthentication && navigation.isFocused()) {
+        navigation.pop(SIGN_IN_SCREEN_COUNT);
       }
     },
   });

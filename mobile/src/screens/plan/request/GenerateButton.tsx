@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { ExpiredSignInNotice } from '@/components/ExpiredSignInNotice';
 import { InlineMessage } from '@/components/InlineMessage';
 import { FREE_PLAN_COUNT } from '@/constants/limits';
 
@@ -19,6 +20,7 @@ export function GenerateButton({ generation }: { generation: PlanGeneration }): 
       : `${remainingCreditCount} of ${FREE_PLAN_COUNT} left`;
   return (
     <View className="gap-2">
+      <ExpiredSignInNotice />
       {failure === 'connection' && (
         <InlineMessage tone="warning" icon="cloud-offline" message="Plans need a connection" />
       )}

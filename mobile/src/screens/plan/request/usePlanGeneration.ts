@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { FREE_PLAN_COUNT } from '@/constants/limits';
-import { useAccountMutation } from '@/hooks/useAccount';
+import { useAccount, useAccountMutation, useAccountSnapshot } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsPro, useUser } from '@/hooks/useUser';
 import { ConnectionError, hasErrorCode } from '@/services/errors';
@@ -36,7 +37,8 @@ function classifyFailure(
   error: Error | null,
   plan: Plan | undefined,
 ): GenerationFailure | undefined {
-  if (error) {
+  // ExpiredSignInNotice reports a refused token, and clears once it is replaced.
+  if (error && !hasErrorCode(error, 'unauthorized')) {
     return error instanceof ConnectionError ? 'connection' : 'unknown';
   }
   if (plan?.status === 'failed') {
@@ -55,6 +57,9 @@ export function usePlanGeneration({
   const isOnline = useIsOnline();
   const isPro = useIsPro();
   const { planCreditsUsed } = useUser();
+  const account = useAccount();
+  const lastSyncedAtMs = useAccountSnapshot((snapshot) => snapshot.lastSyncedAtMs);
+  const [syncedAtFailureMs, setSyncedAtFailureMs] = useState(lastSyncedAtMs);
   const mutation = useAccountMutation(generatePlan);
   const remainingCreditCount = isPro ? undefined : FREE_PLAN_COUNT - planCreditsUsed;
 
@@ -67,6 +72,7 @@ export function usePlanGeneration({
   }
 
   function handleError(error: Error): void {
+    setSyncedAtFailureMs(account.snapshot.getState().lastSyncedAtMs);
     const isLakeLocked =
       hasErrorCode(error, 'pro_required') ||
       (hasErrorCode(error, 'not_found') && lake.syncErrorCode === 'lake_limit');
@@ -95,10 +101,12 @@ export function usePlanGeneration({
 
   const lastFailure =
     mutation.variables?.date === date ? classifyFailure(mutation.error, mutation.data) : undefined;
+  const hasReconnected = lastFailure === 'connection' && lastSyncedAtMs !== syncedAtFailureMs;
+  const currentFailure = hasReconnected ? undefined : lastFailure;
   return {
     remainingCreditCount,
     isPending: mutation.isPending,
-    failure: isOnline ? lastFailure : 'connection',
+    failure: isOnline ? currentFailure : 'connection',
     requestPlan,
   };
 }
