@@ -1,6 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
 
-import type { ColorRole } from '@/constants/theme';
 import type { Units } from '@/types/api';
 import { getWeightParts } from '@/utils/units';
 
@@ -19,8 +18,6 @@ interface WeightTextProps {
   weightLb: number;
   units: Units;
   variant?: keyof typeof UNIT_FONT_SIZES;
-  color?: ColorRole;
-  unitColor?: ColorRole;
 }
 
 /** A weight with large figures and small units. Its text equals formatWeight's. */
@@ -28,12 +25,10 @@ export function WeightText({
   weightLb,
   units,
   variant = 'heading',
-  color = 'foreground',
-  unitColor = 'muted',
 }: WeightTextProps): ReactElement {
   const parts = getWeightParts(weightLb, units);
   return (
-    <AppText variant={variant} weight="bold" color={color}>
+    <AppText variant={variant} weight="bold">
       {parts.map(({ value, unit }, index) => (
         <Fragment key={unit}>
           {index === 0 ? value : ` ${value}`}
@@ -41,7 +36,7 @@ export function WeightText({
             // A nested text's line height applies to the whole line, so the variant must match.
             variant={variant}
             weight="semibold"
-            color={unitColor}
+            color="muted"
             style={{ fontSize: UNIT_FONT_SIZES[variant], letterSpacing: 0 }}
           >
             {` ${unit}`}

@@ -5,12 +5,12 @@ import type { Plan } from '@/types/api';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-/** Returns the newest plans of one lake, or of all lakes without `lakeId`. */
-export function usePlans(lakeId: string | undefined, limit = 30): UseQueryResult<Plan[]> {
+/** Returns the newest plan of any lake. */
+export function useLatestPlan(): UseQueryResult<Plan | null> {
   return useDatabaseQuery({
-    queryKey: ['plans', lakeId, limit],
+    queryKey: ['latestPlan'],
     tables: ['plans'],
-    read: (reader) => listPlans(reader, { lakeId }, limit),
+    read: async (reader) => (await listPlans(reader, {}, 1))[0],
   });
 }
 

@@ -2,11 +2,6 @@
 
 declare module '*.css';
 
-declare module '*.png' {
-  const assetId: number;
-  export default assetId;
-}
-
 declare module '*.mbtiles' {
   const assetId: number;
   export default assetId;

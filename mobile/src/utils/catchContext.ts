@@ -52,10 +52,7 @@ function getDraftLakeId(lakes: LakeRecord[], draft: CatchDraft): string | undefi
  * With location denied, the picker shows a pin at the lake's center from the start, and saving
  * accepts it. After a timeout the angler may not have seen that pin, so it does not count.
  */
-export function getDraftPosition(
-  lakes: LakeRecord[],
-  draft: CatchDraft,
-): CatchPosition | undefined {
+function getDraftPosition(lakes: LakeRecord[], draft: CatchDraft): CatchPosition | undefined {
   if (draft.location.status === 'located') {
     return draft.location.position;
   }

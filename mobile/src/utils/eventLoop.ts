@@ -2,7 +2,7 @@ import { splitIntoBatches } from './batches';
 
 const BATCH_SIZE = 2000;
 
-export function yieldToEventLoop(): Promise<void> {
+function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 

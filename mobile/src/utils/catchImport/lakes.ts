@@ -34,9 +34,7 @@ export function getKnownPosition(parsed: ParsedCatch): Coordinates | undefined {
 }
 
 /** Creates a lookup of the lake that a row names. Among namesakes, the nearest wins. */
-export function createNamedLakeFinder(
-  lakes: LakeInput[],
-): (parsed: ParsedCatch) => LakeInput | undefined {
+function createNamedLakeFinder(lakes: LakeInput[]): (parsed: ParsedCatch) => LakeInput | undefined {
   const lakesByKey = groupItems(lakes, (lake) => createLakeKey(lake.name));
   const listNamesakes = memoize((name: string) => lakesByKey.get(createLakeKey(name)) ?? []);
   return (parsed) => {

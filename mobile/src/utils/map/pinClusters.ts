@@ -9,10 +9,10 @@ import { mergeBounds } from './bounds';
 import {
   clampZoom,
   fitCamera,
-  type Padding,
   getScreenDistance,
   getViewportBounds,
   getWorldSize,
+  type Padding,
   padViewport,
 } from './mercator';
 
@@ -44,7 +44,7 @@ export interface PinCell extends Coordinates, Bounds, SeasonCounts {
 
 export type PinCluster = PinCell;
 
-export function getClusterZoom(zoom: number): number {
+function getClusterZoom(zoom: number): number {
   return clampZoom(Math.floor(zoom + ZOOM_TOLERANCE));
 }
 

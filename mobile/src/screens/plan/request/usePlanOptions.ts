@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useConfidenceBaits } from '@/hooks/useConfidenceBaits';
-import { usePlans } from '@/hooks/usePlans';
+import { useLatestPlan } from '@/hooks/usePlans';
 import type { WaterConditions } from '@/types/api';
 
 export interface PlanOptions {
@@ -14,7 +14,7 @@ export interface PlanOptions {
 /** `useConfidence` starts as in the latest plan. Water readings apply only to their own `date`. */
 export function usePlanOptions(date: string): PlanOptions {
   const hasConfidenceBaits = useConfidenceBaits().length > 0;
-  const latestPlan = usePlans(undefined, 1).data?.[0];
+  const latestPlan = useLatestPlan().data;
   const [chosenUseConfidence, setUseConfidence] = useState<boolean>();
   const [conditionsByDate, setConditionsByDate] = useState<Record<string, WaterConditions>>({});
   return {
