@@ -1,6 +1,5 @@
 import { listUnsyncedItems } from '@/database/unsyncedItems';
 import { deleteCatch } from '@/stores/catchActions';
-import { removeMedia } from '@/stores/mediaActions';
 import { MINUTE_MS } from '@/utils/time';
 
 import { pickPhoto } from '../../mobile/test/testMedia';
@@ -63,9 +62,9 @@ test('a photo replaced on a second phone is replaced on the first', async () => 
 });
 
 test('a photo removed on a second phone is deleted from the first', async () => {
-  const { first, second, photo } = await sharePhoto();
+  const { first, second, input, photo } = await sharePhoto();
   await first.syncAll();
-  await removeMedia(second.account, photo.id);
+  await second.removeMedia(input.id, photo.id);
 
   await second.syncAll();
   await first.syncAll();

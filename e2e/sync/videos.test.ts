@@ -1,4 +1,3 @@
-import { removeMedia } from '@/stores/mediaActions';
 import { updateDeviceSettings } from '@/stores/preferenceActions';
 
 import { pickPhoto, pickVideo } from '../../mobile/test/testMedia';
@@ -82,9 +81,9 @@ test('a stalled video delays neither a new catch nor its photo', async () => {
 });
 
 test('removing a video during its upload releases it on the server', async () => {
-  const { phone, video } = await startStalledUpload();
+  const { phone, video, catchId } = await startStalledUpload();
 
-  await removeMedia(phone.account, video.id);
+  await phone.removeMedia(catchId, video.id);
   await phone.account.sync.syncNow();
 
   expect(await server.executeSql('SELECT FROM media WHERE id = $1', [video.id])).toEqual([]);

@@ -96,6 +96,14 @@ export class TestPhone {
     return input;
   }
 
+  async removeMedia(catchId: string, mediaId: string): Promise<void> {
+    const record = await this.getCatch(catchId);
+    if (!record) {
+      throw new Error(`catch ${catchId} is not on this phone`);
+    }
+    await saveCatch(this.account, { catch: record, removedMediaIds: [mediaId] });
+  }
+
   getCatch(catchId: string): Promise<CatchRecord | undefined> {
     return getCatchRecord(this.account.database, catchId);
   }

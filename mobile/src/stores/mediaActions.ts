@@ -1,9 +1,7 @@
-import { markMediaForRemoval } from '@/database/mediaRepository';
 import type { MediaSource } from '@/device/network';
 import type { MediaAttachment, MediaRecord } from '@/types/records';
 
-import { getMediaDirectory, type Account } from './account';
-import { commitLocalChange } from './localChange';
+import { type Account, getMediaDirectory } from './account';
 
 export interface MediaFileInput extends Pick<MediaAttachment, 'kind' | 'mediaType'> {
   uri: string;
@@ -26,10 +24,6 @@ export async function storeMediaFile(
   }
   const sizeBytes = (await device.files.getSizeBytes(relativePath)) ?? 0;
   return { id, kind, mediaType, relativePath, sizeBytes };
-}
-
-export function removeMedia(account: Account, mediaId: string): Promise<void> {
-  return commitLocalChange(account, (transaction) => markMediaForRemoval(transaction, [mediaId]));
 }
 
 /** Returns the local file if it exists, else the server's copy, else undefined. */
