@@ -5,7 +5,8 @@ import { getForecast } from '@/database/forecastRepository';
 import { refreshForecast } from '@/stores/forecastActions';
 import type { WeatherSnapshot } from '@/types/api';
 import type { StoredForecast } from '@/types/records';
-import { findNearestHour, getGridCell, type LakeCenter } from '@/utils/forecast';
+import { findNearestHour, getGridCell } from '@/utils/forecast';
+import type { LakeCenter } from '@/utils/geo';
 import { MINUTE_MS } from '@/utils/time';
 
 import { useAccount } from './useAccount';

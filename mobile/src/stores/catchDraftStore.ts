@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { CatchDraft } from '@/types/catchDraft';
-import { memoizeByOwner } from '@/utils/memoizeByOwner';
+import { memoizeByOwner } from '@/utils/memoize';
 
 import type { Account } from './account';
 

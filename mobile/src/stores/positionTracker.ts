@@ -4,7 +4,7 @@ import type { DeviceServices } from '@/device/deviceServices';
 import type { LocationPermission, PositionFix } from '@/device/location';
 import type { Unsubscribe } from '@/device/system';
 import type { MeasuredPosition } from '@/types/catchDraft';
-import { memoizeByOwner } from '@/utils/memoizeByOwner';
+import { memoizeByOwner } from '@/utils/memoize';
 import { evaluateFix, getRemainingTimeoutMs } from '@/utils/positionFreshness';
 
 export interface PositionState {

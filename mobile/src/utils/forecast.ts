@@ -1,9 +1,8 @@
-import type { Lake, WeatherSnapshot } from '@/types/api';
+import type { WeatherSnapshot } from '@/types/api';
 import type { Coordinates } from '@/types/geo';
 
+import type { LakeCenter } from './geo';
 import { HOUR_MS, toTimeMs } from './time';
-
-export type LakeCenter = Pick<Lake, 'centerLat' | 'centerLng'>;
 
 /** Rounds to 0.1 degree, so that no exact position appears in a request's URL. */
 export function getGridCell({ centerLat, centerLng }: LakeCenter): Coordinates {

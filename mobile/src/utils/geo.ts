@@ -9,7 +9,7 @@ export const DEFAULT_MAP_CENTER: Coordinates = { lat: 38.5, lng: -93 };
 
 const MAX_CATCH_LAKE_DISTANCE_M = 60_000;
 
-type LakeCenter = Pick<Lake, 'centerLat' | 'centerLng'>;
+export type LakeCenter = Pick<Lake, 'centerLat' | 'centerLng'>;
 
 export function getDistanceM(from: Coordinates, to: Coordinates): number {
   return distance([from.lng, from.lat], [to.lng, to.lat], { units: 'meters' });

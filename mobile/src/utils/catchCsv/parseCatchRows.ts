@@ -5,7 +5,7 @@ import { MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
 import type { Catch } from '@/types/api';
 import type { Coordinates } from '@/types/geo';
 
-import { forEachInBatches } from '../eventLoop';
+import { forEachInBatches } from '../batches';
 import { memoize } from '../memoize';
 import { expandExponent, foldCell, quoteCell, RowError } from './cells';
 import type { Columns } from './columns';

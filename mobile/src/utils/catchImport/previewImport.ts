@@ -2,9 +2,9 @@ import type { Catalog, PositionSource } from '@/types/api';
 import type { Coordinates } from '@/types/geo';
 import type { CatchInput, LakeInput } from '@/types/records';
 
+import { forEachInBatches } from '../batches';
 import type { BadRow, ParsedCatch, ParsedRows } from '../catchCsv/parseCatchRows';
 import { getCaughtAtMs } from '../catchCsv/rowTime';
-import { forEachInBatches } from '../eventLoop';
 import { getLakeCenter, getTimeZone } from '../geo';
 import { memoize } from '../memoize';
 import { getRegion } from '../region';
