@@ -1,11 +1,11 @@
 import ExifReader from 'exifreader';
 
+import { readCaptureMetadata } from '@/device/exif';
 import {
   ACTION_CAMERA_MIME_TYPES,
   createVideoResult,
   getStoredImageSize,
   JPEG_QUALITY,
-  readCaptureMetadata,
 } from '@/device/mediaFormats';
 import type { CaptureMetadata, MediaPicker, PickResult } from '@/device/mediaPicker';
 

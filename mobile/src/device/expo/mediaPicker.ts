@@ -4,12 +4,12 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { readCaptureMetadata } from '../exif';
 import {
   ACTION_CAMERA_MIME_TYPES,
   createVideoResult,
   getStoredImageSize,
   JPEG_QUALITY,
-  readCaptureMetadata,
 } from '../mediaFormats';
 import type { MediaPicker, PickResult } from '../mediaPicker';
 
