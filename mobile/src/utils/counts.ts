@@ -13,3 +13,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatCatchCount(count: number): string {
   return formatCount(count, 'catch', 'catches');
 }
+
+/** Example, with a `maxListedCount` of 2: `Jerkbait, Popper and 3 more`. */
+export function formatNameList(names: string[], maxListedCount: number): string {
+  const listedNames = names.slice(0, maxListedCount).join(', ');
+  const unlistedCount = names.length - maxListedCount;
+  return unlistedCount > 0 ? `${listedNames} and ${unlistedCount} more` : listedNames;
+}

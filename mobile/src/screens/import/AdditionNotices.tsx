@@ -5,7 +5,7 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { ToggleRow } from '@/components/ToggleRow';
 import { useIsPro } from '@/hooks/useUser';
 import { MAX_NEW_LAKE_COUNT } from '@/utils/catchImport/lakes';
-import { formatCount } from '@/utils/counts';
+import { formatCount, formatNameList } from '@/utils/counts';
 
 import { type ImportDraft, listLakesToSave, type StepOf } from './importSteps';
 
@@ -14,12 +14,6 @@ const MAX_LISTED_LAKE_COUNT = 4;
 interface AdditionNoticesProps {
   step: StepOf<'preview'>;
   onDraftChange: (draft: ImportDraft) => void;
-}
-
-function formatLakeNames(names: string[]): string {
-  const listed = names.slice(0, MAX_LISTED_LAKE_COUNT).join(', ');
-  const unlistedCount = names.length - MAX_LISTED_LAKE_COUNT;
-  return unlistedCount > 0 ? `${listed} and ${unlistedCount} more` : listed;
 }
 
 /** What the import will do beyond adding its catches as written. */
@@ -40,7 +34,10 @@ export function AdditionNotices({ step, onDraftChange }: AdditionNoticesProps): 
         <Card className="px-4 py-2">
           <ToggleRow
             label={`Save ${formatCount(newLakes.length, 'new lake')}`}
-            description={formatLakeNames(newLakes.map(({ name }) => name))}
+            description={formatNameList(
+              newLakes.map(({ name }) => name),
+              MAX_LISTED_LAKE_COUNT,
+            )}
             value={draft.savesNewLakes}
             onChange={(savesNewLakes) =>
               onDraftChange({ ...draft, savesNewLakes, lakeAnswers: new Map() })

@@ -11,6 +11,7 @@ import { useCatalog } from '@/hooks/useCatalog';
 import { useConfidenceBaits } from '@/hooks/useConfidenceBaits';
 import { useUnits } from '@/hooks/usePreferences';
 import type { LakeRecord } from '@/types/records';
+import { formatNameList } from '@/utils/counts';
 import { getSeasonPeriod } from '@/utils/season';
 import { formatLocalDate } from '@/utils/time';
 
@@ -24,9 +25,7 @@ function describeConfidenceBaits(names: string[]): string {
   if (names.length === 0) {
     return 'Star a bait in the Lure Library first';
   }
-  const listedNames = names.slice(0, MAX_NAMED_BAIT_COUNT).join(', ');
-  const otherCount = names.length - MAX_NAMED_BAIT_COUNT;
-  return otherCount > 0 ? `${listedNames} and ${otherCount} more` : listedNames;
+  return formatNameList(names, MAX_NAMED_BAIT_COUNT);
 }
 
 interface PlanOptionsCardProps {
