@@ -3,24 +3,15 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
+import { ReadingTile } from '@/components/weather/ReadingTile';
 import { WeatherAttribution } from '@/components/WeatherAttribution';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useUnits } from '@/hooks/usePreferences';
 import type { Units, WeatherSnapshot } from '@/types/api';
 import type { CatchRecord } from '@/types/records';
-import {
-  formatPressureValue,
-  formatTemperature,
-  formatWindSpeed,
-  UNIT_SYMBOLS,
-} from '@/utils/units';
-import { describeSky, getCompassPoint, PRESSURE_TREND_LABELS } from '@/utils/weather';
-
-interface Reading {
-  label: string;
-  value: string;
-  detail: string;
-}
+import { formatTemperature } from '@/utils/units';
+import { describeSky } from '@/utils/weather';
+import { getPressureReading, getWindReading, type Reading } from '@/utils/weatherReadings';
 
 function getWaterReading(
   measuredC: number | undefined,
@@ -51,7 +42,6 @@ export function WeatherReadings({ record }: { record: CatchRecord }): ReactEleme
       </View>
     );
   }
-  const trend = PRESSURE_TREND_LABELS[weather.pressureTrend].toLowerCase();
   const readings: Reading[] = [
     {
       label: 'Air',
@@ -59,30 +49,14 @@ export function WeatherReadings({ record }: { record: CatchRecord }): ReactEleme
       detail: describeSky(weather),
     },
     getWaterReading(record.waterTempC, weather, units),
-    {
-      label: 'Wind',
-      value: formatWindSpeed(weather.windSpeedMs, units),
-      detail: `From ${getCompassPoint(weather.windDirDeg)}`,
-    },
-    {
-      label: 'Pressure',
-      value: formatPressureValue(weather.pressureHpa, units),
-      detail: `${UNIT_SYMBOLS[units].pressure}, ${trend}`,
-    },
+    getWindReading(weather, units),
+    getPressureReading(weather, units),
   ];
   return (
     <View className="gap-2 px-1">
       <View className="flex-row flex-wrap justify-between gap-y-3">
-        {readings.map(({ label, value, detail }) => (
-          <View key={label} accessible className={isNarrow ? 'w-1/2' : ''}>
-            <AppText variant="overline" color="muted">
-              {label}
-            </AppText>
-            <AppText variant="subheading">{value}</AppText>
-            <AppText variant="caption" color="muted">
-              {detail}
-            </AppText>
-          </View>
+        {readings.map((reading) => (
+          <ReadingTile key={reading.label} reading={reading} className={isNarrow ? 'w-1/2' : ''} />
         ))}
       </View>
       <View className="self-end">

@@ -3,27 +3,18 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { SectionCard } from '@/components/SectionCard';
+import { ReadingTile } from '@/components/weather/ReadingTile';
 import { WeatherAttribution } from '@/components/WeatherAttribution';
 import { WeatherIcon } from '@/components/WeatherIcon';
 import { useUnits } from '@/hooks/usePreferences';
 import type { Units, WeatherSnapshot } from '@/types/api';
 import type { CatchRecord } from '@/types/records';
 import { hasPin } from '@/utils/catchPin';
-import {
-  formatPressureValue,
-  formatTemperature,
-  formatWindSpeed,
-  UNIT_SYMBOLS,
-} from '@/utils/units';
-import { describeSky, getCompassPoint } from '@/utils/weather';
+import { formatTemperature, formatWindSpeed } from '@/utils/units';
+import { describeSky } from '@/utils/weather';
+import { getPressureReading, getWindReading, type Reading } from '@/utils/weatherReadings';
 
 import { formatRange } from './tripSummary';
-
-interface Reading {
-  label: string;
-  value: string;
-  detail: string;
-}
 
 /** The angler's own readings replace the estimate. */
 function listWaterReading(records: CatchRecord[], units: Units): Reading[] {
@@ -53,15 +44,10 @@ function listWeatherReadings(
       detail: describeSky(midTrip),
     },
     {
-      label: 'Wind',
+      ...getWindReading(midTrip, units),
       value: formatRange(windSpeedsMs, (speedMs) => formatWindSpeed(speedMs, units)),
-      detail: `From ${getCompassPoint(midTrip.windDirDeg)}`,
     },
-    {
-      label: 'Pressure',
-      value: formatPressureValue(midTrip.pressureHpa, units),
-      detail: `${UNIT_SYMBOLS[units].pressure}, ${midTrip.pressureTrend}`,
-    },
+    getPressureReading(midTrip, units),
   ];
 }
 
@@ -89,20 +75,12 @@ export function TripConditionsCard({ records, subtitle }: TripConditionsCardProp
     >
       {readings.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
-          {readings.map(({ label, value, detail }) => (
-            <View
-              key={label}
-              accessible
+          {readings.map((reading) => (
+            <ReadingTile
+              key={reading.label}
+              reading={reading}
               className="grow basis-2/5 rounded-control bg-inset px-3 py-2"
-            >
-              <AppText variant="overline" color="muted">
-                {label}
-              </AppText>
-              <AppText variant="subheading">{value}</AppText>
-              <AppText variant="caption" color="muted">
-                {detail}
-              </AppText>
-            </View>
+            />
           ))}
         </View>
       )}

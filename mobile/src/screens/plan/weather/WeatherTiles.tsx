@@ -6,22 +6,15 @@ import { Icon, type IconName } from '@/components/Icon';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useUnits } from '@/hooks/usePreferences';
 import type { WeatherSnapshot } from '@/types/api';
-import {
-  formatPressureValue,
-  formatTemperature,
-  formatWindSpeed,
-  UNIT_SYMBOLS,
-} from '@/utils/units';
-import { getCompassPoint, PRESSURE_TREND_ICONS, PRESSURE_TREND_LABELS } from '@/utils/weather';
+import { formatTemperature } from '@/utils/units';
+import { PRESSURE_TREND_ICONS } from '@/utils/weather';
+import { getPressureReading, getWindReading, type Reading } from '@/utils/weatherReadings';
 
-interface TileProps {
+interface WeatherTileProps extends Reading {
   icon: IconName;
-  label: string;
-  value: string;
-  caption: string;
 }
 
-function Tile({ icon, label, value, caption }: TileProps): ReactElement {
+function WeatherTile({ icon, label, value, detail }: WeatherTileProps): ReactElement {
   const isNarrow = useIsNarrow();
   return (
     <View
@@ -36,7 +29,7 @@ function Tile({ icon, label, value, caption }: TileProps): ReactElement {
       </View>
       <AppText variant={isNarrow ? 'subheading' : 'heading'}>{value}</AppText>
       <AppText variant="caption" color="muted">
-        {caption}
+        {detail}
       </AppText>
     </View>
   );
@@ -48,24 +41,17 @@ export function WeatherTiles({ weather }: { weather: WeatherSnapshot }): ReactEl
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {estimatedWaterTempC !== undefined && (
-        <Tile
+        <WeatherTile
           icon="thermometer"
           label="Water"
           value={formatTemperature(estimatedWaterTempC, units)}
-          caption="Estimated"
+          detail="Estimated"
         />
       )}
-      <Tile
-        icon="navigate"
-        label="Wind"
-        value={formatWindSpeed(weather.windSpeedMs, units)}
-        caption={`From ${getCompassPoint(weather.windDirDeg)}`}
-      />
-      <Tile
+      <WeatherTile icon="navigate" {...getWindReading(weather, units)} />
+      <WeatherTile
         icon={PRESSURE_TREND_ICONS[pressureTrend]}
-        label="Pressure"
-        value={formatPressureValue(weather.pressureHpa, units)}
-        caption={`${UNIT_SYMBOLS[units].pressure}, ${PRESSURE_TREND_LABELS[pressureTrend].toLowerCase()}`}
+        {...getPressureReading(weather, units)}
       />
     </View>
   );
