@@ -7,8 +7,8 @@ import type { Transport } from '@/device/network';
 import { createTestDatabases, type TestDatabases } from './createTestDatabases';
 import { createTestDocuments, type TestDocuments } from './createTestDocuments';
 import { createTestFiles, type TestFiles } from './createTestFiles';
-import { createTestLocation } from './createTestLocation';
-import { createTestMediaPicker } from './createTestMediaPicker';
+import { createTestLocation, type TestLocation } from './createTestLocation';
+import { createTestMediaPicker, type TestMediaPicker } from './createTestMediaPicker';
 import {
   createTestClock,
   createTestConnectivity,
@@ -27,8 +27,8 @@ export interface TestServices extends DeviceServices {
   documents: TestDocuments;
   files: TestFiles;
   lifecycle: TestLifecycle;
-  location: ReturnType<typeof createTestLocation>;
-  mediaPicker: ReturnType<typeof createTestMediaPicker>;
+  location: TestLocation;
+  mediaPicker: TestMediaPicker;
   secureStorage: TestStorage;
   settingsStorage: TestStorage;
 }

@@ -61,9 +61,9 @@ export class RecordSync {
 
   /** Pushes every pending change except those of an import or a full resync. */
   async pushRegularChanges(): Promise<void> {
-    let hasPushed = await this.hasPendingChanges();
-    while (hasPushed) {
-      hasPushed = await this.pushBatch(false);
+    let mayHaveMoreChanges = await this.hasPendingChanges();
+    while (mayHaveMoreChanges) {
+      mayHaveMoreChanges = await this.pushBatch(false);
     }
   }
 

@@ -1,7 +1,7 @@
 import type { Plan, Units } from '@/types/api';
 import type { CatchRecord } from '@/types/records';
 import { sumWeightLb } from '@/utils/bestFive';
-import { formatCount } from '@/utils/counts';
+import { formatInteger } from '@/utils/counts';
 import { groupItems } from '@/utils/groups';
 import { isBass } from '@/utils/species';
 import { formatWeight } from '@/utils/units';
@@ -25,10 +25,10 @@ export function describeTripCatches(
   isComplete = true,
 ): string {
   const noun = records.every(({ species }) => isBass(species)) ? 'bass' : 'fish';
-  const count = formatCount(records.length, noun, noun);
   if (!isComplete) {
-    return count.replace(' ', '+ ');
+    return `${formatInteger(records.length)}+ ${noun}`;
   }
+  const count = `${formatInteger(records.length)} ${noun}`;
   const totalLb = sumWeightLb(records);
   return totalLb > 0 ? `${count} · ${formatWeight(totalLb, units)}` : count;
 }

@@ -7,11 +7,11 @@ import { MARKER_Z_INDEXES } from '@/constants/map';
 import { SEASONS } from '@/constants/seasons';
 import { SHADOWS } from '@/constants/theme';
 import type { MapMarker } from '@/device/mapView';
-import type { CustomSpot } from '@/types/api';
+import type { CustomSpot, Season } from '@/types/api';
 import type { Camera, Coordinates, Viewport } from '@/types/geo';
 import { containsPosition } from '@/utils/map/bounds';
 import { getViewportBounds, padViewport } from '@/utils/map/mercator';
-import type { PinCluster } from '@/utils/map/pinClusters';
+import type { PinCluster, SeasonCounts } from '@/utils/map/pinClusters';
 import { getSpeciesLabel } from '@/utils/species';
 
 import { ClusterPin } from './ClusterPin';
@@ -48,6 +48,10 @@ export function createVisibleSpotMarkers(
   });
 }
 
+function getMostFrequentSeason(counts: SeasonCounts): Season {
+  return SEASONS.reduce((first, second) => (counts[second] > counts[first] ? second : first));
+}
+
 export function createClusterMarker(
   cluster: PinCluster,
   unsyncedState: UnsyncedState | undefined,
@@ -66,7 +70,7 @@ export function createClusterMarker(
       content: <ClusterPin catchCount={cluster.catchCount} seasonCounts={cluster} />,
     };
   }
-  const season = SEASONS.reduce((found, candidate) => (cluster[candidate] > 0 ? candidate : found));
+  const season = getMostFrequentSeason(cluster);
   const syncDescription = SYNC_DESCRIPTIONS[unsyncedState ?? 'synced'];
   return {
     ...marker,
