@@ -43,8 +43,12 @@ async function runRandomSteps(seed, phones) {
     device.clock.setTimeMs(history.startTimeMs);
     transport.selectFault = () => faults.pop();
   }
-  for (const { action, phoneIndex, choice } of generateSteps(seed, STEP_COUNT, phones.length)) {
-    await action.run({ server, phone: phones[phoneIndex], history, choice });
+  for (const { action, phoneIndex, randomValue } of generateSteps(
+    seed,
+    STEP_COUNT,
+    phones.length,
+  )) {
+    await action.runStep({ server, phone: phones[phoneIndex], history, randomValue });
   }
   return history;
 }

@@ -26,22 +26,22 @@ export interface StepContext {
   phone: TestPhone;
   history: History;
   /** A random integer that selects the step's record and values. */
-  choice: number;
+  randomValue: number;
 }
 
 interface Action {
   weight: number;
-  run: (context: StepContext) => unknown;
+  runStep: (context: StepContext) => unknown;
 }
 
 const LURE_IDS = ['ned_rig', 'spinnerbait', 'jerkbait'];
 
-function selectItem<Item>(items: Item[], choice: number): Item | undefined {
-  return items[choice % items.length];
+function selectItem<Item>(items: Item[], randomValue: number): Item | undefined {
+  return items[randomValue % items.length];
 }
 
-function selectLureId({ choice }: StepContext): string {
-  return selectItem(LURE_IDS, choice) ?? '';
+function selectLureId({ randomValue }: StepContext): string {
+  return selectItem(LURE_IDS, randomValue) ?? '';
 }
 
 function ignoreConnectionError(error: unknown): void {
@@ -52,40 +52,40 @@ function ignoreConnectionError(error: unknown): void {
 
 /** Every sixth save attaches a photo, and every second moves the catch, which clears its weather. */
 async function saveRandomCatch(context: StepContext, input: CatchInput): Promise<void> {
-  const { phone, history, choice } = context;
+  const { phone, history, randomValue } = context;
   const addedMedia: MediaAttachment[] = [];
-  if (choice % 6 === 0) {
+  if (randomValue % 6 === 0) {
     addedMedia.push(await pickPhoto(phone));
     history.photographedCatchIds.add(input.id);
   }
-  const lat = choice % 2 === 0 ? input.lat : 34 + 1 / choice;
-  const changes = { lat, lureId: selectLureId(context), notes: `version ${choice}` };
+  const lat = randomValue % 2 === 0 ? input.lat : 34 + 1 / randomValue;
+  const changes = { lat, lureId: selectLureId(context), notes: `version ${randomValue}` };
   await saveCatch(phone.account, { catch: { ...input, ...changes }, addedMedia });
 }
 
 function createCatchAction(
   weight: number,
-  run: (context: StepContext, record: CatchInput) => Promise<void>,
+  runStep: (context: StepContext, record: CatchInput) => Promise<void>,
 ): Action {
   return {
     weight,
-    async run(context) {
-      const catchId = selectItem([...context.history.addedCatchIds], context.choice);
+    async runStep(context) {
+      const catchId = selectItem([...context.history.addedCatchIds], context.randomValue);
       const record = catchId && (await context.phone.getCatch(catchId));
-      return record && run(context, record);
+      return record && runStep(context, record);
     },
   };
 }
 
 function createLakeAction(
   weight: number,
-  run: (context: StepContext, lake: LakeRecord) => Promise<void>,
+  runStep: (context: StepContext, lake: LakeRecord) => Promise<void>,
 ): Action {
   return {
     weight,
-    run(context) {
-      const lake = selectItem(context.phone.snapshot.lakes, context.choice);
-      return lake && run(context, lake);
+    runStep(context) {
+      const lake = selectItem(context.phone.snapshot.lakes, context.randomValue);
+      return lake && runStep(context, lake);
     },
   };
 }
@@ -93,7 +93,7 @@ function createLakeAction(
 const ACTIONS = {
   addCatch: {
     weight: 100,
-    run(context) {
+    runStep(context) {
       const input = buildCatchInput();
       context.history.addedCatchIds.add(input.id);
       return saveRandomCatch(context, input);
@@ -104,45 +104,50 @@ const ACTIONS = {
     history.deletedCatchIds.add(id);
     return deleteCatch(phone.account, id);
   }),
-  addLake: { weight: 30, run: ({ phone }) => saveLake(phone.account, buildLakeInput()) },
-  renameLake: createLakeAction(30, ({ phone, choice }, lake) =>
-    saveLake(phone.account, { ...lake, name: `Lake ${choice}` }),
+  addLake: { weight: 30, runStep: ({ phone }) => saveLake(phone.account, buildLakeInput()) },
+  renameLake: createLakeAction(30, ({ phone, randomValue }, lake) =>
+    saveLake(phone.account, { ...lake, name: `Lake ${randomValue}` }),
   ),
   activateLake: createLakeAction(20, ({ phone }, { id }) => setActiveLake(phone.account, id)),
   deleteLake: createLakeAction(10, ({ phone }, { id }) => deleteLake(phone.account, id)),
   markBait: {
     weight: 20,
-    run: (context) => saveConfidenceBait(context.phone.account, { lureId: selectLureId(context) }),
+    runStep: (context) =>
+      saveConfidenceBait(context.phone.account, { lureId: selectLureId(context) }),
   },
   unmarkBait: {
     weight: 20,
-    run: (context) => removeConfidenceBait(context.phone.account, selectLureId(context)),
+    runStep: (context) => removeConfidenceBait(context.phone.account, selectLureId(context)),
   },
   setUnits: {
     weight: 20,
-    run: ({ phone, choice }) => setUnits(phone.account, choice % 2 === 0 ? 'metric' : 'imperial'),
+    runStep: ({ phone, randomValue }) =>
+      setUnits(phone.account, randomValue % 2 === 0 ? 'metric' : 'imperial'),
   },
   syncRecords: {
     weight: 250,
-    run: ({ phone }) => phone.account.sync.syncNow().catch(ignoreConnectionError),
+    runStep: ({ phone }) => phone.account.sync.syncNow().catch(ignoreConnectionError),
   },
-  setConnectivity: { weight: 100, run: ({ phone, choice }) => phone.setOnline(choice % 3 > 0) },
+  setConnectivity: {
+    weight: 100,
+    runStep: ({ phone, randomValue }) => phone.setOnline(randomValue % 3 > 0),
+  },
   // Few distinct clock values make equal updatedAt values on different phones common.
   skewClock: {
     weight: 70,
-    run: ({ phone, history, choice }) =>
+    runStep: ({ phone, history, randomValue }) =>
       phone.device.clock.setTimeMs(
-        history.startTimeMs + ((choice % 3) - 1) * DAY_MS + (choice % 5),
+        history.startTimeMs + ((randomValue % 3) - 1) * DAY_MS + (randomValue % 5),
       ),
   },
-  restartApp: { weight: 40, run: ({ phone }) => phone.restartApp() },
-  restartServer: { weight: 2, run: ({ server }) => server.restartProcess() },
+  restartApp: { weight: 40, runStep: ({ phone }) => phone.restartApp() },
+  restartServer: { weight: 2, runStep: ({ server }) => server.restartProcess() },
 } satisfies Record<string, Action>;
 
 export interface Step {
   action: Action;
   phoneIndex: number;
-  choice: number;
+  randomValue: number;
 }
 
 export function generateSteps(seed: number, stepCount: number, phoneCount: number): Step[] {
@@ -153,7 +158,7 @@ export function generateSteps(seed: number, stepCount: number, phoneCount: numbe
   const step = fc.record({
     action: fc.oneof(...actions),
     phoneIndex: fc.nat(phoneCount - 1),
-    choice: fc.nat(),
+    randomValue: fc.nat(),
   });
   return fc.sample(step, { seed, numRuns: stepCount, unbiased: true });
 }

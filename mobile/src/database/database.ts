@@ -127,7 +127,9 @@ export class Database implements SqlReader {
   /** A listener's failure is not propagated, because the transaction has committed. */
   private async notifyListeners(changedTables: Set<TableName>): Promise<void> {
     if (changedTables.size > 0) {
-      await Promise.allSettled([...this.listeners].map(async (notify) => notify(changedTables)));
+      await Promise.allSettled(
+        [...this.listeners].map(async (listener) => listener(changedTables)),
+      );
     }
   }
 }

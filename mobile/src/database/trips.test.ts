@@ -71,11 +71,13 @@ describe('getTrip', () => {
 });
 
 describe('findTripCull', () => {
-  const limit = [2.1, 2.45, 3, 3.2, 4.05].map((weightLb) => buildCatch('18T07:00', { weightLb }));
+  const fiveBass = [2.1, 2.45, 3, 3.2, 4.05].map((weightLb) =>
+    buildCatch('18T07:00', { weightLb }),
+  );
 
   it('names the bass that a sixth replaces', async () => {
     const sixth = buildCatch('18T09:00', { weightLb: 2.6 });
-    const { database } = await openAccount([...limit, sixth]);
+    const { database } = await openAccount([...fiveBass, sixth]);
 
     expect(await findTripCull(database, sixth.id)).toEqual({
       replacedWeightLb: 2.1,
@@ -86,7 +88,7 @@ describe('findTripCull', () => {
 
   it('ignores the bass of an earlier trip', async () => {
     const nextDay = buildCatch('19T09:00', { weightLb: 2.6 });
-    const { database } = await openAccount([...limit, nextDay]);
+    const { database } = await openAccount([...fiveBass, nextDay]);
 
     expect(await findTripCull(database, nextDay.id)).toBeUndefined();
   });

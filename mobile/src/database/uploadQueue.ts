@@ -64,7 +64,7 @@ export async function markUploadRefused(
   );
 }
 
-export async function countFailedAttempt(transaction: Transaction, id: string): Promise<void> {
+export async function incrementAttemptCount(transaction: Transaction, id: string): Promise<void> {
   await transaction.writeRows(
     'media',
     'UPDATE media SET attempt_count = attempt_count + 1 WHERE id = ?',

@@ -15,7 +15,7 @@ interface ClientResult<Data> {
   response: Response;
 }
 
-type SendRequest<Data> = (client: Client<paths>) => Promise<ClientResult<Data>>;
+type EndpointCall<Data> = (client: Client<paths>) => Promise<ClientResult<Data>>;
 
 export interface RequestOptions {
   /** Time allowed for sending the request and receiving the response headers. */
@@ -52,8 +52,8 @@ export class ApiClient {
   }
 
   /** Returns the body of a 2xx response. */
-  async fetchData<Data>(send: SendRequest<Data>, options?: RequestOptions): Promise<Data> {
-    const { data, response } = await this.sendRequest(send, options);
+  async fetchData<Data>(callEndpoint: EndpointCall<Data>, options?: RequestOptions): Promise<Data> {
+    const { data, response } = await this.sendRequest(callEndpoint, options);
     if (data === undefined) {
       throw new ConnectionError(`HTTP status ${response.status} without the expected body`);
     }
@@ -62,11 +62,11 @@ export class ApiClient {
 
   /** Returns a 2xx or 304 response, which may have no body. */
   async sendRequest<Data>(
-    send: SendRequest<Data>,
+    callEndpoint: EndpointCall<Data>,
     options: RequestOptions = {},
   ): Promise<ClientResult<Data>> {
     const { token } = this.credentials.getState();
-    const result = await this.sendWithTimeout(send, token, options);
+    const result = await this.sendWithTimeout(callEndpoint, token, options);
     if (result.response.ok || result.response.status === 304) {
       return result;
     }
@@ -78,7 +78,7 @@ export class ApiClient {
   }
 
   private async sendWithTimeout<Data>(
-    send: SendRequest<Data>,
+    callEndpoint: EndpointCall<Data>,
     token: string | undefined,
     { timeoutMs = DEFAULT_TIMEOUT_MS, signal }: RequestOptions,
   ): Promise<ClientResult<Data>> {
@@ -105,7 +105,7 @@ export class ApiClient {
     });
     try {
       // The race keeps the timeout independent of how the platform's fetch handles an abort.
-      return await Promise.race([rejectOnAbort(controller.signal), send(client)]);
+      return await Promise.race([rejectOnAbort(controller.signal), callEndpoint(client)]);
     } catch (error) {
       throw new ConnectionError('request got no complete response', { cause: error });
     } finally {

@@ -10,13 +10,13 @@ import { refreshUser } from './userActions';
 
 export type PlanInput = Omit<PlanRequest, 'id'>;
 
-interface UnansweredRequest {
+interface PendingPlanRequest {
   id: string;
   inputJson: string;
   createdAtMs: number;
 }
 
-const UNANSWERED_REQUEST_KEY = 'unansweredPlanRequest';
+const PENDING_REQUEST_KEY = 'unansweredPlanRequest';
 /** After this long, the same input asks for a plan with newer weather and is no longer a retry. */
 const MAX_RETRY_AGE_MS = 6 * HOUR_MS;
 
@@ -24,13 +24,13 @@ const MAX_RETRY_AGE_MS = 6 * HOUR_MS;
 async function reservePlanId({ device, storage }: Account, input: PlanInput): Promise<string> {
   const inputJson = JSON.stringify(input);
   const nowMs = device.clock.getTimeMs();
-  const storedJson = await storage.getItem(UNANSWERED_REQUEST_KEY);
-  const stored = storedJson === null ? undefined : (JSON.parse(storedJson) as UnansweredRequest);
+  const storedJson = await storage.getItem(PENDING_REQUEST_KEY);
+  const stored = storedJson === null ? undefined : (JSON.parse(storedJson) as PendingPlanRequest);
   if (stored?.inputJson === inputJson && nowMs - stored.createdAtMs < MAX_RETRY_AGE_MS) {
     return stored.id;
   }
-  const request: UnansweredRequest = { id: device.createUuid(), inputJson, createdAtMs: nowMs };
-  await storage.setItem(UNANSWERED_REQUEST_KEY, JSON.stringify(request));
+  const request: PendingPlanRequest = { id: device.createUuid(), inputJson, createdAtMs: nowMs };
+  await storage.setItem(PENDING_REQUEST_KEY, JSON.stringify(request));
   return request.id;
 }
 
@@ -45,7 +45,7 @@ export async function generatePlan(account: Account, input: PlanInput): Promise<
 
   await database.runTransaction(async (transaction) => {
     await storePlans(transaction, plan.status === 'ready' ? [plan] : []);
-    await removeMetadata(transaction, UNANSWERED_REQUEST_KEY);
+    await removeMetadata(transaction, PENDING_REQUEST_KEY);
   });
   if (plan.status === 'ready') {
     // The plan is stored, so a failure here only leaves the credit count to the next pull.

@@ -13,7 +13,7 @@ import { ApiClient } from '@/services/apiClient';
 import { hasErrorCode } from '@/services/errors';
 import type { Session } from '@/types/api';
 
-import { assignDatabaseOwner, closeAccount, openAccount, type Account } from './account';
+import { type Account, assignDatabaseOwner, closeAccount, openAccount } from './account';
 import {
   clearCredentials,
   finishPendingErasure,
@@ -55,7 +55,7 @@ async function openSignedInAccount(device: DeviceServices, session: Session): Pr
   const credentials = { ...session, storageId: await getStorageId(device, session.user.id) };
   const account = await openAccount(device, credentials);
   try {
-    await account.sync.records.downloadEssentials();
+    await account.sync.records.downloadStartupData();
     await writeCredentials(device, credentials);
     return account;
   } catch (error) {

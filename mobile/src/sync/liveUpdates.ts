@@ -7,7 +7,7 @@ import { getRetryDelayMs } from './backoff';
 const POLL_INTERVAL_MS = 120_000;
 
 /**
- * Calls `onChange` whenever the server may hold news: on each message, on each connection, since
+ * Calls `onChange` whenever the server may have changes: on each message, on each connection, since
  * messages are not replayed, and at a slow interval. Reconnects with backoff until unsubscribed.
  */
 export function subscribeToLiveUpdates(

@@ -1,6 +1,6 @@
 import {
-  countFailedAttempt,
   getNextUpload,
+  incrementAttemptCount,
   isUploadable,
   markUploaded,
   markUploadRefused,
@@ -86,7 +86,7 @@ async function attemptUpload(
     }
     if (!options.signal.aborted) {
       await context.database.runTransaction((transaction) =>
-        countFailedAttempt(transaction, item.id),
+        incrementAttemptCount(transaction, item.id),
       );
     }
     throw error;

@@ -58,14 +58,14 @@ export async function pushNextBatch(
 
   const changes = batch.map(({ change }) => change);
   const results = await sendChanges(api, changes, signal);
-  const answers = batch.map((outgoing, index) => {
+  const pushedChanges = batch.map((outgoing, index) => {
     const result = results[index];
     if (result?.mutationId !== outgoing.entry.mutationId) {
-      throw new Error(`results[${index}] must answer mutationId ${outgoing.entry.mutationId}`);
+      throw new Error(`results[${index}] must have mutationId ${outgoing.entry.mutationId}`);
     }
     return { ...outgoing, result };
   });
-  await database.runTransaction((transaction) => applyPushResults(transaction, answers), {
+  await database.runTransaction((transaction) => applyPushResults(transaction, pushedChanges), {
     isNotificationDeferred: batch.length === MAX_PUSH_CHANGE_COUNT,
   });
   return true;

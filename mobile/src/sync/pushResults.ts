@@ -15,12 +15,12 @@ import { toTimeMs } from '@/utils/time';
 import { mergeServerRecords } from './mergeServerRecords';
 import type { OutgoingChange } from './pushBatch';
 
-export interface AnsweredChange extends OutgoingChange {
+export interface ChangeWithResult extends OutgoingChange {
   result: ChangeResult;
 }
 
 /** In a full resync, this phone's photo must not replace that of a later version of the catch. */
-function hasNewerServerPhoto({ change, result }: AnsweredChange): boolean {
+function hasNewerServerPhoto({ change, result }: ChangeWithResult): boolean {
   if (!change.catch || !result.catch?.photoKey) {
     return false;
   }
@@ -30,7 +30,7 @@ function hasNewerServerPhoto({ change, result }: AnsweredChange): boolean {
 /** A record keeps its rejection for the angler to resolve. A preference is undone instead. */
 async function applyRejection(
   transaction: Transaction,
-  { entry, result }: AnsweredChange,
+  { entry, result }: ChangeWithResult,
 ): Promise<void> {
   if (entry.recordType === 'preference') {
     await revertPreference(transaction, entry.recordId);
@@ -41,14 +41,18 @@ async function applyRejection(
 }
 
 /** Skips each record that was edited while its change was in flight, which stays pending. */
-async function settleEntries(
+async function applyEntryResults(
   transaction: Transaction,
   recordType: RecordType,
-  answers: AnsweredChange[],
+  pushedChanges: ChangeWithResult[],
 ): Promise<void> {
-  const getRecordId = ({ entry }: AnsweredChange): string => entry.recordId;
-  const latest = await getEntriesByRecordId(transaction, recordType, answers.map(getRecordId));
-  const current = answers.filter(
+  const getRecordId = ({ entry }: ChangeWithResult): string => entry.recordId;
+  const latest = await getEntriesByRecordId(
+    transaction,
+    recordType,
+    pushedChanges.map(getRecordId),
+  );
+  const current = pushedChanges.filter(
     ({ entry }) => latest.get(entry.recordId)?.mutationId === entry.mutationId,
   );
 
@@ -61,27 +65,27 @@ async function settleEntries(
   await discardMediaOfCatches(transaction, catchDeletions.map(getRecordId));
   await cancelPhotoReuploads(transaction, current.filter(hasNewerServerPhoto).map(getRecordId));
 
-  for (const answer of current.filter(({ result }) => result.status === 'rejected')) {
-    await applyRejection(transaction, answer);
+  for (const rejectedChange of current.filter(({ result }) => result.status === 'rejected')) {
+    await applyRejection(transaction, rejectedChange);
   }
 }
 
 export async function applyPushResults(
   transaction: Transaction,
-  answers: AnsweredChange[],
+  pushedChanges: ChangeWithResult[],
 ): Promise<void> {
-  for (const [recordType, group] of groupItems(answers, ({ entry }) => entry.recordType)) {
-    await settleEntries(transaction, recordType, group);
+  for (const [recordType, group] of groupItems(pushedChanges, ({ entry }) => entry.recordType)) {
+    await applyEntryResults(transaction, recordType, group);
   }
-  const applied = answers.filter(({ result }) => result.status === 'applied');
+  const applied = pushedChanges.filter(({ result }) => result.status === 'applied');
   await storeServerPreferences(
     transaction,
     applied.flatMap(({ change }) => change.preference ?? []),
   );
   await mergeServerRecords(transaction, {
-    catches: answers.flatMap(({ result }) => result.catch ?? []),
-    lakes: answers.flatMap(({ result }) => result.lake ?? []),
-    confidenceBaits: answers.flatMap(({ result }) => result.confidenceBait ?? []),
-    preferences: answers.flatMap(({ result }) => result.preference ?? []),
+    catches: pushedChanges.flatMap(({ result }) => result.catch ?? []),
+    lakes: pushedChanges.flatMap(({ result }) => result.lake ?? []),
+    confidenceBaits: pushedChanges.flatMap(({ result }) => result.confidenceBait ?? []),
+    preferences: pushedChanges.flatMap(({ result }) => result.preference ?? []),
   });
 }

@@ -13,7 +13,7 @@ import { pushNextBatch } from './push';
 import type { SyncContext } from './syncContext';
 
 /** The server sends all preferences and lakes before the first plan or catch. */
-function isPastLakes(page: PullPage): boolean {
+function hasReceivedAllLakes(page: PullPage): boolean {
   return !page.hasMore || page.plans.length > 0 || page.catches.length > 0;
 }
 
@@ -26,9 +26,9 @@ export class RecordSync {
   constructor(private readonly context: SyncContext) {}
 
   /** Stores what the first screen needs: the lakes, the preferences and the catalog. */
-  async downloadEssentials(): Promise<void> {
+  async downloadStartupData(): Promise<void> {
     let page: PullPage | undefined;
-    while (!page || !isPastLakes(page)) {
+    while (!page || !hasReceivedAllLakes(page)) {
       page = await this.pullPage();
     }
     await this.refreshCatalog();

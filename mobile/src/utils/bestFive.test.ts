@@ -4,11 +4,11 @@ function buildFish(weightLb, species = 'largemouth', id = `${species}-${weightLb
   return { id, species, weightLb };
 }
 
-const FULL_LIMIT = [2.1, 2.45, 3, 3.2, 4.05].map((weightLb) => buildFish(weightLb));
+const FIVE_BASS = [2.1, 2.45, 3, 3.2, 4.05].map((weightLb) => buildFish(weightLb));
 
 describe('selectBestFive', () => {
   it('keeps the five heaviest, heaviest first', () => {
-    const bestFive = selectBestFive([...FULL_LIMIT, buildFish(2.6, 'spotted')]);
+    const bestFive = selectBestFive([...FIVE_BASS, buildFish(2.6, 'spotted')]);
 
     expect(bestFive.map(({ weightLb }) => weightLb)).toEqual([4.05, 3.2, 3, 2.6, 2.45]);
   });
@@ -24,7 +24,7 @@ describe('selectBestFive', () => {
 
 describe('findCull', () => {
   it('replaces the lightest of five with a heavier sixth', () => {
-    const cull = findCull([...FULL_LIMIT, buildFish(2.6, 'largemouth', 'added')], 'added');
+    const cull = findCull([...FIVE_BASS, buildFish(2.6, 'largemouth', 'added')], 'added');
 
     expect(formatCull(cull, 'imperial')).toBe(
       'Replaces your 2.10 lb. Best five up 0.50 lb to 15.30 lb.',
@@ -38,7 +38,7 @@ describe('findCull', () => {
   });
 
   it('finds none for the fifth bass', () => {
-    const tripCatches = [...FULL_LIMIT.slice(1), buildFish(6, 'largemouth', 'added')];
+    const tripCatches = [...FIVE_BASS.slice(1), buildFish(6, 'largemouth', 'added')];
 
     expect(findCull(tripCatches, 'added')).toBeUndefined();
   });
@@ -49,7 +49,7 @@ describe('findCull', () => {
     ['an unweighed bass', undefined, 'largemouth'],
     ['another species', 8, 'Catfish'],
   ])('finds none for %s', (_name, weightLb, species) => {
-    const tripCatches = [...FULL_LIMIT, buildFish(weightLb, species, 'added')];
+    const tripCatches = [...FIVE_BASS, buildFish(weightLb, species, 'added')];
 
     expect(findCull(tripCatches, 'added')).toBeUndefined();
   });

@@ -14,7 +14,7 @@ function escapeXml(text: string): string {
   return removeControlCharacters(text).replace(/[&<>]/g, (match) => XML_ENTITIES[match] ?? match);
 }
 
-function joinPresent(parts: (string | undefined)[], separator: string): string {
+function joinNonEmptyParts(parts: (string | undefined)[], separator: string): string {
   return parts.filter(Boolean).join(separator);
 }
 
@@ -26,11 +26,11 @@ function formatWaypoint(
   const { lat, lng, caughtAt, timeZone, weightLb, lengthIn, depthFt } = record;
   const weight = weightLb ? formatWeight(weightLb, units) : undefined;
   // Chartplotters shorten names to as few as 10 characters and merge equal ones.
-  const name = joinPresent(
+  const name = joinNonEmptyParts(
     [`LD${waypointNumber}`, weight?.replaceAll(' ', ''), getSpeciesLabel(record.species)],
     ' ',
   );
-  const description = joinPresent(
+  const description = joinNonEmptyParts(
     [
       formatInZone(caughtAt, timeZone, 'MMM D YYYY h:mm A'),
       lengthIn ? formatLength(lengthIn, units) : undefined,

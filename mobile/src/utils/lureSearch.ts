@@ -81,8 +81,8 @@ export function createLureMatcher<NamedLure extends Pick<Lure, 'id' | 'name' | '
 
 function listPhrases(words: string[]): string[] {
   return words.flatMap((_, startIndex) => {
-    const window = words.slice(startIndex, startIndex + MAX_PHRASE_WORD_COUNT);
-    return window.map((_word, endIndex) => window.slice(0, endIndex + 1).join(' '));
+    const phraseWords = words.slice(startIndex, startIndex + MAX_PHRASE_WORD_COUNT);
+    return phraseWords.map((_word, endIndex) => phraseWords.slice(0, endIndex + 1).join(' '));
   });
 }
 

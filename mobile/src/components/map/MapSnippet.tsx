@@ -36,14 +36,14 @@ interface MapSnippetProps {
 }
 
 function renderMarkers(markers: MapMarker[], viewport: Viewport): ReactElement[] {
-  const project = createScreenProjection(viewport);
+  const projectToScreen = createScreenProjection(viewport);
   return markers.map((marker) => (
     <Pressable
       key={marker.id}
       role={marker.onPress ? 'button' : 'img'}
       aria-label={marker.label}
       onPress={marker.onPress}
-      style={{ ...project(marker.position), margin: -PIN_SIZE / 2 }}
+      style={{ ...projectToScreen(marker.position), margin: -PIN_SIZE / 2 }}
       className="absolute active:opacity-70"
     >
       {marker.content}

@@ -83,7 +83,7 @@ export function PinPicker({
     return getScreenDistance(camera.center, position, camera.zoom) >= MIN_DRAG_DISTANCE;
   }
 
-  const followProps = useEffectEvent(() => {
+  const moveCameraToProps = useEffectEvent(() => {
     const hasNewZoom = zoom !== appliedZoomRef.current;
     appliedZoomRef.current = zoom;
     if (hasNewZoom || isOffCenter(controller.camera)) {
@@ -91,7 +91,7 @@ export function PinPicker({
       controller.moveCamera(target, { isAnimated: false });
     }
   });
-  useEffect(() => followProps(), [position.lat, position.lng, zoom]);
+  useEffect(() => moveCameraToProps(), [position.lat, position.lng, zoom]);
 
   return (
     <View

@@ -16,10 +16,10 @@ interface StaticMapProps {
 }
 
 function renderShape(shape: MapShape, viewport: Viewport): ReactNode {
-  const project = createScreenProjection(viewport);
+  const projectToScreen = createScreenProjection(viewport);
 
   function formatPath(positions: LngLat[]): string {
-    const points = positions.map(([lng, lat]) => project({ lat, lng }));
+    const points = positions.map(([lng, lat]) => projectToScreen({ lat, lng }));
     return `M${points.map(({ left, top }) => `${left.toFixed(1)} ${top.toFixed(1)}`).join('L')}`;
   }
 

@@ -18,7 +18,7 @@ import {
   type Table,
 } from '@/utils/catchCsv/table';
 import {
-  createLakeInput,
+  createImportedLake,
   type LakeAnswers,
   type LakeQuestion,
   listLakeQuestions,
@@ -86,7 +86,7 @@ export async function parseTable(
   const allowedCount = isPro ? MAX_NEW_LAKE_COUNT : Math.max(0, FREE_LAKE_COUNT - lakes.length);
   const newLakes = unsavedLakes
     .slice(0, allowedCount)
-    .map((lake) => createLakeInput(lake, createUuid()));
+    .map((lake) => createImportedLake(lake, createUuid()));
   return resolveDraft(account, {
     rows,
     newLakes,

@@ -18,7 +18,7 @@ import { formatWind } from '@/utils/weather';
 /** An older forecast shows its age. */
 const MAX_UNLABELED_AGE_MS = 2 * HOUR_MS;
 
-function Chips({ lake }: { lake: LakeRecord }): ReactNode {
+function CurrentWeatherChips({ lake }: { lake: LakeRecord }): ReactNode {
   const units = useUnits();
   const nowMs = useCurrentTimeMs();
   const { weather, fetchedAtMs = nowMs, isLoading } = useCurrentWeather(lake);
@@ -58,7 +58,7 @@ function Chips({ lake }: { lake: LakeRecord }): ReactNode {
 export function WeatherChips({ lake }: { lake: LakeRecord }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      <Chips lake={lake} />
+      <CurrentWeatherChips lake={lake} />
     </View>
   );
 }

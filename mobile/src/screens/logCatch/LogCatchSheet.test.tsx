@@ -120,13 +120,13 @@ it('names the culled fish in the toast', async () => {
 it('keeps the draft after a full disk, so that a second save succeeds', async () => {
   const { account } = await launchOnLake();
   await pressButton('Log catch');
-  const fullDisk = jest
+  const transactionSpy = jest
     .spyOn(account.database, 'runTransaction')
     .mockRejectedValue(new Error('database or disk is full'));
   await fireEvent.changeText(await screen.findByLabelText('Weight'), '7');
   await pressButton('Save catch');
   await screen.findByText('Couldn’t save this catch');
-  fullDisk.mockRestore();
+  transactionSpy.mockRestore();
   await saveOpenDraft();
   expect(await listSavedCatches(account)).toMatchObject([{ weightLb: 7 }]);
 });

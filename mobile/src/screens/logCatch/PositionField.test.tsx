@@ -152,10 +152,10 @@ it.each(['Log catch', 'Quick log'])(
 it('Quick log saves before the first permission prompt is answered', async () => {
   const app = await launchOnLake({ hasFix: false });
   app.device.location.permission = 'undetermined';
-  const prompt = jest
+  const permissionSpy = jest
     .spyOn(app.device.location, 'requestPermission')
     .mockReturnValue(new Promise(() => undefined));
   await pressButton('Quick log');
   await screen.findByText('Saved, will sync');
-  expect(prompt).toHaveBeenCalled();
+  expect(permissionSpy).toHaveBeenCalled();
 });

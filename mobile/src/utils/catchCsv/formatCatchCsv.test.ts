@@ -8,7 +8,7 @@ import { buildCatchInput, buildLakeInput, buildWeather } from '../../../test/bui
 import { IMPORT_CATALOG, previewCsv } from '../../../test/catchCsv';
 import { normalizeSpecies } from '../species';
 import { formatCatchCsv } from './formatCatchCsv';
-import { POSITION_SOURCE_LABELS } from './labels';
+import { CSV_POSITION_SOURCE_LABELS } from './labels';
 
 const LAKES = [buildLakeInput(), buildLakeInput({ name: '=Pond, "north"', centerLat: 45 })];
 
@@ -26,7 +26,7 @@ async function importCsv(text) {
   return additions.map(({ record }) => record);
 }
 
-const optional = (arbitrary) => fc.option(arbitrary, { nil: undefined });
+const createOptional = (arbitrary) => fc.option(arbitrary, { nil: undefined });
 const createDecimals = (min, max) =>
   fc.integer({ min: min * 1e6, max: max * 1e6 }).map((micros) => micros / 1e6);
 const typedText = fc.oneof(
@@ -37,11 +37,11 @@ const typedText = fc.oneof(
 const typedLabel = typedText.map((text) => text.trim());
 const storedCatch = fc.record({
   id: fc.uuid(),
-  lakeId: optional(fc.constantFrom(...LAKES.map(({ id }) => id))),
+  lakeId: createOptional(fc.constantFrom(...LAKES.map(({ id }) => id))),
   lat: createDecimals(-90, 90),
   lng: fc.double({ min: -180, max: -1e-9, noNaN: true }),
-  positionSource: optional(fc.constantFrom(...Object.keys(POSITION_SOURCE_LABELS))),
-  positionAccuracyM: optional(createDecimals(0, 1000)),
+  positionSource: createOptional(fc.constantFrom(...Object.keys(CSV_POSITION_SOURCE_LABELS))),
+  positionAccuracyM: createOptional(createDecimals(0, 1000)),
   caughtAt: fc
     .date({ min: new Date('1960-01-01'), max: new Date('2026-04-01'), noInvalidDate: true })
     .map((date) => date.toISOString()),
@@ -50,16 +50,16 @@ const storedCatch = fc.record({
     fc.constantFrom('largemouth', 'smallmouth', 'spotted'),
     typedText.map(normalizeSpecies).filter(Boolean),
   ),
-  weightLb: optional(createDecimals(0, 25)),
-  lengthIn: optional(createDecimals(0, 35)),
+  weightLb: createOptional(createDecimals(0, 25)),
+  lengthIn: createOptional(createDecimals(0, 35)),
   lureId: fc.constantFrom('', ...IMPORT_CATALOG.lures.map(({ id }) => id)),
   color: typedLabel,
   technique: typedLabel,
   season: fc.constantFrom(...SEASONS),
-  waterTempC: optional(createDecimals(-2, 45)),
-  depthFt: optional(createDecimals(0, 500)),
-  structureTag: optional(fc.constantFrom(...Object.keys(STRUCTURE_LABELS))),
-  notes: optional(typedText.filter(Boolean)),
+  waterTempC: createOptional(createDecimals(-2, 45)),
+  depthFt: createOptional(createDecimals(0, 500)),
+  structureTag: createOptional(fc.constantFrom(...Object.keys(STRUCTURE_LABELS))),
+  notes: createOptional(typedText.filter(Boolean)),
 });
 
 it('restores every field of any catches, in either units', async () => {

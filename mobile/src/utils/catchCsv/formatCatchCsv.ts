@@ -20,7 +20,7 @@ import {
 } from '../units';
 import { describeSky, getCompassPoint, PRESSURE_TREND_LABELS } from '../weather';
 import { FORMULA_PATTERN } from './cells';
-import { POSITION_SOURCE_LABELS } from './labels';
+import { CSV_POSITION_SOURCE_LABELS } from './labels';
 import { type MeasuredField, MEASUREMENTS } from './measurements';
 
 /** Enough for any typed measurement. */
@@ -114,7 +114,7 @@ function createColumns({ lakes, lures, units }: ExportContext): ExportColumn[] {
     ...createWeatherColumns(units),
     [
       'Position Source',
-      ({ positionSource }) => positionSource && POSITION_SOURCE_LABELS[positionSource],
+      ({ positionSource }) => positionSource && CSV_POSITION_SOURCE_LABELS[positionSource],
     ],
     ['Position Accuracy (m)', ({ positionAccuracyM }) => positionAccuracyM],
     ['Lake Latitude', (record) => getCenter(record)?.lat],

@@ -4,7 +4,7 @@ import { listOptions } from '../options';
 import { foldCell } from './cells';
 
 /** Part of the export format: changing a label breaks the import of earlier exports. */
-export const POSITION_SOURCE_LABELS: Record<PositionSource, string> = {
+export const CSV_POSITION_SOURCE_LABELS: Record<PositionSource, string> = {
   gps: 'GPS',
   last_known: 'Last known',
   stale_last_known: 'Unconfirmed',

@@ -9,7 +9,7 @@ import { forEachInBatches } from '../batches';
 import { memoize } from '../memoize';
 import { expandExponent, foldCell, quoteCell, RowError } from './cells';
 import type { Columns } from './columns';
-import { findLabeledValue, POSITION_SOURCE_LABELS } from './labels';
+import { CSV_POSITION_SOURCE_LABELS, findLabeledValue } from './labels';
 import { getMeasurementText, type MeasuredField, MEASUREMENTS } from './measurements';
 import type { FormatAnswers } from './questions';
 import { readCoordinateColumns, readPosition } from './rowPosition';
@@ -72,11 +72,11 @@ function assertWellFormed(row: TableRow, { columns, columnCount, minCellCount }:
     throw new RowError('There are more values than columns. Put quotes around text with commas.');
   }
   if (row.cells.some((cell) => cell.includes(REPLACEMENT_CHARACTER))) {
-    const garbledCell = Object.values(columns)
+    const undecodableCell = Object.values(columns)
       .map((column) => getCell(row, column))
       .find((cell) => cell.includes(REPLACEMENT_CHARACTER));
-    if (garbledCell !== undefined) {
-      throw new RowError(`${quoteCell(garbledCell)} isn’t UTF-8 text. ${SAVE_AS_UTF8_HINT}`);
+    if (undecodableCell !== undefined) {
+      throw new RowError(`${quoteCell(undecodableCell)} isn’t UTF-8 text. ${SAVE_AS_UTF8_HINT}`);
     }
   }
 }
@@ -114,7 +114,7 @@ function createExportedFieldsReader(
     parseZone(cell)?.timeZone === cell ? cell : undefined,
   );
   const findSeason = memoize((cell: string) => findLabeledValue(SEASON_LABELS, cell));
-  const findSource = memoize((cell: string) => findLabeledValue(POSITION_SOURCE_LABELS, cell));
+  const findSource = memoize((cell: string) => findLabeledValue(CSV_POSITION_SOURCE_LABELS, cell));
   return (row) => {
     const id = getCell(row, columns.exportedId).toLowerCase();
     if (!isUuid(id)) {

@@ -10,17 +10,17 @@ import { getCell, type Table, type TableRow } from './table';
 
 export type FormatAnswers = { dateOrder?: DateOrder } & Partial<Record<MeasuredField, TermUnit>>;
 
-interface Example {
+interface CellSample {
   line: number;
   text: string;
 }
 
-export interface DateQuestion extends Example {
+export interface DateQuestion extends CellSample {
   field: 'dateOrder';
   readings: Record<DateOrder, CalendarDate>;
 }
 
-export interface UnitQuestion extends Example {
+export interface UnitQuestion extends CellSample {
   field: MeasuredField;
 }
 
@@ -33,15 +33,15 @@ export interface FormatInspection {
   questions: FormatQuestion[];
 }
 
-function listDistinctCells(rows: TableRow[], getText: (row: TableRow) => string): Example[] {
-  const examples = new Map<string, Example>();
+function listDistinctCells(rows: TableRow[], getText: (row: TableRow) => string): CellSample[] {
+  const samples = new Map<string, CellSample>();
   for (const row of rows) {
     const text = getText(row);
-    if (!examples.has(text)) {
-      examples.set(text, { line: row.line, text });
+    if (!samples.has(text)) {
+      samples.set(text, { line: row.line, text });
     }
   }
-  return [...examples.values()];
+  return [...samples.values()];
 }
 
 /** One date such as 13/04/2024 settles the order, unless another date contradicts it. */
@@ -49,11 +49,11 @@ function inspectDates({ columns, rows }: Table): FormatInspection {
   const provenOrders = new Set<DateOrder>();
   let question: DateQuestion | undefined;
   const getDateText = (row: TableRow): string => splitDateTime(getCell(row, columns.date)).dateText;
-  for (const example of listDistinctCells(rows, getDateText)) {
-    const { month_first, day_first } = parseDateReadings(example.text);
+  for (const sample of listDistinctCells(rows, getDateText)) {
+    const { month_first, day_first } = parseDateReadings(sample.text);
     if (month_first && day_first) {
       if (month_first.day !== day_first.day) {
-        question ??= { ...example, field: 'dateOrder', readings: { month_first, day_first } };
+        question ??= { ...sample, field: 'dateOrder', readings: { month_first, day_first } };
       }
     } else if (month_first ?? day_first) {
       provenOrders.add(month_first ? 'month_first' : 'day_first');
@@ -69,12 +69,12 @@ function inspectDates({ columns, rows }: Table): FormatInspection {
 function listUnitQuestions({ columns, rows }: Table): UnitQuestion[] {
   const unitlessFields = MEASURED_FIELDS.filter((field) => columns[field] && !columns[field].unit);
   return unitlessFields.flatMap((field) => {
-    const examples = listDistinctCells(rows, (row) => getMeasurementText(row, columns, field));
-    const example = examples.find(({ text }) => {
+    const samples = listDistinctCells(rows, (row) => getMeasurementText(row, columns, field));
+    const sample = samples.find(({ text }) => {
       const measurement = MEASUREMENTS[field].parse(text, undefined);
       return !measurement.isValid && measurement.reason === 'missing_unit';
     });
-    return example ? [{ ...example, field }] : [];
+    return sample ? [{ ...sample, field }] : [];
   });
 }
 

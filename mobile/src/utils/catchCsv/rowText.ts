@@ -61,7 +61,7 @@ function readExportedText(row: TableRow, columns: Columns): FreeText {
   };
 }
 
-function readForeignText(row: TableRow, columns: Columns): FreeText {
+function readThirdPartyText(row: TableRow, columns: Columns): FreeText {
   const lakeCell = readLocationPair(row, columns) ? '' : getCell(row, columns.lake);
   const isSpotColumn = columns.lake?.name === 'fishingspot';
   const color = getCell(row, columns.color) || findBracketedColor(getCell(row, columns.lure));
@@ -95,7 +95,7 @@ export function createTextReader(
   const findStructureTag = memoize((cell: string) => findLabeledValue(STRUCTURE_LABELS, cell));
 
   return (row, isExported) => {
-    const text = isExported ? readExportedText(row, columns) : readForeignText(row, columns);
+    const text = isExported ? readExportedText(row, columns) : readThirdPartyText(row, columns);
     const lureCell = getCell(row, columns.lure);
     const structureCell = getCell(row, columns.structure);
     const lure = findLure(lureCell);

@@ -33,16 +33,17 @@ export function getKnownPosition(parsed: ParsedCatch): Coordinates | undefined {
   return parsed.position ?? parsed.exported?.lakeCenter;
 }
 
-/** Creates a lookup of the lake that a row names. Among namesakes, the nearest wins. */
+/** Creates a lookup of the lake that a row names. Among equal names, the nearest wins. */
 function createNamedLakeFinder(lakes: LakeInput[]): (parsed: ParsedCatch) => LakeInput | undefined {
   const lakesByKey = groupItems(lakes, (lake) => createLakeKey(lake.name));
-  const listNamesakes = memoize((name: string) => lakesByKey.get(createLakeKey(name)) ?? []);
+  const listLakesByName = memoize((name: string) => lakesByKey.get(createLakeKey(name)) ?? []);
   return (parsed) => {
-    const namesakes = listNamesakes(parsed.lakeName);
+    const sameNameLakes = listLakesByName(parsed.lakeName);
     const position = getKnownPosition(parsed);
-    const isAmbiguous = namesakes.length > 1 && position !== undefined;
+    const isAmbiguous = sameNameLakes.length > 1 && position !== undefined;
     return (
-      (isAmbiguous ? findCatchLake(position, namesakes, undefined) : undefined) ?? namesakes[0]
+      (isAmbiguous ? findCatchLake(position, sameNameLakes, undefined) : undefined) ??
+      sameNameLakes[0]
     );
   };
 }
@@ -78,7 +79,7 @@ export function listUnsavedLakes(catches: ParsedCatch[], lakes: LakeInput[]): Un
   });
 }
 
-export function createLakeInput({ name, center }: UnsavedLake, id: string): LakeInput {
+export function createImportedLake({ name, center }: UnsavedLake, id: string): LakeInput {
   return {
     id,
     name,

@@ -20,9 +20,9 @@ test('fitCamera fills the area between uneven paddings', () => {
 
   const camera = fitCamera(bounds, SIZE, { padding: { top: 100, bottom: 300, horizontal: 20 } });
 
-  const project = createScreenProjection({ ...camera, size: SIZE });
-  expect(project({ lat: bounds.north, lng: bounds.west }).top).toBeCloseTo(100);
-  expect(project({ lat: bounds.south, lng: bounds.west }).top).toBeCloseTo(500);
+  const projectToScreen = createScreenProjection({ ...camera, size: SIZE });
+  expect(projectToScreen({ lat: bounds.north, lng: bounds.west }).top).toBeCloseTo(100);
+  expect(projectToScreen({ lat: bounds.south, lng: bounds.west }).top).toBeCloseTo(500);
 });
 
 test('fitCamera stops at maxZoom for a single point', () => {
