@@ -110,19 +110,27 @@ test('a deletion reaches a second phone', async () => {
   expect(await second.listCatches()).toEqual([]);
 });
 
-test('a rejected catch keeps its reason and blocks no other', async () => {
+test('a rejected catch keeps its reason', async () => {
   const phone = await TestPhone.signIn(server);
-  phone.setOnline(false);
-  const invalid = await phone.logCatch({ weightLb: 31.5 });
-  const valid = await phone.logCatch();
+  const { id } = await phone.logCatch({ weightLb: 31.5 });
 
   await phone.syncAll();
 
-  expect(await phone.getCatch(invalid.id)).toMatchObject({
+  expect(await phone.getCatch(id)).toMatchObject({
     syncState: 'error',
     syncErrorCode: 'invalid_request',
   });
-  expect(await listServerCatches(phone)).toMatchObject([{ id: valid.id }]);
+});
+
+test('a rejected catch blocks no other', async () => {
+  const phone = await TestPhone.signIn(server);
+  phone.setOnline(false);
+  await phone.logCatch({ weightLb: 31.5 });
+  const validCatch = await phone.logCatch();
+
+  await phone.syncAll();
+
+  expect(await listServerCatches(phone)).toMatchObject([{ id: validCatch.id }]);
 });
 
 test('a rejected catch syncs after it is corrected', async () => {

@@ -77,17 +77,26 @@ test('returning to the foreground skips the retry delay', async () => {
   expect(getPendingCount(account)).toBe(0);
 });
 
-test('a 401 pauses sync and blocks no logging', async () => {
-  const { account, server } = await saveCatchWithFault(() =>
-    createErrorResponse(401, 'unauthorized'),
-  );
-  server.requestedRoutes.length = 0;
+describe('after a 401', () => {
+  const sendUnauthorized = () => createErrorResponse(401, 'unauthorized');
 
-  await saveCatch(account, { catch: buildCatchInput() });
-  await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+  test('sync sends no request', async () => {
+    const { account, server } = await saveCatchWithFault(sendUnauthorized);
+    server.requestedRoutes.length = 0;
 
-  expect(server.requestedRoutes).toEqual([]);
-  expect(getPendingCount(account)).toBe(2);
+    await saveCatch(account, { catch: buildCatchInput() });
+    await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+
+    expect(server.requestedRoutes).toEqual([]);
+  });
+
+  test('a catch is still saved', async () => {
+    const { account } = await saveCatchWithFault(sendUnauthorized);
+
+    await saveCatch(account, { catch: buildCatchInput() });
+
+    expect(getPendingCount(account)).toBe(2);
+  });
 });
 
 describe('live updates', () => {

@@ -27,9 +27,12 @@ it('reads a range from its offset', async () => {
   expect(await files.readBytes(RELATIVE_PATH, 2, 2)).toEqual(new Uint8Array([3, 4]));
 });
 
-it('distinguishes an empty file from a missing one', async () => {
+it('reports a size of 0 for an empty file', async () => {
   await files.copyFile(createCachedFile(new Uint8Array()).uri, RELATIVE_PATH);
   expect(await files.getSizeBytes(RELATIVE_PATH)).toBe(0);
+});
+
+it('reports no size for a missing file', async () => {
   expect(await files.getSizeBytes('media/missing.jpg')).toBeUndefined();
 });
 

@@ -63,7 +63,8 @@ describe('import', () => {
 
     await expect(importText(account, CLEAN_CSV, { onProgress })).rejects.toThrow('disk is full');
 
-    expect([await listCatchHistory(account.database), listLakeNames(account)]).toEqual([[], []]);
+    expect(await listCatchHistory(account.database)).toEqual([]);
+    expect(listLakeNames(account)).toEqual([]);
   });
 
   it('keeps the prefill, even for a newer catch on the same lure', async () => {

@@ -7,7 +7,8 @@ function previewTime(date, time, zone = '', timeHeader = 'Time') {
 
 async function getCaughtAt(...cells) {
   const { additions, errors } = await previewTime(...cells);
-  return additions[0]?.record.caughtAt ?? errors[0].message;
+  expect(errors).toEqual([]);
+  return additions[0].record.caughtAt;
 }
 
 it.each([

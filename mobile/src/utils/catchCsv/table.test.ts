@@ -26,7 +26,8 @@ describe('columns', () => {
   it('takes units from a row under the header', () => {
     const { columns, rows } = readTable('Date,Weight,Length\n,kg,(cm)\n2024-04-13,2,40');
 
-    expect([columns.weight.unit, columns.length.unit, rows.length]).toEqual(['kg', 'cm', 1]);
+    expect(columns).toMatchObject({ weight: { unit: 'kg' }, length: { unit: 'cm' } });
+    expect(rows).toHaveLength(1);
   });
 });
 

@@ -21,7 +21,8 @@ describe('duplicates', () => {
         storedCatches,
       });
 
-      expect([additions.length, duplicates.length]).toEqual([0, 3]);
+      expect(additions).toEqual([]);
+      expect(duplicates).toHaveLength(3);
     },
   );
 
