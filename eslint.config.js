@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescript = require('typescript-eslint');
@@ -24,10 +27,16 @@ const layerZones = LAYERS.flatMap((layer, index) =>
     .map((upperDirectory) => ({
       target: layer.map((directory) => `mobile/src/${directory}`),
       from: `mobile/src/${upperDirectory}`,
-
       except: LAYER_EXCEPTIONS[upperDirectory] ?? [],
     })),
 );
+
+const featureZones = readdirSync(path.join(__dirname, 'mobile/src/screens')).map((feature) => ({
+  target: `mobile/src/screens/${feature}`,
+  from: 'mobile/src/screens',
+  except: [`./${feature}`],
+  message: 'Move code that two features share to components/ or hooks/.',
+}));
 
 const boundaryZones = [
   { target: 'mobile', from: ['dev', 'e2e'] },
@@ -66,7 +75,7 @@ module.exports = defineConfig([
       '@typescript-eslint/require-await': 'off',
       'import/no-restricted-paths': [
         'error',
-        { basePath: __dirname, zones: [...layerZones, ...boundaryZones] },
+        { basePath: __dirname, zones: [...layerZones, ...featureZones, ...boundaryZones] },
       ],
     },
   },
