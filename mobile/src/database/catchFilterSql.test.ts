@@ -13,6 +13,7 @@ const BARE_CATCH = buildCatchInput({
   id: 'bare',
   caughtAt: '2026-07-01T12:00:00Z',
   season: 'summer',
+  species: 'Crappie',
   lureId: '',
   technique: '',
 });
@@ -32,6 +33,7 @@ test.each([
   [{ fromDate: '2026-04-10', toDate: '2026-04-10' }, ['night']],
   [{ fromDate: '2026-04-11' }, ['bare']],
   [{ season: 'summer' }, ['bare']],
+  [{ isBassOnly: true }, ['night']],
   [{ lureId: '' }, ['bare']],
   [{ technique: `' OR 1 = 1 --` }, []],
   [{ localHours: [22, 23] }, ['night']],

@@ -1,5 +1,6 @@
 import type { SqlValue } from '@/device/database';
 import type { CatchFilter } from '@/types/catchFilter';
+import { BASS_SPECIES_LABELS } from '@/utils/species';
 
 import { JSON_LIST } from './sqlFragments';
 
@@ -15,6 +16,10 @@ export function buildCatchFilterSql(filter: CatchFilter): SqlCondition {
     ['local_date >= ?', filter.fromDate],
     ['local_date <= ?', filter.toDate],
     ['season = ?', filter.season],
+    [
+      `species IN ${JSON_LIST}`,
+      filter.isBassOnly && JSON.stringify(Object.keys(BASS_SPECIES_LABELS)),
+    ],
     ['lure_id = ?', filter.lureId],
     ['technique = ?', filter.technique],
     [`local_hour IN ${JSON_LIST}`, filter.localHours && JSON.stringify(filter.localHours)],

@@ -1,4 +1,3 @@
-import { BASS_SPECIES_LABELS } from '@/utils/species';
 import { DAY_MS, toTimeMs } from '@/utils/time';
 
 import { buildCatchFilterSql } from './catchFilterSql';
@@ -14,18 +13,14 @@ export async function countDailyBass(
     lakeId,
     fromDate: localDate,
     toDate: localDate,
+    isBassOnly: true,
   });
   // The caught_at_ms range contains the date in every time zone, and lets SQLite seek the index.
   const utcMidnightMs = toTimeMs(localDate);
   const row = await reader.getFirstRow<{ count: number }>(
     `SELECT count(*) AS count FROM catches
-     WHERE ${sql} AND caught_at_ms BETWEEN ? AND ? AND species IN (SELECT value FROM json_each(?))`,
-    [
-      ...parameters,
-      utcMidnightMs - DAY_MS,
-      utcMidnightMs + 2 * DAY_MS,
-      JSON.stringify(Object.keys(BASS_SPECIES_LABELS)),
-    ],
+     WHERE ${sql} AND caught_at_ms BETWEEN ? AND ?`,
+    [...parameters, utcMidnightMs - DAY_MS, utcMidnightMs + 2 * DAY_MS],
   );
   return row?.count ?? 0;
 }

@@ -10,6 +10,7 @@ export interface CatchFilter {
   fromDate?: string;
   toDate?: string;
   season?: Season;
+  isBassOnly?: true;
   /** An empty string matches catches without a lure or without a technique. */
   lureId?: string;
   technique?: string;

@@ -105,6 +105,8 @@ export function DashboardMap({
   useNewPinListener((pin) => {
     if (scope.lake && pin.lakeId !== scope.lake.id) {
       scope.selectAllWaters(true);
+    } else if (scope.highlight) {
+      scope.clearHighlight();
     } else if (viewport && padding && !isInPaddedView(pin, viewport, padding)) {
       centerOnPosition(pin);
     }

@@ -128,6 +128,20 @@ test('switching lakes on another tab clears a highlight', async () => {
   await expectPinSeasons(['Summer']);
 });
 
+test('a new catch clears a highlight that would hide its pin', async () => {
+  const highlight = { title: 'Fall bass', filter: { lakeId: homeLake.id, season: 'fall' } };
+  const { account } = await renderMap({ catches: [] }, { highlight });
+  const input = buildCatchInput({
+    lakeId: homeLake.id,
+    season: 'spawn',
+    caughtAt: '2026-04-10T14:01:00Z',
+  });
+
+  await act(() => saveCatch(account, { catch: input }));
+
+  await expectPinSeasons(['Spawn']);
+});
+
 test('keeps its pins when the tileset cannot be opened', async () => {
   const openTileset = () => Promise.reject(new Error('disk is full'));
   await renderMap({ device: { databases: { ...createTestDatabases(), openTileset } } });

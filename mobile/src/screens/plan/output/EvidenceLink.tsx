@@ -26,7 +26,7 @@ export function EvidenceLink({ plan, lureId, evidence }: EvidenceLinkProps): Rea
   const filledDotCount = Math.max(1, Math.round((lureCatchCount / totalCatchCount) * dotCount));
   const highlight = {
     title: `${lureName}, ${seasonName}`,
-    filter: { lakeId: plan.lakeId, season: plan.season, lureId },
+    filter: { lakeId: plan.lakeId, season: plan.season, lureId, isBassOnly: true } as const,
   };
   return (
     <Pressable
