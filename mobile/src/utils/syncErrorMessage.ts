@@ -8,7 +8,6 @@ const TOO_LARGE_MESSAGE = `Photos can be up to ${formatBytes(MAX_PHOTO_BYTES)}, 
 const MESSAGES: Partial<Record<SyncErrorCode, string>> = {
   body_too_large: TOO_LARGE_MESSAGE,
   empty_file: 'The file is empty.',
-  lake_limit: 'A free account keeps one lake.',
   media_limit: `A catch holds up to ${MAX_MEDIA_COUNT} photos and clips.`,
   media_too_large: TOO_LARGE_MESSAGE,
   missing_file: 'The file is no longer on this phone.',
@@ -17,7 +16,18 @@ const MESSAGES: Partial<Record<SyncErrorCode, string>> = {
   unsupported_media: 'The file isn’t a photo, or an MP4 or MOV clip.',
 };
 
-/** Tells the angler why the server refused a record or file. */
+const LAKE_MESSAGES: Partial<Record<SyncErrorCode, string>> = {
+  lake_limit: 'A free account keeps one lake.',
+  pro_required: 'Your changes to this lake need Pro.',
+};
+
+const DEFAULT_MESSAGE = 'It wasn’t accepted, but it’s safe on this phone.';
+
+export function getLakeSyncErrorMessage(errorCode: SyncErrorCode): string {
+  return LAKE_MESSAGES[errorCode] ?? DEFAULT_MESSAGE;
+}
+
+/** Tells the angler why the server refused a catch or file. */
 export function getSyncErrorMessage(errorCode: SyncErrorCode | undefined): string {
-  return (errorCode && MESSAGES[errorCode]) ?? 'It wasn’t accepted, but it’s safe on this phone.';
+  return (errorCode && MESSAGES[errorCode]) ?? DEFAULT_MESSAGE;
 }

@@ -16,7 +16,7 @@ import { useDevice } from '@/hooks/useDevice';
 import { useIsPro } from '@/hooks/useUser';
 import { saveLake } from '@/stores/lakeActions';
 import type { LakeRecord } from '@/types/records';
-import { getSyncErrorMessage } from '@/utils/syncErrorMessage';
+import { getLakeSyncErrorMessage } from '@/utils/syncErrorMessage';
 
 import { CustomizationFields } from './CustomizationFields';
 import { DeleteLakeButton } from './DeleteLakeButton';
@@ -85,7 +85,7 @@ export function LakeEditor({ lake, onDone }: LakeEditorProps): ReactElement {
             <InlineMessage
               tone="warning"
               title="Only on this phone"
-              message={getSyncErrorMessage(lake.syncErrorCode)}
+              message={getLakeSyncErrorMessage(lake.syncErrorCode)}
             />
           )}
           <Controller

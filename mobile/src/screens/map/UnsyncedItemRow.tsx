@@ -10,7 +10,7 @@ import { useUploadProgress } from '@/hooks/useSyncStatus';
 import type { UnsyncedItem } from '@/types/records';
 import { getMediaLabel } from '@/utils/mediaLabel';
 import { getSpeciesLabel } from '@/utils/species';
-import { getSyncErrorMessage } from '@/utils/syncErrorMessage';
+import { getLakeSyncErrorMessage, getSyncErrorMessage } from '@/utils/syncErrorMessage';
 import { formatDayAndTime } from '@/utils/time';
 
 function isDeletion(item: UnsyncedItem): boolean {
@@ -32,6 +32,7 @@ function describeSubject(item: UnsyncedItem): { icon: IconName; title: string } 
 }
 
 function describeState(item: UnsyncedItem, uploadFraction: number | undefined): string {
+  if (item.errorCode && item.type === 'lake') return getLakeSyncErrorMessage(item.errorCode);
   if (item.errorCode) return getSyncErrorMessage(item.errorCode);
   if (uploadFraction !== undefined) return `Uploading ${Math.round(uploadFraction * 100)}%`;
   if (isDeletion(item)) return 'Deleted, waiting to sync';
