@@ -160,13 +160,20 @@ test('shows the angler’s position', async () => {
   expect(await screen.findByLabelText('Your position')).toBeOnTheScreen();
 });
 
-test('offers logging and a first lake to an account without one', async () => {
+test('says that an account without catches has no pins', async () => {
   await renderMap({ lakes: [], catches: [] });
 
   expect(await screen.findByText('No pins here yet')).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Add your lake' })).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Log catch' })).toBeEnabled();
 });
+
+test.each(['Add your lake', 'Log catch'])(
+  'offers "%s" to an account without a lake',
+  async (name) => {
+    await renderMap({ lakes: [], catches: [] });
+
+    expect(await screen.findByRole('button', { name })).toBeEnabled();
+  },
+);
 
 test('falls back from the street map to the bundled map when the signal drops', async () => {
   const { device } = await renderMap();
@@ -180,7 +187,7 @@ test('falls back from the street map to the bundled map when the signal drops', 
 });
 
 describe('sync status', () => {
-  test('marks an offline catch on its pin and in the pill', async () => {
+  test('marks an offline catch on its pin', async () => {
     const { account } = await renderMap({ catches: [], isOnline: false });
 
     await logCatch(account);
@@ -188,6 +195,13 @@ describe('sync status', () => {
     expect(
       await screen.findByLabelText('Catch pin: Largemouth, Spawn, on this phone'),
     ).toBeOnTheScreen();
+  });
+
+  test('counts an offline catch in the pill', async () => {
+    const { account } = await renderMap({ catches: [], isOnline: false });
+
+    await logCatch(account);
+
     expect(await screen.findByText('Offline, 1 to sync')).toBeVisible();
   });
 
