@@ -13,7 +13,7 @@ const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures');
 export const PHOTO_PATH = path.join(FIXTURE_DIRECTORY, 'photo.jpg');
 /** Tagged 2024-04-13 06:42:00, without a UTC offset, at 27.05 N 80.8 W. */
 export const EXIF_PHOTO_PATH = path.join(FIXTURE_DIRECTORY, 'photo-with-exif.jpg');
-export const CLIP_PATH = path.join(FIXTURE_DIRECTORY, 'clip.mp4');
+const CLIP_PATH = path.join(FIXTURE_DIRECTORY, 'clip.mp4');
 export const SYNC_TIMEOUT_MS = 60_000;
 
 type ChosenFile = Parameters<FileChooser['setFiles']>[0];

@@ -14,14 +14,14 @@ import type { TestPhone } from './TestPhone';
 import type { TestServer } from './testServer';
 
 /** What the anglers did, recorded independently of the code under test. */
-export interface History {
+interface History {
   startTimeMs: number;
   addedCatchIds: Set<string>;
   deletedCatchIds: Set<string>;
   photographedCatchIds: Set<string>;
 }
 
-export interface StepContext {
+interface StepContext {
   server: TestServer;
   phone: TestPhone;
   history: History;
@@ -144,7 +144,7 @@ const ACTIONS = {
   restartServer: { weight: 2, runStep: ({ server }) => server.restartProcess() },
 } satisfies Record<string, Action>;
 
-export interface Step {
+interface Step {
   action: Action;
   phoneIndex: number;
   randomValue: number;

@@ -6,7 +6,7 @@ import type { SqlReader } from './database';
 /** Longer than any season, and too short to reach the same season of another year. */
 const SEASON_WINDOW_MS = 180 * DAY_MS;
 
-export type CatchDistinction = 'personalBest' | 'seasonBest' | 'none';
+type CatchDistinction = 'personalBest' | 'seasonBest' | 'none';
 
 /** Ranks a catch by weight within its species. The only weighed fish is not yet a best. */
 export async function getCatchDistinction(

@@ -21,7 +21,7 @@ const ORDER_CLAUSES = {
 
 export type CatchOrder = keyof typeof ORDER_CLAUSES;
 
-export interface CatchPage {
+interface CatchPage {
   records: CatchRecord[];
   hasMore: boolean;
 }

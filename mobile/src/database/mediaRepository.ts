@@ -14,7 +14,7 @@ import { upsertRows } from './upsertRows';
  * - `removing`: removed here; waits for removal on the server.
  * - `discarded`: gone from the server; waits for deletion of the local file.
  */
-export type MediaState = 'pending' | 'failed' | 'uploaded' | 'synced' | 'removing' | 'discarded';
+type MediaState = 'pending' | 'failed' | 'uploaded' | 'synced' | 'removing' | 'discarded';
 
 export type ServerMedia = Required<
   Pick<MediaRecord, 'id' | 'catchId' | 'mediaType' | 'kind' | 'key'>

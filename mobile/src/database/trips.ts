@@ -14,7 +14,7 @@ import { JSON_LIST } from './sqlFragments';
 
 const MAX_DAY_PLAN_COUNT = 50;
 
-export interface Trip {
+interface Trip {
   /** Oldest first. */
   records: [CatchRecord, ...CatchRecord[]];
   /** The plan for the lake on the day that the trip began. */

@@ -1,7 +1,7 @@
 import {
   keepPreviousData,
-  useQuery,
   type QueryKey,
+  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -9,7 +9,7 @@ import type { SqlReader, TableName } from '@/database/database';
 
 import { useAccount } from './useAccount';
 
-export interface DatabaseQueryOptions<Data> {
+interface DatabaseQueryOptions<Data> {
   /** Must contain every value that `read` depends on. */
   queryKey: QueryKey;
   /** The query runs again after a change to any of these tables. */

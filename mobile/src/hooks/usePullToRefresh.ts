@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useAccount } from './useAccount';
 import { FORECAST_DOWNLOAD_KEY } from './useWeather';
 
-export interface PullToRefresh {
+interface PullToRefresh {
   isRefreshing: boolean;
   refresh: () => void;
 }

@@ -14,14 +14,14 @@ import { useCurrentTimeMs } from './useCurrentTime';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useIsOnline } from './useIsOnline';
 
-export interface ForecastResult {
+interface ForecastResult {
   forecast?: StoredForecast;
   /** True while there is nothing to show yet. Without it, a missing value is unavailable. */
   isLoading: boolean;
   refresh: () => void;
 }
 
-export interface CurrentWeatherResult extends Omit<ForecastResult, 'forecast'> {
+interface CurrentWeatherResult extends Omit<ForecastResult, 'forecast'> {
   weather?: WeatherSnapshot;
   fetchedAtMs?: number;
 }

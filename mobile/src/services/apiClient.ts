@@ -17,7 +17,7 @@ interface ClientResult<Data> {
 
 type EndpointCall<Data> = (client: Client<paths>) => Promise<ClientResult<Data>>;
 
-export interface RequestOptions {
+interface RequestOptions {
   /** Time allowed for sending the request and receiving the response headers. */
   timeoutMs?: number;
   signal?: AbortSignal;

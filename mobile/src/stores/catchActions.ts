@@ -18,7 +18,7 @@ import { toTimeMs } from '@/utils/time';
 import type { Account } from './account';
 import { commitLocalChange } from './localChange';
 
-export interface SaveCatchInput {
+interface SaveCatchInput {
   catch: CatchInput;
   /** The version that the edit started from, which a pull may have replaced since. */
   original?: CatchInput;
@@ -32,7 +32,7 @@ type PositionFields = Pick<
   'lat' | 'lng' | 'positionSource' | 'positionAccuracyM' | 'timeZone' | 'season' | 'lakeId'
 >;
 
-export type CatchPositionInput = PositionFields &
+type CatchPositionInput = PositionFields &
   Coordinates & {
     catchId: string;
     /** When the position was measured. Defaults to now. */

@@ -8,7 +8,7 @@ import type { Account } from './account';
 import { setCatchPosition } from './catchActions';
 import { getPositionTracker } from './positionTracker';
 
-export type PositionOutcome = 'settled' | 'needsConfirmation' | 'needsPin';
+type PositionOutcome = 'settled' | 'needsConfirmation' | 'needsPin';
 
 /** Runs the rest of the GPS timeout of a catch that was saved without a position. */
 export async function resolveCatchPosition(

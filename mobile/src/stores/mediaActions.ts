@@ -3,7 +3,7 @@ import type { MediaAttachment, MediaRecord } from '@/types/records';
 
 import { type Account, getMediaDirectory } from './account';
 
-export interface MediaFileInput extends Pick<MediaAttachment, 'kind' | 'mediaType'> {
+interface MediaFileInput extends Pick<MediaAttachment, 'kind' | 'mediaType'> {
   uri: string;
   /** Defaults to jpg for an image and mp4 for a video. iOS picks a video's demuxer by it. */
   extension?: string;

@@ -8,7 +8,7 @@ import { HOUR_MS } from '@/utils/time';
 import type { Account } from './account';
 import { refreshUser } from './userActions';
 
-export type PlanInput = Omit<PlanRequest, 'id'>;
+type PlanInput = Omit<PlanRequest, 'id'>;
 
 interface PendingPlanRequest {
   id: string;

@@ -15,7 +15,7 @@ import { toTimeMs } from '@/utils/time';
 import { mergeServerRecords } from './mergeServerRecords';
 import type { OutgoingChange } from './pushBatch';
 
-export interface ChangeWithResult extends OutgoingChange {
+interface ChangeWithResult extends OutgoingChange {
   result: ChangeResult;
 }
 

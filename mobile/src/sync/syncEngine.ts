@@ -11,10 +11,10 @@ import { uploadQueuedMedia } from './mediaUpload';
 import { RecordSync } from './recordSync';
 import { RetryingTask } from './retryingTask';
 import {
-  isVideoUploadAllowed,
-  watchSyncConditions,
   type ConditionWatcher,
+  isVideoUploadAllowed,
   type SyncConditions,
+  watchSyncConditions,
 } from './syncConditions';
 import type { SyncContext } from './syncContext';
 
@@ -22,7 +22,7 @@ const TASK_NAMES = ['records', 'image', 'video'] as const;
 
 type TaskName = (typeof TASK_NAMES)[number];
 
-export interface SyncActivity {
+interface SyncActivity {
   /** Whether the latest attempt of each task failed. */
   hasFailed: Partial<Record<TaskName, boolean>>;
   /** The stored fraction of each running upload, by media ID. */

@@ -22,7 +22,7 @@ export interface SyncStatus {
   lastSyncedAtMs?: number;
 }
 
-export interface SyncStatusInput {
+interface SyncStatusInput {
   counts: UnsyncedCounts;
   conditions: SyncConditions;
   hasFailedAttempt: boolean;

@@ -10,7 +10,7 @@ import { getSeasonPeriod } from './season';
 import { getDeviceTimeZone, getLocalDate, type Instant, toTimeMs } from './time';
 
 /** The fields of a catch that follow from its time, position and lake. */
-export type CatchContext = Pick<CatchInput, 'lakeId' | 'timeZone' | 'season'>;
+type CatchContext = Pick<CatchInput, 'lakeId' | 'timeZone' | 'season'>;
 
 interface ContextSources {
   lakes: LakeRecord[];

@@ -31,7 +31,7 @@ import {
 } from './units';
 
 /** The fields of a catch that the form edits directly. */
-export type CatchDetails = Pick<
+type CatchDetails = Pick<
   CatchInput,
   | 'species'
   | 'weightLb'

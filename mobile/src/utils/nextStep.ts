@@ -11,7 +11,7 @@ export interface NextStep {
   change?: { card: TechniqueCard; startTime: string };
 }
 
-export type BlockStatus = 'past' | 'current' | 'future';
+type BlockStatus = 'past' | 'current' | 'future';
 
 export function getBlockStatus(block: ProgressionBlock, nowMs: number): BlockStatus {
   if (nowMs < toTimeMs(block.startTime)) {

@@ -4,7 +4,7 @@ export const BASS_SPECIES_LABELS = {
   spotted: 'Spotted',
 } as const;
 
-export type BassSpecies = keyof typeof BASS_SPECIES_LABELS;
+type BassSpecies = keyof typeof BASS_SPECIES_LABELS;
 
 export const DEFAULT_SPECIES: BassSpecies = 'largemouth';
 

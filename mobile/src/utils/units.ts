@@ -28,7 +28,7 @@ export const UNIT_SYMBOLS = {
   },
 } as const satisfies Record<Units, Record<string, string>>;
 
-export interface WeightPart {
+interface WeightPart {
   value: string;
   unit: 'lb' | 'oz' | 'kg';
 }

@@ -3,7 +3,7 @@ import type { SkyCondition, WindStrength } from '@/types/catchFilter';
 
 import { formatTemperature, formatWindSpeed } from './units';
 
-export type SkyReading = Pick<WeatherSnapshot, 'cloudCode' | 'weatherCode'>;
+type SkyReading = Pick<WeatherSnapshot, 'cloudCode' | 'weatherCode'>;
 /** A finer SkyCondition, for display. */
 export type SkyDetail = SkyCondition | 'fog' | 'snow' | 'thunder';
 

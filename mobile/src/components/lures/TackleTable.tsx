@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import type { Gear } from '@/types/api';
 
-export interface TackleRow {
+interface TackleRow {
   label: string;
   /** A row without a value is omitted. */
   value: string | undefined;

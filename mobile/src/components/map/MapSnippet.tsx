@@ -22,7 +22,7 @@ const PADDING = { top: 52, bottom: 28, horizontal: 76 };
 /** More pins than this only overlap in a snippet. */
 const MAX_PIN_COUNT = 100;
 
-export interface SnippetPin extends Coordinates {
+interface SnippetPin extends Coordinates {
   id: string;
   season: Season;
 }

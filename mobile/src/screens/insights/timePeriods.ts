@@ -1,6 +1,6 @@
 import type { ValueCount } from '@/types/insights';
 
-export interface TimePeriod {
+interface TimePeriod {
   label: string;
   sublabel: string;
   /** Completes "Caught …". */

@@ -5,7 +5,7 @@ export type DateOrder = 'month_first' | 'day_first';
 export type CalendarDate = Pick<WallTime, 'year' | 'month' | 'day'>;
 
 /** A date text under each order. A reading is undefined where it names no real day. */
-export type DateReadings = Record<DateOrder, CalendarDate | undefined>;
+type DateReadings = Record<DateOrder, CalendarDate | undefined>;
 
 const MONTH_NAMES = [
   'january',

@@ -55,7 +55,7 @@ export interface ParsedRows {
   errors: BadRow[];
 }
 
-export interface ParseOptions {
+interface ParseOptions {
   /** Must answer every question of inspectFormat. */
   answers: FormatAnswers;
   lures: LureNames[];

@@ -10,7 +10,7 @@ import {
 } from '../time';
 import { foldCell } from './cells';
 
-export type TimeOfDay = Pick<WallTime, 'hour' | 'minute' | 'second'>;
+type TimeOfDay = Pick<WallTime, 'hour' | 'minute' | 'second'>;
 
 /** A named zone, or UTC with a fixed offset. */
 export interface FileZone {

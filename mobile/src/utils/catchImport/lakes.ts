@@ -65,7 +65,7 @@ function findLakeCenter(group: ParsedCatch[]): Coordinates | undefined {
   return positions[Math.floor(positions.length / 2)];
 }
 
-export interface UnsavedLake {
+interface UnsavedLake {
   name: string;
   center: Coordinates;
 }

@@ -2,7 +2,7 @@ import { MAX_ZOOM, MIN_ZOOM } from '@/constants/map';
 import type { Bounds, Camera, Coordinates, Size, Viewport } from '@/types/geo';
 
 /** Web Mercator coordinates, from 0 at the northwest corner of the world to 1 at the southeast. */
-export interface WorldPoint {
+interface WorldPoint {
   x: number;
   y: number;
 }

@@ -8,7 +8,7 @@ import { containsPosition, getLineBounds, intersectsBounds } from './bounds';
 import { getWorldSize } from './mercator';
 import { listStateBorders, listStatePolygons, listUsStates } from './usStates';
 
-export interface StateName {
+interface StateName {
   name: string;
   position: Coordinates;
   widthDegrees: number;

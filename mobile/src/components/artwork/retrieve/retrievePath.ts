@@ -17,7 +17,7 @@ interface Point {
 }
 
 /** The lure's route from left to right, toward the angler. */
-export interface RetrievePath {
+interface RetrievePath {
   d: string;
   /** The lure's flight before it enters the water. */
   castD?: string;

@@ -53,7 +53,7 @@ export function convertRegionToCamera(region: Region, size: Size): Camera {
   };
 }
 
-export interface ShapeLayer {
+interface ShapeLayer {
   key: string;
   shapes: MapShape[];
 }

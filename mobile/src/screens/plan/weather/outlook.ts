@@ -5,7 +5,7 @@ import { describeSky, getSkyCondition, getSkyDetail, getWindStrength } from '@/u
 /** Exceeds the daily pressure tide of 1 to 3 hPa. */
 const FRONT_PRESSURE_CHANGE_HPA = 4;
 
-export interface Outlook {
+interface Outlook {
   headline: string;
   advice: string;
 }
