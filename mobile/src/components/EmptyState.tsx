@@ -24,7 +24,7 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps): Reac
       <AppText color="muted" className="max-w-72 text-center">
         {hint}
       </AppText>
-      <Button label={action.label} onPress={action.onPress} className="mt-3 min-w-48" />
+      <Button label={action.label} onPress={action.onPress} className="mt-3 w-full max-w-64" />
     </View>
   );
 }

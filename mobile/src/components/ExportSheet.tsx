@@ -9,7 +9,7 @@ import { InlineMessage } from './InlineMessage';
 import { ListRow } from './ListRow';
 
 const EMPTY_MESSAGES: Record<ExportFormat, string> = {
-  csv: 'There is nothing to export yet. Log a catch first.',
+  csv: 'Nothing to export yet. Log a catch first.',
   gpx: 'None of your catches has a pin yet, so there are no waypoints.',
 };
 
@@ -45,7 +45,7 @@ export function ExportSheet({ isVisible, onClose, onImport }: ExportSheetProps):
         {exporting.isError && (
           <InlineMessage
             tone="error"
-            message="The file couldn’t be shared. Check that your phone has free space."
+            message="Couldn’t share the file. Free up some space and try again."
             action={{ label: 'Retry', onPress: () => startExport(exporting.variables) }}
           />
         )}

@@ -45,7 +45,7 @@ export function ScreenHeader({
   return (
     <View
       style={{ paddingTop: insets.top + 8 }}
-      className="flex-row items-center gap-3 overflow-hidden rounded-b-sheet px-4 pb-3"
+      className="z-10 flex-row items-center gap-3 overflow-hidden rounded-b-sheet px-4 pb-3"
     >
       <BrandGradient />
       <FocusedStatusBar style="light" />
@@ -64,7 +64,8 @@ export function ScreenHeader({
       ) : (
         <View className="min-h-14 flex-1 justify-center">{titles}</View>
       )}
-      {actions}
+      {/* The spacer keeps white text off the gradient's light end. */}
+      {actions ?? <View className="w-8" />}
     </View>
   );
 }

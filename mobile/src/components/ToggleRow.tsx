@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
 
 interface ToggleRowProps {
+  icon?: IconName;
   label: string;
   description?: string;
   value: boolean;
@@ -13,6 +16,7 @@ interface ToggleRowProps {
 
 /** A switch whose whole row is the touch target. */
 export function ToggleRow({
+  icon,
   label,
   description,
   value,
@@ -30,6 +34,7 @@ export function ToggleRow({
       onPress={() => onChange(!value)}
       className="min-h-12 flex-row items-center gap-3 active:opacity-70"
     >
+      {icon && <IconTile icon={icon} />}
       <View className="flex-1">
         <AppText weight="semibold">{label}</AppText>
         {description !== undefined && (

@@ -89,7 +89,7 @@ export function CatchDetailScreen({
           <EmptyState
             icon="alert-circle"
             title="Couldn’t open this catch"
-            hint="It’s still saved on your phone."
+            hint="It’s still on this phone."
             action={{ label: 'Retry', onPress: () => void query.refetch() }}
           />
         )}

@@ -19,7 +19,7 @@ import { type PreviewTab, PreviewTabs } from './PreviewTabs';
 
 const TAB_HINTS: Record<PreviewTab, string> = {
   additions: 'These will be added to your Logbook.',
-  duplicates: 'Already in your Logbook, so they are skipped.',
+  duplicates: 'Already in your Logbook, so they’re skipped.',
   errors: 'These rows are skipped. Fix them and import the file again: nothing is added twice.',
 };
 

@@ -35,7 +35,7 @@ export function PreviewTabs({ preview, value, onChange }: PreviewTabsProps): Rea
             aria-selected={isSelected}
             disabled={count === 0}
             onPress={() => onChange(tab)}
-            className={`min-w-[25%] grow items-center rounded-card border-2 px-1 py-2 active:opacity-70 ${isSelected ? 'border-accent bg-tint' : 'border-border bg-surface'}`}
+            className={`min-w-[29%] grow items-center rounded-card border-2 px-1 py-2 active:opacity-70 ${isSelected ? 'border-accent bg-tint' : 'border-border bg-surface'}`}
           >
             <AppText variant="title" color={count === 0 ? 'muted' : COUNT_COLORS[tab]}>
               {formatInteger(count)}

@@ -53,7 +53,7 @@ export function UndoImportButton({
       <ConfirmSheet
         isVisible={isSheetVisible}
         title="Undo this import?"
-        message={`This removes the ${catchCount} from ${receipt.fileName}, with any photos or changes you have added since. Your other catches stay.`}
+        message={`This removes the ${catchCount} from ${receipt.fileName}, with any photos or changes you’ve added since. Your other catches stay.`}
         confirmLabel={`Remove ${catchCount}`}
         onConfirm={() => {
           deferAction(() => void runUndo());

@@ -3,8 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { CatchFilterChips } from '@/components/filters/CatchFilterChips';
-import { OptionFilterChip } from '@/components/filters/OptionFilterChip';
 import { InlineMessage } from '@/components/InlineMessage';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
@@ -13,15 +11,15 @@ import { TabHeaderActions } from '@/components/TabHeaderActions';
 import { getInsights } from '@/database/insights';
 import { useCatchFilter } from '@/hooks/useCatchFilter';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useLake, useLakes } from '@/hooks/useLakes';
+import { useLake } from '@/hooks/useLakes';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { formatCount, formatInteger } from '@/utils/counts';
 
+import { InsightsFilters } from './InsightsFilters';
 import { InsightsReport } from './InsightsReport';
 
 export function InsightsDashboard(): ReactElement {
   const navigation = useNavigation();
-  const lakes = useLakes();
   const [selectedLakeId, setSelectedLakeId] = useState<string>();
   const lakeId = useLake(selectedLakeId)?.id;
   const { filter: sharedFilter, hasFilter, clearFilter } = useCatchFilter();
@@ -50,7 +48,7 @@ export function InsightsDashboard(): ReactElement {
       return (
         <InlineMessage
           tone="error"
-          message="Couldn’t read your catches."
+          message="Couldn’t open your catches. They’re still on this phone."
           action={{ label: 'Retry', onPress: () => void refetch() }}
         />
       );
@@ -94,19 +92,7 @@ export function InsightsDashboard(): ReactElement {
     <View className="flex-1 bg-background">
       <ScreenHeader title="Insights" subtitle={subtitle} actions={<TabHeaderActions />} />
       <ScreenScrollView refresh={{ isRefreshing, onRefresh: refresh }}>
-        <View className="flex-row flex-wrap gap-1.5">
-          <View className="min-w-[55%] max-w-full grow">
-            <OptionFilterChip
-              name="Lake"
-              anyLabel="All waters"
-              icon="water"
-              options={lakes.map(({ id, name }) => ({ value: id, label: name }))}
-              value={lakeId}
-              onChange={setSelectedLakeId}
-            />
-          </View>
-          <CatchFilterChips />
-        </View>
+        <InsightsFilters lakeId={lakeId} onLakeChange={setSelectedLakeId} />
         {renderContent()}
       </ScreenScrollView>
     </View>

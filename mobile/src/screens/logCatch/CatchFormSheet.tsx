@@ -106,7 +106,7 @@ export function CatchFormSheet({
             <InlineMessage
               tone="error"
               title="Couldn’t save this catch"
-              message="Free up some space on your phone, then save again."
+              message="Free up some space on this phone, then save again."
             />
           )}
           <Button

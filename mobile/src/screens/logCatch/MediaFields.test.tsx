@@ -108,5 +108,5 @@ it('reports a photo that does not fit on the disk', async () => {
   jest.spyOn(device.files, 'copyFile').mockRejectedValue(new Error('no space left on device'));
   queuePickedMedia(device);
   await pressButton('Take photo');
-  expect(await screen.findByText(/no room on your phone/)).toBeOnTheScreen();
+  expect(await screen.findByText(/no room on this phone/)).toBeOnTheScreen();
 });

@@ -16,7 +16,7 @@ function describeRefusal(refusal: MediaRefusal): string {
     case 'unreadable':
       return 'That file couldn’t be opened. Try another, or save without it.';
     case 'storageFailed':
-      return 'There’s no room on your phone for that file. Free up space, or save without it.';
+      return 'There’s no room on this phone for that file. Free up space, or save without it.';
     case 'tooMany':
       return `A catch holds up to ${MAX_MEDIA_COUNT} photos and clips. Remove one to add another.`;
     case 'tooLarge': {

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardSegment } from '@/components/CardSegment';
 import { CatchRow } from '@/components/CatchRow';
+import { getHeaderRefreshProps, HEADER_OVERLAP } from '@/components/HeaderExtension';
 import { WeatherAttribution } from '@/components/WeatherAttribution';
 import type { LogbookTrip } from '@/database/logbook';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -13,9 +14,6 @@ import { useTheme } from '@/hooks/useTheme';
 import type { CatchRecord } from '@/types/records';
 
 import { TripHeading } from './TripHeading';
-
-/** The list starts this far under the screen's header, to fill its rounded corners. */
-const HEADER_OVERLAP = 24;
 
 type LogbookItem =
   | { type: 'trip'; key: string; trip: LogbookTrip }
@@ -98,11 +96,8 @@ export function LogbookList({
           <RefreshControl
             refreshing={isRefreshing}
             onRefresh={() => void refresh()}
-            progressViewOffset={HEADER_OVERLAP}
-            tintColor={colors['on-action']}
             colors={[colors.action]}
-            // iOS draws the control behind the content, where the gradient would hide it.
-            style={{ zIndex: 1 }}
+            {...getHeaderRefreshProps(colors)}
           />
         }
       />

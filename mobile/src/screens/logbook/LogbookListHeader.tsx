@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { BrandGradient } from '@/components/BrandGradient';
 import { Chip } from '@/components/Chip';
+import { HeaderExtension } from '@/components/HeaderExtension';
 import { SearchField } from '@/components/SearchField';
 import { SEASON_LABELS } from '@/constants/labels';
 import type { SeasonBestFive } from '@/database/logbook';
@@ -44,15 +44,11 @@ export function LogbookListHeader({
   const showsBestFive = bestFive !== undefined && query === '';
   return (
     <View>
-      <View className={`px-4 ${showsBestFive ? 'pb-14' : 'pb-4'}`}>
-        {/* Continues the screen's header, and reaches up far enough to cover a pull to refresh. */}
-        <View className="absolute inset-x-0 -top-[600px] bottom-0 overflow-hidden rounded-b-sheet">
-          <BrandGradient />
-        </View>
+      <HeaderExtension isOverlapped={showsBestFive}>
         <SearchField label="Search catches" value={query} onChangeText={onQueryChange} />
-      </View>
+      </HeaderExtension>
       {showsBestFive && (
-        <View className="-mt-11 px-4">
+        <View className="px-4 pt-3">
           <BestFiveCard title={formatBestFiveTitle(bestFive, nowMs)} records={bestFive.records} />
         </View>
       )}

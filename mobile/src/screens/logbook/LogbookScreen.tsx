@@ -33,7 +33,7 @@ function NoCatches({ onImport }: { onImport: () => void }): ReactElement {
           icon="book-outline"
           title="No catches yet"
           hint="Every fish you log lands here, sorted into trips with your best five."
-          action={{ label: 'Log a catch', onPress: openLogCatch }}
+          action={{ label: 'Log catch', onPress: openLogCatch }}
         />
         <Button
           label="Import past catches"
@@ -126,21 +126,19 @@ export function LogbookScreen({ navigation }: RootScreenProps<'Logbook'>): React
 
   return (
     <View className="flex-1 bg-background">
-      <View className="z-10">
-        <ScreenHeader
-          title="Logbook"
-          subtitle={scopeName}
-          hasBackButton
-          menu={{ label: `Logbook lake: ${scopeName}`, onPress: () => setOpenSheet('lake') }}
-          actions={
-            <IconButton
-              icon="share-outline"
-              label="Import and export"
-              onPress={() => setOpenSheet('export')}
-            />
-          }
-        />
-      </View>
+      <ScreenHeader
+        title="Logbook"
+        subtitle={scopeName}
+        hasBackButton
+        menu={{ label: `Logbook lake: ${scopeName}`, onPress: () => setOpenSheet('lake') }}
+        actions={
+          <IconButton
+            icon="share-outline"
+            label="Import and export"
+            onPress={() => setOpenSheet('export')}
+          />
+        }
+      />
       {renderBody()}
       <OptionSheet
         isVisible={openSheet === 'lake'}

@@ -8,7 +8,7 @@ export function ReadError({ onRetry }: { onRetry: () => unknown }): ReactElement
     <View className="p-4">
       <InlineMessage
         tone="error"
-        message="Your catches couldn’t be opened. They are still on this phone."
+        message="Couldn’t open your catches. They’re still on this phone."
         action={{ label: 'Retry', onPress: onRetry }}
       />
     </View>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
+import { HeaderExtension } from '@/components/HeaderExtension';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SearchField } from '@/components/SearchField';
 import { useLures } from '@/hooks/useCatalog';
@@ -50,29 +51,29 @@ export function LureLibraryScreen(): ReactElement {
   return (
     <View className="flex-1 bg-background">
       <ScreenHeader hasBackButton title="Lure Library" subtitle="Star your go-to baits" />
-      <View className="gap-2 px-4 pb-2 pt-3">
+      <HeaderExtension>
         <SearchField label="Search lures and retrieves" value={query} onChangeText={setQuery} />
-        <ScrollView
-          horizontal
-          role="radiogroup"
-          aria-label="Lure category"
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          className="-mx-4"
-          contentContainerClassName="gap-1.5 px-4"
-        >
-          {FILTER_OPTIONS.map(({ value, label }) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={label}
-              icon={value === 'confidence' ? 'star' : undefined}
-              isSelected={value === filter}
-              onPress={() => setFilter(value)}
-            />
-          ))}
-        </ScrollView>
-      </View>
+      </HeaderExtension>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Lure category"
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        className="shrink-0 grow-0"
+        contentContainerClassName="gap-1.5 px-4 pb-2 pt-3"
+      >
+        {FILTER_OPTIONS.map(({ value, label }) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={label}
+            icon={value === 'confidence' ? 'star' : undefined}
+            isSelected={value === filter}
+            onPress={() => setFilter(value)}
+          />
+        ))}
+      </ScrollView>
       <FlashList
         key={filter}
         data={searchLures(filterLures(lures, filter, confidenceLureIds), query)}

@@ -62,7 +62,7 @@ export function ClusterSheet({ cluster, filter, onHidden }: ClusterSheetProps): 
           isError ? (
             <InlineMessage
               tone="error"
-              message="Couldn’t load these catches."
+              message="Couldn’t open these catches."
               action={{ label: 'Retry', onPress: () => void refetch() }}
             />
           ) : (

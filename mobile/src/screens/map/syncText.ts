@@ -48,7 +48,7 @@ export function summarizeSync({ phase, pendingCount, failedCount }: SyncStatus):
     case 'waitingForWifi':
       return {
         label: 'Waiting for Wi-Fi',
-        explanation: 'Videos upload on Wi-Fi. You can allow cellular in Settings.',
+        explanation: 'Clips upload on Wi-Fi. You can allow cellular in Settings.',
         icon: 'wifi',
         tone: 'info',
       };

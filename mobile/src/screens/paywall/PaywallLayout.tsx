@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomBar } from '@/components/BottomBar';
 import { IconButton } from '@/components/IconButton';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { BenefitList } from './BenefitList';
 import type { Benefit } from './benefits';
@@ -25,13 +26,17 @@ export function PaywallLayout({
 }: PaywallLayoutProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  // On a small phone or with large text, the benefits would push the prices out of view.
+  const showsBenefitsLast = useIsNarrow();
+  const benefitList = <BenefitList leadingBenefit={leadingBenefit} />;
   return (
     <View className="flex-1 bg-surface">
       <ScrollView bounces={false}>
         <PaywallBanner headline={headline} />
         <View className="gap-3 p-4">
-          <BenefitList leadingBenefit={leadingBenefit} />
+          {!showsBenefitsLast && benefitList}
           {children}
+          {showsBenefitsLast && benefitList}
         </View>
       </ScrollView>
       <View style={{ top: insets.top + 8 }} className="absolute right-4">

@@ -51,24 +51,24 @@ export function DayPicker({
             aria-label={hasPlan ? `${label}, planned` : label}
             aria-checked={isSelected}
             onPress={() => onChange(date)}
-            className={`min-h-12 flex-row items-center gap-1.5 rounded-control border px-3 active:opacity-70 ${isSelected ? 'border-action bg-action' : 'border-border bg-surface'}`}
+            className={`min-h-12 flex-row items-center gap-1.5 rounded-control border px-3 active:opacity-70 ${isSelected ? 'border-accent bg-surface' : 'border-navy bg-navy'}`}
           >
             {(weather || isLoading) && (
               <View className="size-5 items-center justify-center">
-                {weather && isSelected && (
+                {weather && !isSelected && (
                   <Icon name={SKY_ICONS[getSkyDetail(weather)]} size={18} color="on-action" />
                 )}
-                {weather && !isSelected && <WeatherIcon weather={weather} size={20} />}
+                {weather && isSelected && <WeatherIcon weather={weather} size={20} />}
               </View>
             )}
-            <AppText variant="label" color={isSelected ? 'on-action' : 'foreground'}>
+            <AppText variant="label" color={isSelected ? 'on-tint' : 'on-action'}>
               {label}
             </AppText>
             {hasPlan && (
               <Icon
                 name="checkmark-circle"
                 size={16}
-                color={isSelected ? 'on-action' : 'success'}
+                color={isSelected ? 'success' : 'on-action'}
               />
             )}
           </Pressable>

@@ -1,15 +1,20 @@
-import { type ReactElement, useRef, useState } from 'react';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { InlineMessage } from '@/components/InlineMessage';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Skeleton } from '@/components/Skeleton';
+import { TabFooter } from '@/components/TabFooter';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import type { TabParamList } from '@/navigation/routes';
 import type { LakeRecord } from '@/types/records';
 import { addDays, getLocalDate } from '@/utils/time';
 
+import { AfterSunsetNotice } from './AfterSunsetNotice';
 import { DayPicker } from './DayPicker';
 import { PlanOutput } from './output/PlanOutput';
 import { PastPlans } from './PastPlans';
@@ -29,7 +34,8 @@ const PLANNABLE_DAY_COUNT = 7;
 export function LakePlanner({ lake }: { lake: LakeRecord }): ReactElement {
   const today = getLocalDate(useCurrentTimeMs(), lake.timeZone);
   const dates = Array.from({ length: PLANNABLE_DAY_COUNT }, (_, index) => addDays(today, index));
-  const [selectedDate, setSelectedDate] = useState(today);
+  const navigation = useNavigation<BottomTabNavigationProp<TabParamList, 'Plan'>>();
+  const selectedDate = useRoute<RouteProp<TabParamList, 'Plan'>>().params?.date ?? today;
   const date = dates.includes(selectedDate) ? selectedDate : today;
 
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -46,6 +52,10 @@ export function LakePlanner({ lake }: { lake: LakeRecord }): ReactElement {
   });
   const generateButton = <GenerateButton generation={generation} />;
 
+  function selectDate(newDate: string): void {
+    navigation.setParams({ date: newDate });
+  }
+
   if (weekPlans.isPending) {
     return (
       <View className="gap-3 px-4 py-3">
@@ -56,14 +66,19 @@ export function LakePlanner({ lake }: { lake: LakeRecord }): ReactElement {
   }
   return (
     <>
-      <ScreenScrollView ref={scrollViewRef} refresh={{ isRefreshing, onRefresh: refresh }}>
-        <DayPicker
-          lake={lake}
-          dates={dates}
-          plannedDates={plans.map((weekPlan) => weekPlan.date)}
-          value={date}
-          onChange={setSelectedDate}
-        />
+      <ScreenScrollView
+        ref={scrollViewRef}
+        refresh={{ isRefreshing, onRefresh: refresh }}
+        headerControls={
+          <DayPicker
+            lake={lake}
+            dates={dates}
+            plannedDates={plans.map((weekPlan) => weekPlan.date)}
+            value={date}
+            onChange={selectDate}
+          />
+        }
+      >
         {weekPlans.isError && (
           <InlineMessage
             tone="error"
@@ -78,7 +93,14 @@ export function LakePlanner({ lake }: { lake: LakeRecord }): ReactElement {
         </PlanOptionsCard>
         <PastPlans lake={lake} excludedPlanId={plan?.id} />
       </ScreenScrollView>
-      {!plan && <View className="px-4 pb-7 pt-2">{generateButton}</View>}
+      {!plan && (
+        <TabFooter>
+          <View className="gap-2">
+            <AfterSunsetNotice lake={lake} date={date} onSelectDate={selectDate} />
+            {generateButton}
+          </View>
+        </TabFooter>
+      )}
     </>
   );
 }

@@ -21,7 +21,7 @@ interface PastPlansProps {
   excludedPlanId: string | undefined;
 }
 
-/** "All lakes" reaches the plans of deleted lakes, and of lakes that a downgrade locked. */
+/** "All waters" reaches the plans of deleted lakes, and of lakes that a downgrade locked. */
 export function PastPlans({ lake, excludedPlanId }: PastPlansProps): ReactElement | null {
   const lakeCount = useLakes().length;
   const [isAllLakes, setIsAllLakes] = useState(false);
@@ -51,7 +51,7 @@ export function PastPlans({ lake, excludedPlanId }: PastPlansProps): ReactElemen
         hasOtherLakes && (
           <Chip
             role="checkbox"
-            label="All lakes"
+            label="All waters"
             isSelected={isAllLakes}
             onPress={() => setIsAllLakes(!isAllLakes)}
           />

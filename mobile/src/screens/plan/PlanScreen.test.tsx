@@ -88,7 +88,7 @@ test('counts only the bass of that lake and local day on a past plan', async () 
 test('opens the plan of a deleted lake', async () => {
   await renderStoredPlan({ lakeId: buildLakeInput().id, date: '2026-04-03' });
 
-  await fireEvent.press(await screen.findByRole('checkbox', { name: 'All lakes' }));
+  await fireEvent.press(await screen.findByRole('checkbox', { name: 'All waters' }));
   await fireEvent.press(await screen.findByText(/Deleted lake/));
 
   expect(await screen.findByText('Friday’s plan')).toBeOnTheScreen();

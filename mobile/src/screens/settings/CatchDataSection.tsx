@@ -18,7 +18,8 @@ export function CatchDataSection(): ReactElement {
   return (
     <SectionCard icon="fish" title="Your catches" subtitle="Private, and always yours to take">
       <ToggleRow
-        label="Upload video on cellular"
+        icon="cellular-outline"
+        label="Upload clips on cellular"
         description={
           settings.isVideoOnCellularEnabled ? 'Clips use your data plan' : 'Clips wait for Wi-Fi'
         }

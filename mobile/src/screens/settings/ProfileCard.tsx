@@ -27,8 +27,10 @@ export function ProfileCard(): ReactElement {
           </View>
         </View>
         <View className="flex-1 gap-1">
-          <AppText weight="semibold">{email}</AppText>
-          <View className="flex-row flex-wrap items-center gap-x-2">
+          <AppText weight="semibold" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </AppText>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             {isPro ? <Badge label="Pro" icon="star" tone="navy" /> : <Badge label="Free" />}
             <AppText variant="caption" color="muted">
               {isPro

@@ -68,7 +68,7 @@ export function SignInScreen(): ReactElement {
       <View className="grow flex-row items-center justify-center gap-1.5">
         <Icon name="lock-closed" size={14} color="muted" />
         <AppText variant="caption" color="muted" className="shrink">
-          No feed, no followers. Your spots stay yours.
+          No feed. Your spots stay yours.
         </AppText>
       </View>
       <LegalLinks />

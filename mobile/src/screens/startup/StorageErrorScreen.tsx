@@ -10,7 +10,7 @@ export function StorageErrorScreen(): ReactElement {
     <View className="flex-1 bg-background">
       <EmptyState
         icon="alert-circle"
-        title="Couldn’t open your log"
+        title="Couldn’t open your Logbook"
         hint="Nothing was deleted. Free up some space on this phone, check for an app update, and try again."
         action={{ label: 'Try again', onPress: () => void restoreSession() }}
       />

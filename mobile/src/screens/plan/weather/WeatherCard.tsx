@@ -54,9 +54,7 @@ export function WeatherCard({ lake, date, isCollapsible }: WeatherCardProps): Re
         tone="info"
         icon="cloud-offline"
         title="No forecast yet"
-        message={
-          isOnline ? 'Weather isn’t available right now.' : 'It loads when you have a signal.'
-        }
+        message={isOnline ? 'Weather isn’t available right now.' : 'It loads when you have signal.'}
         action={{ label: 'Retry', onPress: refresh }}
       />
     );
