@@ -2,6 +2,9 @@ import type { Billing, Offer } from '@/device/billing';
 import type { KeyValueStorage } from '@/device/storage';
 
 export const RECEIPT_STORAGE_KEY = 'fakeBilling.receipt';
+export const FAULT_STORAGE_KEY = 'fakeBilling.fault';
+
+export type StoreFault = 'offersPending' | 'offersFailed' | 'noOffers' | 'purchaseCancelled';
 
 const SAMPLE_OFFERS: Offer[] = [
   { id: 'pro_yearly', period: 'year', price: 39.99, formattedPrice: '$39.99' },
@@ -9,13 +12,29 @@ const SAMPLE_OFFERS: Offer[] = [
 ];
 
 /**
- * A store that approves every purchase. The dev server signs its receipts, which then pass through
- * the real validation. `storage` stands for the store account.
+ * A store that approves every purchase, unless FAULT_STORAGE_KEY holds a StoreFault. The dev server
+ * signs its receipts, which then pass through the real validation. `storage` stands for the store
+ * account.
  */
 export function createFakeBilling(apiUrl: string, storage: KeyValueStorage): Billing {
+  async function hasFault(fault: StoreFault): Promise<boolean> {
+    return (await storage.getItem(FAULT_STORAGE_KEY)) === fault;
+  }
+
   return {
-    getOffers: () => Promise.resolve(SAMPLE_OFFERS),
+    async getOffers() {
+      if (await hasFault('offersPending')) {
+        return new Promise(() => undefined);
+      }
+      if (await hasFault('offersFailed')) {
+        throw new Error('getOffers failed because the store fault is "offersFailed"');
+      }
+      return (await hasFault('noOffers')) ? [] : SAMPLE_OFFERS;
+    },
     async purchase(offerId) {
+      if (await hasFault('purchaseCancelled')) {
+        return { status: 'cancelled' };
+      }
       const response = await fetch(`${apiUrl}/dev/receipts`, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },

@@ -7,3 +7,9 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* The screenshots raise the root's text scale. Map markers keep their size, as on a phone. */
+:root,
+.leaflet-marker-pane {
+  --font-scale: 1;
+}

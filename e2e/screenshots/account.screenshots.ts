@@ -1,6 +1,7 @@
+import { setStoreFault } from '../support/billing';
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
 import { getButton, requestSignInCode, signIn } from '../support/navigation';
+import { test } from '../support/screenshotFixtures';
 import { createEmail, getWrongSignInCode } from '../support/ServerAccount';
 
 test('sign-in', async ({ page, context }) => {
@@ -20,6 +21,32 @@ test('sign-in', async ({ page, context }) => {
   await page.getByLabel('Six-digit code').fill(await getWrongSignInCode(email));
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'sign-in-code-wrong');
+});
+
+test('paywall with store faults', async ({ page, account }) => {
+  await account.addLake();
+  await signIn(page, account.email);
+  await getButton(page, 'Settings').click();
+  await setStoreFault(page, 'offersFailed');
+  await getButton(page, 'Get Pro or restore it').click();
+  await captureScreen(page, 'paywall-prices-failed');
+  await setStoreFault(page, 'noOffers');
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'paywall-no-offers');
+
+  await getButton(page, 'Close').click();
+  await setStoreFault(page, 'purchaseCancelled');
+  await getButton(page, 'Get Pro or restore it').click();
+  await getButton(page, /^Subscribe/).click();
+  await captureScreen(page, 'paywall-canceled');
+});
+
+test('paywall loading', async ({ page, account }) => {
+  await account.addLake();
+  await signIn(page, account.email);
+  await setStoreFault(page, 'offersPending');
+  await getButton(page, /^Add lake/).click();
+  await captureScreen(page, 'paywall-loading');
 });
 
 test('settings and paywall', async ({ page, context, account }) => {

@@ -13,9 +13,9 @@ import {
   saveCatch,
   signInToMap,
 } from '../support/catches';
-import { test } from '../support/fixtures';
 import { getCatchPins } from '../support/map';
 import { getButton, getVisibleText } from '../support/navigation';
+import { test } from '../support/screenshotFixtures';
 
 /** Off the east shore of Lake Okeechobee. */
 const SPOT = { lat: 26.985, lng: -80.623 };

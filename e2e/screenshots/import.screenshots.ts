@@ -1,7 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
 import { openImport, pickCsvText, signInToLogbook } from '../support/logbook';
 import { getButton } from '../support/navigation';
+import { test } from '../support/screenshotFixtures';
 
 const MESSY_CSV = `My fishing log
 Date,Time,Lake,Species,Weight,Length (in),Bait,Color,Lat,Lon

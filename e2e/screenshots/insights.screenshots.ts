@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
+import { failDatabase, stallDatabase } from '../support/databaseFaults';
 import { getButton, openTab, signIn } from '../support/navigation';
+import { test } from '../support/screenshotFixtures';
 
 test('locked and empty insights', async ({ page, account }) => {
   await account.addLake();
@@ -14,6 +15,20 @@ test('locked and empty insights', async ({ page, account }) => {
   await captureScreen(page, 'insights-date-filter');
   await page.getByRole('radio', { name: 'Last year' }).click();
   await captureScreen(page, 'insights-no-matches');
+});
+
+test('insights loading and failed', async ({ page, account }) => {
+  await account.grantPro();
+  await account.addLake();
+  await signIn(page, account.email);
+  await page.getByText(/Water about/).waitFor();
+  await failDatabase(page);
+  await openTab(page, 'Insights');
+  await captureScreen(page, 'insights-error');
+
+  await stallDatabase(page);
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'insights-loading');
 });
 
 test('full insights', async ({ page }) => {

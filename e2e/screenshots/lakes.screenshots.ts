@@ -1,9 +1,9 @@
 import type { Lake } from '@/types/api';
 
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
 import { addLakesAndDowngrade, LAKE_ST_CLAIR, saveRejectedLake } from '../support/lakes';
 import { getButton, signIn } from '../support/navigation';
+import { test } from '../support/screenshotFixtures';
 
 const CUSTOMIZED_LAKE: Partial<Lake> = {
   name: 'Lake Guntersville',

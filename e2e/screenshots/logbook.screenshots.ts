@@ -12,10 +12,12 @@ import {
   saveCatch,
   signInToMap,
 } from '../support/catches';
+import { failDatabase, stallDatabase } from '../support/databaseFaults';
 import { LAKE_CENTER } from '../support/environment';
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { getTripHeadings, openImport, pickSample, signInToLogbook } from '../support/logbook';
 import { getButton, getVisibleText, openTab, signIn } from '../support/navigation';
+import { CAPTURE_DATE, CAPTURE_TIME_MS, test } from '../support/screenshotFixtures';
 import type { ServerAccount } from '../support/ServerAccount';
 
 const LONG_LAKE_NAME = 'Lake Chargoggagoggmanchauggagoggchaubunagungamaugg North Arm';
@@ -35,7 +37,7 @@ function buildTrip(lakeId: string, daysAgo: number, catches: Partial<Catch>[]): 
     lakeId,
     season: 'pre_spawn',
     caughtAt: toIsoString(
-      Date.now() - daysAgo * DAY_MS - (10 + index * (25 + index * 3)) * MINUTE_MS,
+      CAPTURE_TIME_MS - daysAgo * DAY_MS - (10 + index * (25 + index * 3)) * MINUTE_MS,
     ),
     lat: LAKE_CENTER.lat + 0.12 * Math.sin(index),
     lng: LAKE_CENTER.lng + 0.12 * Math.cos(index),
@@ -54,25 +56,7 @@ async function addCatchesWithWeather(
 }
 
 function scrollToTopEdge(locator: Locator): () => Promise<void> {
-  return async () => {
-    await locator.evaluate((element) => element.scrollIntoView());
-    await locator.page().waitForTimeout(300);
-  };
-}
-
-// The preview's SQLite runs in a worker, so its messages are where a read can stall or fail.
-function stallDatabase(page: Page): Promise<void> {
-  return page.evaluate(() => {
-    Worker.prototype.postMessage = () => undefined;
-  });
-}
-
-function failDatabase(page: Page): Promise<void> {
-  return page.evaluate(() => {
-    Worker.prototype.postMessage = () => {
-      throw new Error('disk I/O error');
-    };
-  });
+  return () => locator.evaluate((element) => element.scrollIntoView());
 }
 
 function getHeading(page: Page, name: string): Locator {
@@ -85,7 +69,7 @@ test('Logbook and trip', async ({ page, account }) => {
     ...buildTrip(lake.id, 0, TRIP_CATCHES),
     ...buildTrip(lake.id, 6, [{ weightLb: 4.125, lureId: 'swim_jig' }, { lureId: '' }]),
   ]);
-  await account.generatePlan({ lakeId: lake.id, useConfidence: false });
+  await account.generatePlan({ lakeId: lake.id, date: CAPTURE_DATE, useConfidence: false });
   await signInToLogbook(page, account);
   await expect(getTripHeadings(page).first()).toBeVisible();
   await captureScreen(page, 'logbook');
@@ -193,11 +177,15 @@ test('trip loading and failed', async ({ page, account }) => {
   await captureScreen(page, 'trip-loading');
 });
 
-test('Logbook loading', async ({ page, account }) => {
+test('Logbook loading and failed', async ({ page, account }) => {
   await account.addLake();
   await signInToMap(page, account);
-  await stallDatabase(page);
+  await failDatabase(page);
   await getButton(page, 'Logbook').click();
+  await captureScreen(page, 'logbook-error');
+
+  await stallDatabase(page);
+  await getButton(page, 'Retry').click();
   await captureScreen(page, 'logbook-loading');
   await openImport(page);
   await pickSample(page, 'clean.csv');

@@ -1,7 +1,8 @@
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
+import { failDatabase } from '../support/databaseFaults';
 import { getCatchPins, getSyncPill } from '../support/map';
 import { getButton, openTab, signIn } from '../support/navigation';
+import { CAPTURE_DATE, test } from '../support/screenshotFixtures';
 import { listServerLakes } from '../support/lakes';
 import { ServerAccount } from '../support/ServerAccount';
 
@@ -9,7 +10,9 @@ test('map of the Pro demo account', async ({ page }) => {
   const account = await ServerAccount.signIn('pro@example.com');
   const activeLakes = (await listServerLakes(account)).filter((lake) => lake.isActive);
   await Promise.all(
-    activeLakes.map(({ id }) => account.generatePlan({ lakeId: id, useConfidence: false })),
+    activeLakes.map(({ id }) =>
+      account.generatePlan({ lakeId: id, date: CAPTURE_DATE, useConfidence: false }),
+    ),
   );
   await signIn(page, account.email);
   await page.getByText(/Water about/).waitFor();
@@ -28,11 +31,23 @@ test('map of the Pro demo account', async ({ page }) => {
   await getButton(page, /Clear filters$/).click();
   await getButton(page, 'Map style').click();
   await captureScreen(page, 'map-style');
-  await getButton(page, 'Close').click();
+  await page.getByRole('radio', { name: 'Street map' }).click();
+  await captureScreen(page, 'map-street');
+  await getButton(page, 'Map style').click();
+  await page.getByRole('radio', { name: 'Offline map' }).click();
   await getButton(page, /^Switch lake/).click();
   await captureScreen(page, 'map-lake-switcher');
   await page.getByRole('radio', { name: 'All waters' }).click();
   await captureScreen(page, 'map-all-waters');
+});
+
+test('map with a failed read', async ({ page, account }) => {
+  await account.addLake();
+  await signIn(page, account.email);
+  await page.getByText(/Water about/).waitFor();
+  await failDatabase(page);
+  await openTab(page, 'Map');
+  await captureScreen(page, 'map-error');
 });
 
 test('map of a free angler', async ({ page, context, account }) => {
@@ -84,4 +99,7 @@ test('map of a free angler', async ({ page, context, account }) => {
   await getButton(page, 'Retry').click();
   await getButton(page, 'Sign in again').waitFor();
   await captureScreen(page, 'map-sync-expired');
+  await getButton(page, 'Sign in again').click();
+  await getButton(page, 'Send my code').waitFor();
+  await captureScreen(page, 'sign-in-again');
 });

@@ -1,7 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
 import { getButton, getVisibleText, openTab, signIn } from '../support/navigation';
 import {
   addPlanWithEvidence,
@@ -11,6 +10,7 @@ import {
   getRegion,
   openPlanTab,
 } from '../support/plan';
+import { CAPTURE_DATE, test } from '../support/screenshotFixtures';
 
 const FORECAST_URL = '**/weather/forecast?*';
 
@@ -22,7 +22,7 @@ function captureRegion(page: Page, name: string, regionName: string): Promise<vo
 
 test('plan for a Pro angler', async ({ page, account }) => {
   await account.grantPro();
-  await addPlanWithEvidence(account, await account.addLake());
+  await addPlanWithEvidence(account, await account.addLake(), CAPTURE_DATE);
   await openPlanTab(page, account);
   await generatePlan(page);
   await getRegion(page, 'Day progression').getByRole('list').waitFor();
@@ -40,6 +40,10 @@ test('plan for a Pro angler', async ({ page, account }) => {
   await captureRegion(page, 'plan-pivot-expanded', 'Pivot technique');
   await getRegion(page, 'Past plans').getByRole('button').first().click();
   await captureScreen(page, 'plan-detail');
+  await getButton(page, 'Back').click();
+  await getButton(getRegion(page, 'Primary technique'), /^6 of your 9/).click();
+  await getButton(page, /^Clear Bladed jig/).waitFor();
+  await captureScreen(page, 'map-highlight');
 });
 
 test('plan for a free angler', async ({ page, context, account }) => {

@@ -51,11 +51,15 @@ export async function spendPlanCredits(
 }
 
 /**
- * Stores a plan for today whose primary card is a bladed jig, the lure of 6 of the 9 bass that the
- * account has caught on `lake` in the current season.
+ * Stores a plan for `date` (by default today) whose primary card is a bladed jig, the lure of 6 of
+ * the 9 bass that the account has caught on `lake` in that season.
  */
-export async function addPlanWithEvidence(account: ServerAccount, lake: Lake): Promise<void> {
-  const { season } = await account.generatePlan({ lakeId: lake.id, useConfidence: false });
+export async function addPlanWithEvidence(
+  account: ServerAccount,
+  lake: Lake,
+  date?: string,
+): Promise<void> {
+  const { season } = await account.generatePlan({ lakeId: lake.id, date, useConfidence: false });
   await account.addCatches(
     Array.from({ length: 9 }, (_, index) => ({
       lakeId: lake.id,
@@ -73,5 +77,5 @@ export async function addPlanWithEvidence(account: ServerAccount, lake: Lake): P
       },
     },
   ]);
-  await account.generatePlan({ lakeId: lake.id, useConfidence: true });
+  await account.generatePlan({ lakeId: lake.id, date, useConfidence: true });
 }

@@ -1,0 +1,29 @@
+import { captureScreen } from '../support/captureScreen';
+import { getButton, openTab, signIn } from '../support/navigation';
+import { test } from '../support/screenshotFixtures';
+
+test('storage error', async ({ page }) => {
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = () => {
+      throw new Error('storage is unavailable');
+    };
+  });
+  await page.goto('/');
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'startup-storage-error');
+});
+
+test('render error', async ({ page, account }) => {
+  await account.addLake();
+  await signIn(page, account.email);
+  // The Plan tab formats the lake's date with this method while it renders.
+  await page.getByText(/Water about/).waitFor();
+  await page.evaluate(() => {
+    Date.prototype.toISOString = () => {
+      throw new RangeError('Invalid time value');
+    };
+  });
+  await openTab(page, 'Plan');
+  await getButton(page, 'Reload Laydown').waitFor();
+  await captureScreen(page, 'startup-render-error');
+});
