@@ -5,7 +5,7 @@ import type { Coordinates } from '@/types/geo';
 import type { CatchInput, LakeInput, LakeRecord } from '@/types/records';
 
 import { buildCatalog, buildLure } from './catalogBuilders';
-import { TEST_TIME } from './createTestSystem';
+import { TEST_TIME } from './standIns/createTestSystem';
 
 export { buildCatalog, buildLure };
 

@@ -12,7 +12,7 @@ import {
 import { toTimeMs } from '@/utils/time';
 
 import { buildCatalog, buildLure } from './catalogBuilders';
-import { TEST_TIME } from './createTestSystem';
+import { TEST_TIME } from './standIns/createTestSystem';
 
 /** Has the lures that the sample files name. */
 export const IMPORT_CATALOG = buildCatalog({

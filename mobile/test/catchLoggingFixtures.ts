@@ -5,7 +5,7 @@ import type { Account } from '@/stores/account';
 import type { CatchRecord } from '@/types/records';
 
 import type { TestServices } from './createHeadlessServices';
-import { TEST_TIME } from './createTestSystem';
+import { TEST_TIME } from './standIns/createTestSystem';
 import type { TestAccount } from './testAccount';
 import { getSignedInAccount, launchApp, terminateApp } from './testSession';
 

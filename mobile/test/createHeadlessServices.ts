@@ -4,11 +4,11 @@ import type { Billing } from '@/device/billing';
 import type { DeviceServices } from '@/device/deviceServices';
 import type { Transport } from '@/device/network';
 
-import { createTestDatabases, type TestDatabases } from './createTestDatabases';
-import { createTestDocuments, type TestDocuments } from './createTestDocuments';
-import { createTestFiles, type TestFiles } from './createTestFiles';
-import { createTestLocation, type TestLocation } from './createTestLocation';
-import { createTestMediaPicker, type TestMediaPicker } from './createTestMediaPicker';
+import { createTestDatabases, type TestDatabases } from './standIns/createTestDatabases';
+import { createTestDocuments, type TestDocuments } from './standIns/createTestDocuments';
+import { createTestFiles, type TestFiles } from './standIns/createTestFiles';
+import { createTestLocation, type TestLocation } from './standIns/createTestLocation';
+import { createTestMediaPicker, type TestMediaPicker } from './standIns/createTestMediaPicker';
 import {
   createTestClock,
   createTestConnectivity,
@@ -18,7 +18,7 @@ import {
   type TestConnectivity,
   type TestLifecycle,
   type TestStorage,
-} from './createTestSystem';
+} from './standIns/createTestSystem';
 
 export interface TestServices extends DeviceServices {
   clock: TestClock;

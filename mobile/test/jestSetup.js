@@ -10,5 +10,5 @@ jest.mock(
 
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
-  default: require('./TestModal').TestModal,
+  default: require('./standIns/TestModal').TestModal,
 }));

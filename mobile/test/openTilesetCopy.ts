@@ -6,7 +6,7 @@ import { Database } from 'node-sqlite3-wasm';
 
 import type { SqlConnection } from '@/device/database';
 
-import { createTestConnection } from './createTestDatabases';
+import { createTestConnection } from './standIns/createTestDatabases';
 
 const OVERVIEW_PATH = path.join(__dirname, '../assets/map/overview.mbtiles');
 

@@ -8,8 +8,8 @@ import { DAY_MS, toIsoString, toTimeMs } from '@/utils/time';
 import { buildCatalog, buildUser } from './builders';
 import type { TestServices } from './createHeadlessServices';
 import { createTestServices } from './createTestServices';
-import { createTestConnectivity, TEST_TIME } from './createTestSystem';
 import { createFakeServer, type FakeServer } from './fakeServer';
+import { createTestConnectivity, TEST_TIME } from './standIns/createTestSystem';
 import { getSignedInAccount, launchApp } from './testSession';
 
 export interface TestAccountOptions {

@@ -1,4 +1,4 @@
-import { createTestDatabases } from '../../test/createTestDatabases';
+import { createTestDatabases } from '../../test/standIns/createTestDatabases';
 import { openDatabase } from './database';
 import { setMetadata } from './metadataRepository';
 

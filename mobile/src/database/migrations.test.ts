@@ -1,4 +1,4 @@
-import { createTestConnection } from '../../test/createTestDatabases';
+import { createTestConnection } from '../../test/standIns/createTestDatabases';
 import { migrateDatabase, MIGRATIONS } from './migrations';
 
 const ADD_COLUMN = 'ALTER TABLE metadata ADD COLUMN source TEXT';

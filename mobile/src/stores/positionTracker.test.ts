@@ -2,8 +2,12 @@ import { GPS_TIMEOUT_MS } from '@/constants/limits';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
 
 import { buildFix } from '../../test/catchLoggingFixtures';
-import { createTestLocation } from '../../test/createTestLocation';
-import { createTestClock, createTestLifecycle, TEST_TIME } from '../../test/createTestSystem';
+import { createTestLocation } from '../../test/standIns/createTestLocation';
+import {
+  createTestClock,
+  createTestLifecycle,
+  TEST_TIME,
+} from '../../test/standIns/createTestSystem';
 import { PositionTracker } from './positionTracker';
 
 const REQUESTED_AT_MS = Date.parse(TEST_TIME);

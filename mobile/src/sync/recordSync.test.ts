@@ -4,8 +4,8 @@ import { saveCatch } from '@/stores/catchActions';
 import { importCatches } from '@/stores/catchImport';
 
 import { buildCatchInput, buildWeather } from '../../test/builders';
-import { TEST_TIME } from '../../test/createTestSystem';
 import { createErrorResponse } from '../../test/fakeServer';
+import { TEST_TIME } from '../../test/standIns/createTestSystem';
 import { openTestAccount } from '../../test/testAccount';
 import { pickPhoto } from '../../test/testMedia';
 import { getSignedInAccount, launchApp, terminateApp } from '../../test/testSession';

@@ -7,9 +7,9 @@ import type { Catch } from '@/types/api';
 
 import { buildCatchInput, buildWeather } from '../../../test/builders';
 import { listSavedCatches, queuePickedMedia } from '../../../test/catchLoggingFixtures';
-import { TEST_TIME } from '../../../test/createTestSystem';
 import { createErrorResponse } from '../../../test/fakeServer';
 import { pressButton, renderCatchLogging } from '../../../test/renderCatchLogging';
+import { TEST_TIME } from '../../../test/standIns/createTestSystem';
 import { openTestAccount, type TestAccount } from '../../../test/testAccount';
 import { pickVideo } from '../../../test/testMedia';
 import { CatchDetailScreen } from './CatchDetailScreen';

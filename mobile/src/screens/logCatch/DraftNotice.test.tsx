@@ -3,8 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS, toIsoString } from '@/utils/time';
 
 import { BOAT_POSITION, buildFix, listSavedCatches } from '../../../test/catchLoggingFixtures';
-import { TEST_TIME } from '../../../test/createTestSystem';
 import { launchOnLake, pressButton, saveOpenDraft } from '../../../test/renderCatchLogging';
+import { TEST_TIME } from '../../../test/standIns/createTestSystem';
 
 const NEXT_DAY_LAT = 34.5;
 

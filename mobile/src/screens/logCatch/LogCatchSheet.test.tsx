@@ -6,13 +6,13 @@ import { HOUR_MS, MINUTE_MS, toIsoString } from '@/utils/time';
 
 import { buildCatchInput, buildPlan } from '../../../test/builders';
 import { BOAT_POSITION, buildFix, listSavedCatches } from '../../../test/catchLoggingFixtures';
-import { TEST_TIME } from '../../../test/createTestSystem';
 import {
   launchOnLake,
   pressButton,
   saveOpenDraft,
   TEST_LAKE,
 } from '../../../test/renderCatchLogging';
+import { TEST_TIME } from '../../../test/standIns/createTestSystem';
 
 const EARLIER_TIME = toIsoString(Date.parse(TEST_TIME) - HOUR_MS);
 const TACKLE = { lureId: 'ned_rig', color: 'Black and blue', technique: 'Dragging' };

@@ -9,13 +9,13 @@ import {
   queuePickedMedia,
   restartApp,
 } from '../../../test/catchLoggingFixtures';
-import { TEST_TIME } from '../../../test/createTestSystem';
 import {
   launchOnLake,
   pressButton,
   renderCatchLogging,
   saveOpenDraft,
 } from '../../../test/renderCatchLogging';
+import { TEST_TIME } from '../../../test/standIns/createTestSystem';
 
 const CLIP = { kind: 'video', extension: 'mp4' } as const;
 const CAPTURE = {

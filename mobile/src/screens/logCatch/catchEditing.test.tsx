@@ -4,8 +4,8 @@ import { editCatch } from '@/hooks/catchLogging';
 
 import { buildCatchInput } from '../../../test/builders';
 import { listSavedCatches } from '../../../test/catchLoggingFixtures';
-import { TEST_TIME } from '../../../test/createTestSystem';
 import { launchOnLake, saveOpenDraft, TEST_LAKE } from '../../../test/renderCatchLogging';
+import { TEST_TIME } from '../../../test/standIns/createTestSystem';
 
 async function editWeight(account, catchId, weightText) {
   await act(() => editCatch(account, catchId));

@@ -6,10 +6,10 @@ import { saveCatch } from '@/stores/catchActions';
 import { setActiveLake } from '@/stores/lakeActions';
 
 import { buildCatchInput, buildLakeInput } from '../../../test/builders';
-import { createTestDatabases } from '../../../test/createTestDatabases';
 import { createErrorResponse, hangRequest } from '../../../test/fakeServer';
 import { layOutMaps, moveTestCamera } from '../../../test/mapEvents';
 import { renderWithAccount } from '../../../test/renderWithAccount';
+import { createTestDatabases } from '../../../test/standIns/createTestDatabases';
 import { pickVideo } from '../../../test/testMedia';
 import { MapScreen } from './MapScreen';
 

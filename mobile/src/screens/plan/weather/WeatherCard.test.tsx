@@ -5,8 +5,8 @@ import { getGridCell } from '@/utils/forecast';
 import { HOUR_MS, toIsoString, toTimeMs } from '@/utils/time';
 
 import { buildLakeRecord, buildWeather } from '../../../../test/builders';
-import { TEST_TIME } from '../../../../test/createTestSystem';
 import { createAppWrapper } from '../../../../test/renderWithAccount';
+import { TEST_TIME } from '../../../../test/standIns/createTestSystem';
 import { openTestAccount } from '../../../../test/testAccount';
 import { WeatherCard } from './WeatherCard';
 
