@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useDeferredAction } from '@/hooks/useDeferredAction';
-import type { PickSource } from '@/stores/catchDraftMedia';
+import type { PickSource } from '@/stores/catchDraft/catchDraftMedia';
 
 import { BottomSheet } from './BottomSheet';
 import type { IconName } from './Icon';

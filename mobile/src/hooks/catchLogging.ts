@@ -11,13 +11,13 @@ import {
   restoreDraft,
   saveDraft,
   startDraft,
-} from '@/stores/catchDraftActions';
-import { pickDraftMedia, type PickSource } from '@/stores/catchDraftMedia';
-import { getCatchDraftStore, setDraftState } from '@/stores/catchDraftStore';
+} from '@/stores/catchDraft/catchDraftActions';
+import { pickDraftMedia, type PickSource } from '@/stores/catchDraft/catchDraftMedia';
+import { getCatchDraftStore, setDraftState } from '@/stores/catchDraft/catchDraftStore';
 import { resolveCatchPosition } from '@/stores/catchPositionActions';
 import { getPositionTracker } from '@/stores/positionTracker';
 import type { CatchInput, CatchRecord } from '@/types/records';
-import { convertDraftToCatch } from '@/utils/catchContext';
+import { convertDraftToCatch } from '@/utils/catchDraft/catchContext';
 import { getSpeciesLabel } from '@/utils/species';
 
 const POSITION_PROMPTS = {

@@ -12,7 +12,7 @@ import { enqueueChanges, PUSH_PRIORITY, removeEntries } from '@/database/outboxR
 import { getNextUpdatedAt, toTombstone } from '@/database/versions';
 import type { Coordinates } from '@/types/geo';
 import type { CatchInput, MediaAttachment, StoredCatch } from '@/types/records';
-import { mergeCatchEdit } from '@/utils/catchMerge';
+import { mergeCatchEdit } from '@/utils/catchDraft/catchMerge';
 import { toTimeMs } from '@/utils/time';
 
 import type { Account } from './account';

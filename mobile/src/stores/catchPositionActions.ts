@@ -1,6 +1,6 @@
 import { getCatchRecord } from '@/database/catchRecords';
 import type { CatchInput } from '@/types/records';
-import { deriveCatchContext } from '@/utils/catchContext';
+import { deriveCatchContext } from '@/utils/catchDraft/catchContext';
 import { findCatchLake } from '@/utils/geo';
 import { toTimeMs } from '@/utils/time';
 

@@ -10,17 +10,17 @@ import {
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { InlineMessage } from '@/components/InlineMessage';
+import { finishSave } from '@/hooks/catchLogging';
 import { useAccount } from '@/hooks/useAccount';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useCullMessage } from '@/hooks/useCullMessage';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useLake, useLakes } from '@/hooks/useLakes';
 import { usePlanForDate } from '@/hooks/usePlans';
-import { discardDraft, saveDraft } from '@/stores/catchDraftActions';
-import type { CatchDraftState } from '@/stores/catchDraftStore';
-import { finishSave } from '@/hooks/catchLogging';
+import { discardDraft, saveDraft } from '@/stores/catchDraft/catchDraftActions';
+import type { CatchDraftState } from '@/stores/catchDraft/catchDraftStore';
 import type { CatchDraft, CatchFormValues } from '@/types/catchDraft';
-import { getDraftContext } from '@/utils/catchContext';
+import { getDraftContext } from '@/utils/catchDraft/catchContext';
 import { formatDayAndTime, getLocalDate } from '@/utils/time';
 
 import { DiscardSheet } from './DiscardSheet';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useAccount } from '@/hooks/useAccount';
 import { useDeferredAction } from '@/hooks/useDeferredAction';
-import { discardDraft } from '@/stores/catchDraftActions';
+import { discardDraft } from '@/stores/catchDraft/catchDraftActions';
 
 interface DiscardSheetProps {
   isVisible: boolean;

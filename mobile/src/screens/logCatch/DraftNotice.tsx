@@ -4,8 +4,8 @@ import { useFormContext } from 'react-hook-form';
 import { InlineMessage } from '@/components/InlineMessage';
 import { useAccount } from '@/hooks/useAccount';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
-import { relocateDraft } from '@/stores/catchDraftActions';
-import { updateDraft } from '@/stores/catchDraftStore';
+import { relocateDraft } from '@/stores/catchDraft/catchDraftActions';
+import { updateDraft } from '@/stores/catchDraft/catchDraftStore';
 import type { CatchDraft, CatchFormValues } from '@/types/catchDraft';
 import { formatAge, MINUTE_MS } from '@/utils/time';
 

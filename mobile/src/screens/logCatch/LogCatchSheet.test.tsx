@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { saveCatch } from '@/stores/catchActions';
-import { saveDraft } from '@/stores/catchDraftActions';
+import { saveDraft } from '@/stores/catchDraft/catchDraftActions';
 import { HOUR_MS, MINUTE_MS, toIsoString } from '@/utils/time';
 
 import { buildCatchInput, buildPlan } from '../../../test/builders';

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useAccount } from '@/hooks/useAccount';
-import { getCatchDraftStore } from '@/stores/catchDraftStore';
 import { resumeCatchLogging } from '@/hooks/catchLogging';
+import { useAccount } from '@/hooks/useAccount';
+import { getCatchDraftStore } from '@/stores/catchDraft/catchDraftStore';
 
 import { CatchFormSheet } from './CatchFormSheet';
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pickDraftMedia } from '@/stores/catchDraftMedia';
+import { pickDraftMedia } from '@/stores/catchDraft/catchDraftMedia';
 import { MINUTE_MS } from '@/utils/time';
 
 import {

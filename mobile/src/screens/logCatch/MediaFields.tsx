@@ -14,8 +14,8 @@ import {
   pickDraftMedia,
   type PickSource,
   removeDraftMedia,
-} from '@/stores/catchDraftMedia';
-import { type MediaRefusal, updateDraft } from '@/stores/catchDraftStore';
+} from '@/stores/catchDraft/catchDraftMedia';
+import { type MediaRefusal, updateDraft } from '@/stores/catchDraft/catchDraftStore';
 import type { CatchDraft } from '@/types/catchDraft';
 import { getMediaLabel } from '@/utils/mediaLabel';
 import { formatBytes } from '@/utils/units';

@@ -3,8 +3,8 @@ import { Linking } from 'react-native';
 
 import { InlineMessage } from '@/components/InlineMessage';
 import { MAX_MEDIA_COUNT } from '@/constants/limits';
-import { MAX_MEDIA_BYTES } from '@/stores/catchDraftMedia';
-import type { MediaRefusal } from '@/stores/catchDraftStore';
+import { MAX_MEDIA_BYTES } from '@/stores/catchDraft/catchDraftMedia';
+import type { MediaRefusal } from '@/stores/catchDraft/catchDraftStore';
 import { formatBytes } from '@/utils/units';
 
 function describeRefusal(refusal: MediaRefusal): string {

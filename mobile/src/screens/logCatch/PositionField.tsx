@@ -6,7 +6,7 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { PinPicker } from '@/components/map/PinPicker';
 import { COUNTRY_ZOOM, LAKE_ZOOM, SPOT_ZOOM } from '@/constants/map';
 import { useAccount } from '@/hooks/useAccount';
-import { setDraftPosition } from '@/stores/catchDraftActions';
+import { setDraftPosition } from '@/stores/catchDraft/catchDraftActions';
 import type { Season } from '@/types/api';
 import type { CatchDraft, CatchPosition } from '@/types/catchDraft';
 import type { Coordinates } from '@/types/geo';

@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useAccount } from '@/hooks/useAccount';
-import { updateDraft } from '@/stores/catchDraftStore';
+import { updateDraft } from '@/stores/catchDraft/catchDraftStore';
 import type { CatchDraft, CatchFormValues } from '@/types/catchDraft';
-import { createCatchFormSchema } from '@/utils/catchForm';
+import { createCatchFormSchema } from '@/utils/catchDraft/catchForm';
 import { toTimeMs } from '@/utils/time';
 
 /** Creates the form of `draft` and copies each change back into it. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useAccount } from '@/hooks/useAccount';
 import { useDeferredAction } from '@/hooks/useDeferredAction';
-import { setDraftState } from '@/stores/catchDraftStore';
+import { setDraftState } from '@/stores/catchDraft/catchDraftStore';
 
 interface PaywallNavigation {
   openPaywall: () => void;

@@ -3,10 +3,11 @@ import type { MediaPicker, PickedMedia, PickResult } from '@/device/mediaPicker'
 import type { MediaType } from '@/types/api';
 import type { CatchDraft } from '@/types/catchDraft';
 import type { MediaAttachment, MediaRecord } from '@/types/records';
-import { getDraftContext } from '@/utils/catchContext';
-import { createPhotoOffer } from '@/utils/photoOffer';
+import { getDraftContext } from '@/utils/catchDraft/catchContext';
+import { createPhotoOffer } from '@/utils/catchDraft/photoOffer';
 
-import type { Account } from './account';
+import type { Account } from '../account';
+import { storeMediaFile } from '../mediaActions';
 import {
   getOpenDraft,
   type MediaRefusal,
@@ -14,7 +15,6 @@ import {
   setDraftState,
   updateDraft,
 } from './catchDraftStore';
-import { storeMediaFile } from './mediaActions';
 
 export const MAX_MEDIA_BYTES = { image: MAX_PHOTO_BYTES, video: MAX_VIDEO_BYTES };
 

@@ -1,8 +1,8 @@
 import type { CaptureMetadata } from '@/device/mediaPicker';
 import type { CatchDraft, PhotoOffer } from '@/types/catchDraft';
 
-import { getDistanceM, getTimeZone } from './geo';
-import { convertWallTimeToMs, MINUTE_MS } from './time';
+import { getDistanceM, getTimeZone } from '../geo';
+import { convertWallTimeToMs, MINUTE_MS } from '../time';
 
 const MIN_TIME_DIFFERENCE_MS = 5 * MINUTE_MS;
 const MIN_DISTANCE_M = 50;

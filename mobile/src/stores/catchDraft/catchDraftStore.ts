@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { CatchDraft } from '@/types/catchDraft';
 import { memoizeByOwner } from '@/utils/memoize';
 
-import type { Account } from './account';
+import type { Account } from '../account';
 
 const STORAGE_KEY = 'catchDraft.v1';
 

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import type { Units } from '@/types/api';
 import type { CatchFormValues } from '@/types/catchDraft';
 
+import { HOUR_MS } from '../time';
 import { convertFormValues, createCatchFormSchema, createFormValues } from './catchForm';
-import { HOUR_MS } from './time';
 
 const DETAILS = {
   species: 'largemouth',

@@ -3,11 +3,11 @@ import type { CatchDraft, CatchPosition } from '@/types/catchDraft';
 import type { Coordinates } from '@/types/geo';
 import type { CatchInput, LakeRecord } from '@/types/records';
 
+import { findCatchLake, getLakeCenter, getTimeZone } from '../geo';
+import { getRegion } from '../region';
+import { getSeasonPeriod } from '../season';
+import { getDeviceTimeZone, getLocalDate, type Instant, toTimeMs } from '../time';
 import { convertFormValues } from './catchForm';
-import { findCatchLake, getLakeCenter, getTimeZone } from './geo';
-import { getRegion } from './region';
-import { getSeasonPeriod } from './season';
-import { getDeviceTimeZone, getLocalDate, type Instant, toTimeMs } from './time';
 
 /** The fields of a catch that follow from its time, position and lake. */
 type CatchContext = Pick<CatchInput, 'lakeId' | 'timeZone' | 'season'>;

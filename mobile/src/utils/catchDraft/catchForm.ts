@@ -16,9 +16,9 @@ import {
   parseLengthIn,
   parseWaterTempC,
   parseWeightLb,
-} from './measurementParsing';
-import { normalizeSpecies } from './species';
-import { MINUTE_MS, toIsoString, toTimeMs } from './time';
+} from '../measurementParsing';
+import { normalizeSpecies } from '../species';
+import { MINUTE_MS, toIsoString, toTimeMs } from '../time';
 import {
   convertDepth,
   convertLength,
@@ -28,7 +28,7 @@ import {
   OUNCES_PER_POUND,
   splitPounds,
   UNIT_SYMBOLS,
-} from './units';
+} from '../units';
 
 /** The fields of a catch that the form edits directly. */
 type CatchDetails = Pick<

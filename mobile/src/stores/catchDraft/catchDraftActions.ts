@@ -2,13 +2,14 @@ import { getCatchPrefill } from '@/database/catchPrefill';
 import { getCatchRecord } from '@/database/catchRecords';
 import type { CatchDraft, CatchPosition, DraftLocation } from '@/types/catchDraft';
 import type { CatchInput, CatchRecord } from '@/types/records';
-import { convertDraftToCatch, getCatchPosition } from '@/utils/catchContext';
-import { createFormValues } from '@/utils/catchForm';
+import { convertDraftToCatch, getCatchPosition } from '@/utils/catchDraft/catchContext';
+import { createFormValues } from '@/utils/catchDraft/catchForm';
 import { DEFAULT_SPECIES } from '@/utils/species';
 import { toIsoString, toTimeMs } from '@/utils/time';
 
-import type { Account } from './account';
-import { saveCatch } from './catchActions';
+import type { Account } from '../account';
+import { saveCatch } from '../catchActions';
+import { getPositionTracker } from '../positionTracker';
 import { deleteDraftFiles, resumePendingPick } from './catchDraftMedia';
 import {
   getCatchDraftStore,
@@ -18,7 +19,6 @@ import {
   setDraftState,
   updateDraft,
 } from './catchDraftStore';
-import { getPositionTracker } from './positionTracker';
 
 function createLocation(position: CatchPosition | undefined, requestedAtMs: number): DraftLocation {
   return position ? { status: 'located', position } : { status: 'locating', requestedAtMs };

@@ -6,8 +6,8 @@ import {
   listSavedCatches,
   queuePickedMedia,
   restartApp,
-} from '../../test/catchLoggingFixtures';
-import { openTestAccount } from '../../test/testAccount';
+} from '../../../test/catchLoggingFixtures';
+import { openTestAccount } from '../../../test/testAccount';
 import {
   createEditDraft,
   createNewDraft,
