@@ -2,17 +2,11 @@ import fc from 'fast-check';
 
 import {
   convertWallTimeToMs,
-  DAY_MS,
-  formatAge,
-  formatDay,
-  formatDuration,
   formatTime,
   getDeviceTimeZone,
   getLocalDate,
   getWallTime,
-  HOUR_MS,
   isValidTimeZone,
-  MINUTE_MS,
   toIsoString,
 } from './time';
 
@@ -63,33 +57,6 @@ describe('convertWallTimeToMs', () => {
       }),
     );
   });
-});
-
-it.each([
-  ['2027-03-16T04:00:00Z', 'Today'],
-  ['2027-03-15T04:00:00Z', 'Yesterday'],
-  ['2027-03-16T15:00:00Z', 'Tomorrow'],
-  ['2027-03-13T15:00:00Z', 'Sat, Mar 13'],
-  ['2024-03-13T15:00:00Z', 'Mar 13, 2024'],
-])('formatDay formats %s as %s', (instant, expected) => {
-  expect(formatDay(instant, CHICAGO, Date.parse('2027-03-15T15:00:00Z'))).toBe(expected);
-});
-
-it.each([
-  [-MINUTE_MS, 'just now'],
-  [5 * MINUTE_MS, '5 min ago'],
-  [30 * HOUR_MS, '30 h ago'],
-  [3 * DAY_MS, '3 days ago'],
-])('formatAge formats %d ms as %s', (ageMs, expected) => {
-  expect(formatAge(0, ageMs)).toBe(expected);
-});
-
-it.each([
-  [45 * MINUTE_MS, '45 min'],
-  [HOUR_MS - 1, '1 h'],
-  [200 * MINUTE_MS, '3 h 20 min'],
-])('formatDuration formats %d ms as %s', (durationMs, expected) => {
-  expect(formatDuration(durationMs)).toBe(expected);
 });
 
 it.each([

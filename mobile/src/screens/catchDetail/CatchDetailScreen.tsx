@@ -12,8 +12,9 @@ import { useLake } from '@/hooks/useLakes';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { CatchRecord } from '@/types/records';
 import { hasPin } from '@/utils/catchPin';
+import { formatDay } from '@/utils/relativeTime';
 import { getSpeciesLabel } from '@/utils/species';
-import { formatDay, formatTime } from '@/utils/time';
+import { formatTime } from '@/utils/time';
 
 import { CatchActions } from './CatchActions';
 import { CatchHero } from './CatchHero';

@@ -16,7 +16,7 @@ import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { getLastImport } from '@/stores/importActions';
 import { formatCatchCount, formatCount } from '@/utils/counts';
-import { formatAge } from '@/utils/time';
+import { formatAge } from '@/utils/relativeTime';
 import { formatBytes } from '@/utils/units';
 
 import { FishSchool } from './FishSchool';

@@ -11,7 +11,8 @@ import { useUnits } from '@/hooks/usePreferences';
 import { useCurrentWeather } from '@/hooks/useWeather';
 import type { LakeRecord } from '@/types/records';
 import { getLakeCenter } from '@/utils/geo';
-import { formatAge, HOUR_MS } from '@/utils/time';
+import { formatAge } from '@/utils/relativeTime';
+import { HOUR_MS } from '@/utils/time';
 import { formatTemperature } from '@/utils/units';
 import { formatWind } from '@/utils/weather';
 

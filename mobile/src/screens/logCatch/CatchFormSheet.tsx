@@ -21,7 +21,8 @@ import { discardDraft, saveDraft } from '@/stores/catchDraft/catchDraftActions';
 import type { CatchDraftState } from '@/stores/catchDraft/catchDraftStore';
 import type { CatchDraft, CatchFormValues } from '@/types/catchDraft';
 import { getDraftContext } from '@/utils/catchDraft/catchContext';
-import { formatDayAndTime, getLocalDate } from '@/utils/time';
+import { formatDayAndTime } from '@/utils/relativeTime';
+import { getLocalDate } from '@/utils/time';
 
 import { DiscardSheet } from './DiscardSheet';
 import { DraftNotice } from './DraftNotice';

@@ -7,7 +7,8 @@ import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { relocateDraft } from '@/stores/catchDraft/catchDraftActions';
 import { updateDraft } from '@/stores/catchDraft/catchDraftStore';
 import type { CatchDraft, CatchFormValues } from '@/types/catchDraft';
-import { formatAge, MINUTE_MS } from '@/utils/time';
+import { formatAge } from '@/utils/relativeTime';
+import { MINUTE_MS } from '@/utils/time';
 
 /** Longer than it takes to weigh, photograph and release one fish. */
 const MAX_FRESH_DRAFT_AGE_MS = 20 * MINUTE_MS;

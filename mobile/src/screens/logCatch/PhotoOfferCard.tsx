@@ -10,7 +10,7 @@ import { setDraftPosition } from '@/stores/catchDraft/catchDraftActions';
 import { updateDraft } from '@/stores/catchDraft/catchDraftStore';
 import type { CatchDraft, CatchFormValues, PhotoOffer } from '@/types/catchDraft';
 import { getDistanceM } from '@/utils/geo';
-import { formatDayAndTime } from '@/utils/time';
+import { formatDayAndTime } from '@/utils/relativeTime';
 import { formatDistance } from '@/utils/units';
 
 interface PhotoOfferCardProps {

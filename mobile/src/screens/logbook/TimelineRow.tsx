@@ -6,7 +6,8 @@ import { Card } from '@/components/Card';
 import { CatchRow } from '@/components/CatchRow';
 import { Icon } from '@/components/Icon';
 import type { CatchRecord } from '@/types/records';
-import { formatDuration, MINUTE_MS, toTimeMs } from '@/utils/time';
+import { formatDuration } from '@/utils/relativeTime';
+import { MINUTE_MS, toTimeMs } from '@/utils/time';
 
 interface TimelineRowProps {
   record: CatchRecord;

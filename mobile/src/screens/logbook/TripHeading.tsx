@@ -11,7 +11,7 @@ import type { LogbookTrip } from '@/database/logbook';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLake } from '@/hooks/useLakes';
 import { useUnits } from '@/hooks/usePreferences';
-import { formatDay } from '@/utils/time';
+import { formatDay } from '@/utils/relativeTime';
 import { formatTemperature } from '@/utils/units';
 import { getSkyDetail, SKY_ICONS } from '@/utils/weather';
 

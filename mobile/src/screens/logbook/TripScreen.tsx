@@ -13,7 +13,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useLake } from '@/hooks/useLakes';
 import type { RootScreenProps } from '@/navigation/routes';
 import { selectBestFive } from '@/utils/bestFive';
-import { formatDay } from '@/utils/time';
+import { formatDay } from '@/utils/relativeTime';
 
 import { ReadError } from './ReadError';
 import { TimelineRow } from './TimelineRow';

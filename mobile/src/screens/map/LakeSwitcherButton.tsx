@@ -10,7 +10,7 @@ import { useUnits } from '@/hooks/usePreferences';
 import { useCurrentWeather } from '@/hooks/useWeather';
 import type { LakeRecord } from '@/types/records';
 import { getLakeCenter } from '@/utils/geo';
-import { formatAge } from '@/utils/time';
+import { formatAge } from '@/utils/relativeTime';
 import { formatTemperatureAndWind } from '@/utils/weather';
 
 interface LakeSwitcherButtonProps {

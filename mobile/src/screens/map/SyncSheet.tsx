@@ -11,7 +11,7 @@ import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useSyncStatus, useUnsyncedItems } from '@/hooks/useSyncStatus';
 import { retrySync } from '@/stores/syncActions';
 import type { UnsyncedItem } from '@/types/records';
-import { formatAge } from '@/utils/time';
+import { formatAge } from '@/utils/relativeTime';
 
 import { summarizeSync } from './syncText';
 import { UnsyncedItemRow } from './UnsyncedItemRow';

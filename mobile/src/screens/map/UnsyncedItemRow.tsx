@@ -9,9 +9,9 @@ import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useUploadProgress } from '@/hooks/useSyncStatus';
 import type { UnsyncedItem } from '@/types/records';
 import { getMediaLabel } from '@/utils/mediaLabel';
+import { formatDayAndTime } from '@/utils/relativeTime';
 import { getSpeciesLabel } from '@/utils/species';
 import { getLakeSyncErrorMessage, getSyncErrorMessage } from '@/utils/syncErrorMessage';
-import { formatDayAndTime } from '@/utils/time';
 
 function isDeletion(item: UnsyncedItem): boolean {
   return (item.type === 'lake' ? item.lake : item.catch).deletedAt !== undefined;

@@ -12,7 +12,8 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useLureName } from '@/hooks/useLureName';
 import { useUnits } from '@/hooks/usePreferences';
 import type { Plan } from '@/types/api';
-import { formatRelativeDate, getLocalDate } from '@/utils/time';
+import { formatRelativeDate } from '@/utils/relativeTime';
+import { getLocalDate } from '@/utils/time';
 import { formatTemperature } from '@/utils/units';
 
 import { usePlanLake } from './usePlanLake';

@@ -14,7 +14,8 @@ import { useUnits } from '@/hooks/usePreferences';
 import { useCurrentWeather, useForecast } from '@/hooks/useWeather';
 import type { LakeRecord } from '@/types/records';
 import { getLakeCenter } from '@/utils/geo';
-import { formatAge, getLocalDate } from '@/utils/time';
+import { formatAge } from '@/utils/relativeTime';
+import { getLocalDate } from '@/utils/time';
 import { formatTemperature } from '@/utils/units';
 import { describeSky, formatWind } from '@/utils/weather';
 
