@@ -13,3 +13,8 @@ export function useLures(): Lure[] {
 export function useLure(lureId: string | undefined): Lure | undefined {
   return useLures().find((lure) => lure.id === lureId);
 }
+
+/** A stored plan can name a lure that a newer catalog has dropped. */
+export function useLureName(lureId: string): string {
+  return useLure(lureId)?.name ?? 'Other lure';
+}

@@ -6,7 +6,6 @@ import { MapSnippet } from '@/components/map/MapSnippet';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Skeleton } from '@/components/Skeleton';
-import { useCatch } from '@/hooks/useCatch';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useLake } from '@/hooks/useLakes';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -24,6 +23,7 @@ import { MediaCard } from './MediaCard';
 import { PositionNotice } from './PositionNotice';
 import { SummaryCard } from './SummaryCard';
 import { SyncErrorNotices } from './SyncErrorNotices';
+import { useCatch } from './useCatch';
 import { type CatchDeletion, useCatchDeletion } from './useCatchDeletion';
 
 interface CatchDetailProps {

@@ -5,7 +5,6 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { SeasonBadge } from '@/components/SeasonBadge';
-import { SyncBadge } from '@/components/SyncBadge';
 import { WeightText } from '@/components/WeightText';
 import { SHADOWS } from '@/constants/theme';
 import { getCatchDistinction } from '@/database/catchDistinction';
@@ -15,6 +14,8 @@ import { useUnits } from '@/hooks/usePreferences';
 import { useDisplayedSyncState } from '@/hooks/useSyncStatus';
 import type { CatchRecord } from '@/types/records';
 import { formatLength } from '@/utils/units';
+
+import { SyncBadge } from './SyncBadge';
 
 const DISTINCTION_LABELS = { personalBest: 'Personal best', seasonBest: 'Season best' };
 

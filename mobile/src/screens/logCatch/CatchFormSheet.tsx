@@ -13,7 +13,6 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { finishSave } from '@/hooks/catchLogging';
 import { useAccount } from '@/hooks/useAccount';
 import { useCatalog } from '@/hooks/useCatalog';
-import { useCullMessage } from '@/hooks/useCullMessage';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useLake, useLakes } from '@/hooks/useLakes';
 import { usePlanForDate } from '@/hooks/usePlans';
@@ -34,6 +33,7 @@ import { SizeFields } from './SizeFields';
 import { SpeciesField } from './SpeciesField';
 import { TackleFields } from './TackleFields';
 import { useCatchForm } from './useCatchForm';
+import { useCullMessage } from './useCullMessage';
 import { usePaywallNavigation } from './usePaywallNavigation';
 import { useRevealOnGrowth } from './useRevealOnGrowth';
 

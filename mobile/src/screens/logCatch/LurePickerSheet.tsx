@@ -12,8 +12,8 @@ import { SearchField } from '@/components/SearchField';
 import type { CatchPrefill } from '@/database/catchPrefill';
 import { listRecentTackle } from '@/database/recentTackle';
 import { useLures } from '@/hooks/useCatalog';
-import { useConfidenceBaits } from '@/hooks/useConfidenceBaits';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useConfidenceBaits } from '@/hooks/usePreferences';
 import type { Lure, Plan } from '@/types/api';
 
 import { listLurePickerRows, type LurePickerRow } from './lurePickerRows';

@@ -9,7 +9,7 @@ import { HeaderExtension } from '@/components/HeaderExtension';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SearchField } from '@/components/SearchField';
 import { useLures } from '@/hooks/useCatalog';
-import { useConfidenceBaits } from '@/hooks/useConfidenceBaits';
+import { useConfidenceBaits } from '@/hooks/usePreferences';
 import type { Lure } from '@/types/api';
 import { searchLures } from '@/utils/lureSearch';
 import { listOptions } from '@/utils/options';

@@ -2,7 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 
 import { showToast } from '@/components/ToastHost';
 import { useAccount } from '@/hooks/useAccount';
-import { useConfidenceBaits } from '@/hooks/useConfidenceBaits';
+import { useConfidenceBaits } from '@/hooks/usePreferences';
 import { removeConfidenceBait, saveConfidenceBait } from '@/stores/preferenceActions';
 
 interface ConfidenceMark {

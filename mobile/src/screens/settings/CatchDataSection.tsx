@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
 import { ToggleRow } from '@/components/ToggleRow';
 import { useAccountMutation } from '@/hooks/useAccount';
-import { useDeviceSettings } from '@/hooks/useDeviceSettings';
+import { useDeviceSettings } from '@/hooks/usePreferences';
 import { updateDeviceSettings } from '@/stores/preferenceActions';
 
 export function CatchDataSection(): ReactElement {

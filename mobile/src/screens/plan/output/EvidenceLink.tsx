@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { SEASON_LABELS } from '@/constants/labels';
-import { useLureName } from '@/hooks/useLureName';
+import { useLureName } from '@/hooks/useCatalog';
 import type { CatchEvidence, Plan } from '@/types/api';
 
 const MAX_DOT_COUNT = 9;

@@ -7,8 +7,8 @@ import { LureThumbnail } from '@/components/artwork/LureThumbnail';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { InlineMessage } from '@/components/InlineMessage';
+import { useLureName } from '@/hooks/useCatalog';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
-import { useLureName } from '@/hooks/useLureName';
 import type { Plan, TechniqueCard } from '@/types/api';
 
 import { EvidenceLink } from './EvidenceLink';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { useLureName } from '@/hooks/useLureName';
+import { useLureName } from '@/hooks/useCatalog';
 import type { TechniqueCard } from '@/types/api';
 
 /** Adds a word joiner and a no-break space, so that `4–6 ft` wraps as one word. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useConfidenceBaits } from '@/hooks/useConfidenceBaits';
 import { useLatestPlan } from '@/hooks/usePlans';
+import { useConfidenceBaits } from '@/hooks/usePreferences';
 import type { WaterConditions } from '@/types/api';
 
 export interface PlanOptions {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLakeRecord, buildPlan } from '../../test/builders';
-import { PROGRESSION } from '../../test/planProgression';
-import { renderWithAccount } from '../../test/renderWithAccount';
+import { buildLakeRecord, buildPlan } from '../../../test/builders';
+import { PROGRESSION } from '../../../test/planProgression';
+import { renderWithAccount } from '../../../test/renderWithAccount';
 import { NextStepCard } from './NextStepCard';
 
 const lake = buildLakeRecord();

@@ -2,19 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { LureThumbnail } from '@/components/artwork/LureThumbnail';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { Skeleton } from '@/components/Skeleton';
 import { SHADOWS } from '@/constants/theme';
+import { useLureName } from '@/hooks/useCatalog';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
-import { useLureName } from '@/hooks/useLureName';
 import { usePlanForDate } from '@/hooks/usePlans';
 import type { LakeRecord } from '@/types/records';
 import { getNextStep, type NextStep } from '@/utils/nextStep';
 import { formatTime, getLocalDate } from '@/utils/time';
-
-import { AppText } from './AppText';
-import { LureThumbnail } from './artwork/LureThumbnail';
-import { Icon } from './Icon';
-import { IconTile } from './IconTile';
-import { Skeleton } from './Skeleton';
 
 interface NextStepCardProps {
   lake: LakeRecord;

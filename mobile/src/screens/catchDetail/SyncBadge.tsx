@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Badge } from './Badge';
+import { Badge } from '@/components/Badge';
 
 const BADGE_PROPS = {
   local: { label: 'On this phone', icon: 'cloud-offline', tone: 'warning' },

@@ -1,9 +1,8 @@
 import { findTripCull } from '@/database/trips';
+import { useAccount } from '@/hooks/useAccount';
+import { useUnits } from '@/hooks/usePreferences';
 import type { CatchInput } from '@/types/records';
 import { formatCull, selectBestFive } from '@/utils/bestFive';
-
-import { useAccount } from './useAccount';
-import { useUnits } from './usePreferences';
 
 /** Returns a function that words how a saved catch changed its trip's best five, if it did. */
 export function useCullMessage(): (

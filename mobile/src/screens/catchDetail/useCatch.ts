@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { CATCH_RECORD_TABLES, getCatchRecord } from '@/database/catchRecords';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { CatchRecord } from '@/types/records';
-
-import { useDatabaseQuery } from './useDatabaseQuery';
 
 /** The data is null for a missing or deleted catch. */
 export function useCatch(catchId: string): UseQueryResult<CatchRecord | null> {
