@@ -15,7 +15,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { LakeThumbnail } from './map/LakeThumbnail';
 import { OptionRow } from './OptionRow';
-import { WeatherAttribution } from './WeatherAttribution';
+import { WeatherAttribution } from './weather/WeatherAttribution';
 
 interface LakeSwitcherSheetProps {
   isVisible: boolean;

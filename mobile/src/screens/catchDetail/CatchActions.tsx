@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
+import { MediaSourceSheet } from '@/components/catches/MediaSourceSheet';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { MediaSourceSheet } from '@/components/MediaSourceSheet';
 import { showToast } from '@/components/ToastHost';
 import { addCatchPhoto } from '@/hooks/catchLogging';
 import { useAccount } from '@/hooks/useAccount';

@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
+import { MediaThumbnail } from '@/components/catches/MediaThumbnail';
 import { Icon } from '@/components/Icon';
-import { MediaThumbnail } from '@/components/MediaThumbnail';
 import { ProgressBar } from '@/components/ProgressBar';
 import { SectionCard } from '@/components/SectionCard';
 import { useAccount } from '@/hooks/useAccount';

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { WeightText } from '@/components/catches/WeightText';
 import { Icon } from '@/components/Icon';
 import { SeasonBadge } from '@/components/SeasonBadge';
-import { WeightText } from '@/components/WeightText';
 import { SHADOWS } from '@/constants/theme';
 import { getCatchDistinction } from '@/database/catchDistinction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';

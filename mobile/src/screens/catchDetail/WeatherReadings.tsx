@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
 import { ReadingTile } from '@/components/weather/ReadingTile';
-import { WeatherAttribution } from '@/components/WeatherAttribution';
+import { WeatherAttribution } from '@/components/weather/WeatherAttribution';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useUnits } from '@/hooks/usePreferences';
 import type { Units, WeatherSnapshot } from '@/types/api';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { CatchRow } from '@/components/CatchRow';
+import { CatchRow } from '@/components/catches/CatchRow';
 import { Icon, type IconName } from '@/components/Icon';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SectionCard } from '@/components/SectionCard';

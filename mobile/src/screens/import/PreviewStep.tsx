@@ -7,7 +7,7 @@ import { Badge } from '@/components/Badge';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
 import { CardSegment } from '@/components/CardSegment';
-import { CatchRow } from '@/components/CatchRow';
+import { CatchRow } from '@/components/catches/CatchRow';
 import { InlineMessage } from '@/components/InlineMessage';
 import type { BadRow } from '@/utils/catchCsv/parseCatchRows';
 import type { ImportPreview, ImportRow } from '@/utils/catchImport/previewImport';

@@ -4,9 +4,9 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { FishArtwork } from '@/components/artwork/FishArtwork';
+import { WeightText } from '@/components/catches/WeightText';
 import { Icon } from '@/components/Icon';
 import { SectionCard } from '@/components/SectionCard';
-import { WeightText } from '@/components/WeightText';
 import { useUnits } from '@/hooks/usePreferences';
 import type { PersonalBest } from '@/types/insights';
 import { getSpeciesLabel } from '@/utils/species';

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { WeightText } from '@/components/catches/WeightText';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { WeightText } from '@/components/WeightText';
 import { useUnits } from '@/hooks/usePreferences';
 import type { Insights } from '@/types/insights';
 import { formatCount, formatInteger } from '@/utils/counts';

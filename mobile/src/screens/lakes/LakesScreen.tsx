@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { InlineMessage } from '@/components/InlineMessage';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TabHeaderActions } from '@/components/TabHeaderActions';
-import { WeatherAttribution } from '@/components/WeatherAttribution';
+import { WeatherAttribution } from '@/components/weather/WeatherAttribution';
 import { countCatchesByLake } from '@/database/lakeCatchCounts';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useLakeActions } from '@/hooks/useLakeActions';

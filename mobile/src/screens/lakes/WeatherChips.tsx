@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Skeleton } from '@/components/Skeleton';
 import { TONES } from '@/components/tones';
-import { WeatherIcon } from '@/components/WeatherIcon';
+import { WeatherIcon } from '@/components/weather/WeatherIcon';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useUnits } from '@/hooks/usePreferences';
 import { useCurrentWeather } from '@/hooks/useWeather';

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { MediaSourceSheet } from '@/components/catches/MediaSourceSheet';
+import { MediaThumbnail } from '@/components/catches/MediaThumbnail';
 import { IconButton } from '@/components/IconButton';
 import { InlineMessage } from '@/components/InlineMessage';
-import { MediaSourceSheet } from '@/components/MediaSourceSheet';
-import { MediaThumbnail } from '@/components/MediaThumbnail';
 import { MAX_VIDEO_BYTES } from '@/constants/limits';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsPro } from '@/hooks/useUser';

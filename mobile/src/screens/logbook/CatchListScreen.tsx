@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardSegment } from '@/components/CardSegment';
-import { CatchRow } from '@/components/CatchRow';
+import { CatchRow } from '@/components/catches/CatchRow';
 import { ChipGroup } from '@/components/ChipGroup';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenHeader } from '@/components/ScreenHeader';

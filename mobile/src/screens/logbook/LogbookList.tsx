@@ -5,9 +5,9 @@ import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardSegment } from '@/components/CardSegment';
-import { CatchRow } from '@/components/CatchRow';
+import { CatchRow } from '@/components/catches/CatchRow';
 import { getHeaderRefreshProps, HEADER_OVERLAP } from '@/components/HeaderExtension';
-import { WeatherAttribution } from '@/components/WeatherAttribution';
+import { WeatherAttribution } from '@/components/weather/WeatherAttribution';
 import type { LogbookTrip } from '@/database/logbook';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTheme } from '@/hooks/useTheme';

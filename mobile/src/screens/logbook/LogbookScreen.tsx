@@ -2,8 +2,8 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ExportSheet } from '@/components/catches/ExportSheet';
 import { EmptyState } from '@/components/EmptyState';
-import { ExportSheet } from '@/components/ExportSheet';
 import { IconButton } from '@/components/IconButton';
 import { OptionSheet } from '@/components/OptionSheet';
 import { ScreenHeader } from '@/components/ScreenHeader';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { CatchRow } from '@/components/CatchRow';
+import { CatchRow } from '@/components/catches/CatchRow';
 import { Icon } from '@/components/Icon';
 import type { CatchRecord } from '@/types/records';
 import { formatDuration } from '@/utils/relativeTime';

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
-import { CatchRow } from '@/components/CatchRow';
+import { CatchRow } from '@/components/catches/CatchRow';
 import { InlineMessage } from '@/components/InlineMessage';
 import { Skeleton } from '@/components/Skeleton';
 import { CATCH_RECORD_TABLES } from '@/database/catchRecords';

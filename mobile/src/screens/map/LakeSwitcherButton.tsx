@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { WeatherIcon } from '@/components/WeatherIcon';
+import { WeatherIcon } from '@/components/weather/WeatherIcon';
 import { SHADOWS } from '@/constants/theme';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useUnits } from '@/hooks/usePreferences';

@@ -3,7 +3,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { WeatherIcon } from '@/components/WeatherIcon';
+import { WeatherIcon } from '@/components/weather/WeatherIcon';
 import { useForecast } from '@/hooks/useWeather';
 import type { LakeRecord } from '@/types/records';
 import { formatLocalDate } from '@/utils/time';

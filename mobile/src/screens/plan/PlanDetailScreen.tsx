@@ -7,7 +7,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SectionCard } from '@/components/SectionCard';
 import { Skeleton } from '@/components/Skeleton';
-import { WeatherAttribution } from '@/components/WeatherAttribution';
+import { WeatherAttribution } from '@/components/weather/WeatherAttribution';
 import { useLake } from '@/hooks/useLakes';
 import { usePlan } from '@/hooks/usePlans';
 import { useUnits } from '@/hooks/usePreferences';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { ExportSheet } from '@/components/ExportSheet';
+import { ExportSheet } from '@/components/catches/ExportSheet';
 import { InlineMessage } from '@/components/InlineMessage';
 import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';

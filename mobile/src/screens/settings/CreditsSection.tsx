@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { SectionCard } from '@/components/SectionCard';
-import { WeatherAttribution } from '@/components/WeatherAttribution';
-import { useActiveLake } from '@/hooks/useLakes';
 import { useTileset } from '@/components/map/useTileset';
+import { SectionCard } from '@/components/SectionCard';
+import { WeatherAttribution } from '@/components/weather/WeatherAttribution';
+import { useActiveLake } from '@/hooks/useLakes';
 import { useCurrentWeather } from '@/hooks/useWeather';
 
 function Credit({ subject, source }: { subject: string; source: string }): ReactElement {

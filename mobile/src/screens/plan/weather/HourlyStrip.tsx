@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, ScrollView } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { WeatherIcon } from '@/components/WeatherIcon';
+import { WeatherIcon } from '@/components/weather/WeatherIcon';
 import { useUnits } from '@/hooks/usePreferences';
 import type { WeatherSnapshot } from '@/types/api';
 import type { LakeRecord } from '@/types/records';

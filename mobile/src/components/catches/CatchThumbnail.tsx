@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useMediaSource } from '@/hooks/useMediaSource';
 import type { CatchInput, CatchRecord } from '@/types/records';
 
-import { FishArtwork } from './artwork/FishArtwork';
-import { LureThumbnail } from './artwork/LureThumbnail';
+import { FishArtwork } from '../artwork/FishArtwork';
+import { LureThumbnail } from '../artwork/LureThumbnail';
 
 const SIZE = { width: 72, height: 48 };
 const FISH_WIDTH = 62;

@@ -5,7 +5,7 @@ import type { Coordinates } from '@/types/geo';
 import { isSunUp } from '@/utils/sunTimes';
 import { getSkyDetail } from '@/utils/weather';
 
-import { SkyArtwork } from './artwork/SkyArtwork';
+import { SkyArtwork } from '../artwork/SkyArtwork';
 
 interface WeatherIconProps {
   weather: WeatherSnapshot;

@@ -3,7 +3,7 @@ import { Linking, Pressable } from 'react-native';
 
 import type { Attribution } from '@/types/api';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 
 /** Extends a line of caption text to a 48 pt touch target. */
 const HIT_SLOP = 16;

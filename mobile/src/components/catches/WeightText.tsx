@@ -3,7 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import type { Units } from '@/types/api';
 import { getWeightParts } from '@/utils/units';
 
-import { AppText, type TextVariant } from './AppText';
+import { AppText, type TextVariant } from '../AppText';
 
 const UNIT_FONT_SIZES = {
   hero: 20,

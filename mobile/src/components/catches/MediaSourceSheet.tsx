@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useDeferredAction } from '@/hooks/useDeferredAction';
 import type { PickSource } from '@/stores/catchDraft/catchDraftMedia';
 
-import { BottomSheet } from './BottomSheet';
-import type { IconName } from './Icon';
-import { ListRow } from './ListRow';
+import { BottomSheet } from '../BottomSheet';
+import type { IconName } from '../Icon';
+import { ListRow } from '../ListRow';
 
 const SOURCE_ROWS: Record<PickSource, { icon: IconName; label: string; description: string }> = {
   camera: { icon: 'camera', label: 'Take photo', description: 'Opens the camera' },

@@ -9,10 +9,10 @@ import { DEFAULT_SPECIES, getSpeciesLabel } from '@/utils/species';
 import { formatInZone, formatTime } from '@/utils/time';
 import { formatLength, formatWeight } from '@/utils/units';
 
-import { AppText } from './AppText';
-import { Badge } from './Badge';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Icon } from '../Icon';
 import { CatchThumbnail } from './CatchThumbnail';
-import { Icon } from './Icon';
 import { WeightText } from './WeightText';
 
 const SYNC_BADGES = {

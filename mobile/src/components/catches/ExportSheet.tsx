@@ -4,9 +4,9 @@ import { ScrollView, View } from 'react-native';
 import { useAccountMutation } from '@/hooks/useAccount';
 import { exportCatches, type ExportFormat } from '@/stores/catchExport';
 
-import { BottomSheet } from './BottomSheet';
-import { InlineMessage } from './InlineMessage';
-import { ListRow } from './ListRow';
+import { BottomSheet } from '../BottomSheet';
+import { InlineMessage } from '../InlineMessage';
+import { ListRow } from '../ListRow';
 
 const EMPTY_MESSAGES: Record<ExportFormat, string> = {
   csv: 'Nothing to export yet. Log a catch first.',

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useMediaSource } from '@/hooks/useMediaSource';
 import type { MediaRecord } from '@/types/records';
 
-import { BrandGradient } from './BrandGradient';
-import { Icon } from './Icon';
+import { BrandGradient } from '../BrandGradient';
+import { Icon } from '../Icon';
 
 /** A decorative tile. A video shows a play glyph, so that listing it downloads nothing. */
 export function MediaThumbnail({ media }: { media: MediaRecord }): ReactElement {
