@@ -6,7 +6,7 @@ import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { InlineMessage } from './InlineMessage';
 
-interface ConfirmSheetProps {
+export interface ConfirmSheetProps {
   isVisible: boolean;
   title: string;
   message: string;

@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DeferredConfirmSheet } from '@/components/DeferredConfirmSheet';
 import { showToast } from '@/components/ToastHost';
 import { useAccountMutation } from '@/hooks/useAccount';
-import { useDeferredAction } from '@/hooks/useDeferredAction';
 import { type ImportReceipt, undoImport } from '@/stores/importActions';
 import { formatCatchCount } from '@/utils/counts';
 
@@ -20,11 +19,9 @@ export function UndoImportButton({
   className,
 }: UndoImportButtonProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const { deferAction, runDeferredAction } = useDeferredAction();
   const undoing = useAccountMutation(undoImport);
   const catchCount = formatCatchCount(receipt.catchIds.length);
 
-  // Success unmounts this button, so the work starts only after its sheet has closed.
   async function runUndo(): Promise<void> {
     try {
       await undoing.mutateAsync(receipt);
@@ -50,17 +47,13 @@ export function UndoImportButton({
         onPress={() => setIsSheetVisible(true)}
         className={className}
       />
-      <ConfirmSheet
+      <DeferredConfirmSheet
         isVisible={isSheetVisible}
         title="Undo this import?"
         message={`This removes the ${catchCount} from ${receipt.fileName}, with any photos or changes you’ve added since. Your other catches stay.`}
         confirmLabel={`Remove ${catchCount}`}
-        onConfirm={() => {
-          deferAction(() => void runUndo());
-          setIsSheetVisible(false);
-        }}
+        onConfirm={() => void runUndo()}
         onClose={() => setIsSheetVisible(false)}
-        onHidden={runDeferredAction}
       />
     </>
   );

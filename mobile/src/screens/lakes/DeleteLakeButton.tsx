@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DeferredConfirmSheet } from '@/components/DeferredConfirmSheet';
 import { showToast } from '@/components/ToastHost';
 import { useAccount } from '@/hooks/useAccount';
-import { useDeferredAction } from '@/hooks/useDeferredAction';
 import { deleteLake } from '@/stores/lakeActions';
 import type { LakeRecord } from '@/types/records';
 
@@ -23,8 +22,6 @@ export function DeleteLakeButton({
 }: DeleteLakeButtonProps): ReactElement {
   const account = useAccount();
   const [isConfirming, setIsConfirming] = useState(false);
-  // The deletion unmounts the confirmation sheet, so it waits until the sheet has closed.
-  const { deferAction, runDeferredAction } = useDeferredAction();
 
   async function removeLake(): Promise<void> {
     try {
@@ -47,17 +44,13 @@ export function DeleteLakeButton({
         onPress={() => setIsConfirming(true)}
         className={className}
       />
-      <ConfirmSheet
+      <DeferredConfirmSheet
         isVisible={isConfirming}
         title="Delete this lake?"
         message={`${lake.name} and its notes and spots will be gone for good. Its catches stay in your Logbook and under All waters.`}
         confirmLabel="Delete"
-        onConfirm={() => {
-          deferAction(() => void removeLake());
-          setIsConfirming(false);
-        }}
+        onConfirm={() => void removeLake()}
         onClose={() => setIsConfirming(false)}
-        onHidden={runDeferredAction}
       />
     </>
   );

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DeferredConfirmSheet } from '@/components/DeferredConfirmSheet';
 import { InlineMessage } from '@/components/InlineMessage';
 import { LocateButton } from '@/components/map/LocateButton';
 import { MapStyleButton } from '@/components/map/MapStyleButton';
@@ -43,7 +43,6 @@ export function SpotSheet({
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [locationNotice, setLocationNotice] = useState<ToastContent>();
   const { deferAction, runDeferredAction } = useDeferredAction();
-  const afterConfirmation = useDeferredAction();
   const {
     control,
     formState: { isDirty },
@@ -140,18 +139,14 @@ export function SpotSheet({
           )}
         />
       </ScrollView>
-      <ConfirmSheet
+      <DeferredConfirmSheet
         isVisible={isConfirmingDiscard}
         title="Discard changes?"
         message="What you entered for this spot isn’t saved yet."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
-        onConfirm={() => {
-          afterConfirmation.deferAction(() => setIsVisible(false));
-          setIsConfirmingDiscard(false);
-        }}
+        onConfirm={() => setIsVisible(false)}
         onClose={() => setIsConfirmingDiscard(false)}
-        onHidden={afterConfirmation.runDeferredAction}
       />
     </BottomSheet>
   );

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DeferredConfirmSheet } from '@/components/DeferredConfirmSheet';
 import { useAccount } from '@/hooks/useAccount';
-import { useDeferredAction } from '@/hooks/useDeferredAction';
 import { discardDraft } from '@/stores/catchDraft/catchDraftActions';
 
 interface DiscardSheetProps {
@@ -13,20 +12,15 @@ interface DiscardSheetProps {
 
 export function DiscardSheet({ isVisible, isEdit, onClose }: DiscardSheetProps): ReactElement {
   const account = useAccount();
-  const { deferAction, runDeferredAction } = useDeferredAction();
   return (
-    <ConfirmSheet
+    <DeferredConfirmSheet
       isVisible={isVisible}
       title={isEdit ? 'Discard your changes?' : 'Discard this catch?'}
       message={isEdit ? 'The catch stays as it was.' : 'It hasn’t been saved yet.'}
       confirmLabel="Discard"
       cancelLabel="Keep editing"
-      onConfirm={() => {
-        deferAction(() => discardDraft(account));
-        onClose();
-      }}
+      onConfirm={() => discardDraft(account)}
       onClose={onClose}
-      onHidden={runDeferredAction}
     />
   );
 }
