@@ -1,7 +1,5 @@
 import type { IconName } from '@/components/Icon';
-import type { useSyncStatus } from '@/hooks/useSyncStatus';
-
-type SyncStatus = ReturnType<typeof useSyncStatus>;
+import type { SyncStatus } from '@/sync/syncStatus';
 
 interface SyncSummary {
   /** The pill's text. */
