@@ -6,8 +6,6 @@ import type { CatchRecord } from '@/types/records';
 
 import type { TestServices } from './createHeadlessServices';
 import { TEST_TIME } from './standIns/createTestSystem';
-import type { TestAccount } from './testAccount';
-import { getSignedInAccount, launchApp, terminateApp } from './testSession';
 
 /** On Lake Guntersville, away from the test lake's center. */
 export const BOAT_POSITION = { lat: 34.44, lng: -86.22 };
@@ -30,13 +28,4 @@ export function queuePickedMedia(device: TestServices, overrides: Partial<Picked
 
 export function listSavedCatches({ database }: Account): Promise<CatchRecord[]> {
   return listCatchRecords(database, 'WHERE deleted_at_ms IS NULL ORDER BY caught_at_ms DESC');
-}
-
-/** Ends the app's process and starts another on the same device. */
-export async function restartApp(app: TestAccount): Promise<TestAccount> {
-  await terminateApp(app.sessionStore);
-  // A copy, because the position tracker of a device object would outlive the process.
-  const device = { ...app.device };
-  const sessionStore = await launchApp(device);
-  return { ...app, device, sessionStore, account: getSignedInAccount(sessionStore) };
 }

@@ -32,6 +32,10 @@ export function createErrorResponse(status: number, code: ErrorCode): Response {
   return Response.json({ code, message: code }, { status });
 }
 
+export function sendUnavailable(): Response {
+  return createErrorResponse(503, 'unavailable');
+}
+
 /** A handler that never answers, like a connection with one bar of signal. */
 export function hangRequest(): Promise<Response> {
   return new Promise(() => undefined);
@@ -100,7 +104,7 @@ export function createFakeServer(
         pendingWork.delete(route);
         await work?.(request);
         const handler = customRoutes.get(route) ?? createDefaultRoutes(server, catalog)[route];
-        return handler ? handler(request) : createErrorResponse(503, 'unavailable');
+        return handler ? handler(request) : sendUnavailable();
       },
       openSocket(_url, _token, handlers) {
         server.openSockets.add(handlers);

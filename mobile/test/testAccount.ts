@@ -10,7 +10,7 @@ import type { TestServices } from './createHeadlessServices';
 import { createTestServices } from './createTestServices';
 import { createFakeServer, type FakeServer } from './fakeServer';
 import { createTestConnectivity, TEST_TIME } from './standIns/createTestSystem';
-import { getSignedInAccount, launchApp } from './testSession';
+import { getSignedInAccount, launchApp, terminateApp } from './testSession';
 
 export interface TestAccountOptions {
   device?: Partial<TestServices>;
@@ -78,4 +78,13 @@ export async function openTestAccount(options: TestAccountOptions = {}): Promise
   await account.sync.waitUntilIdle();
   app.device.connectivity.setState({ isConnected: options.isOnline ?? true });
   return { ...app, account };
+}
+
+/** Ends the app's process and starts another on the same device. */
+export async function restartApp(app: TestAccount): Promise<TestAccount> {
+  await terminateApp(app.sessionStore);
+  // A copy, because the position tracker of a device object would outlive the process.
+  const device = { ...app.device };
+  const sessionStore = await launchApp(device);
+  return { ...app, device, sessionStore, account: getSignedInAccount(sessionStore) };
 }

@@ -4,9 +4,8 @@ import { getCatchRecord, listCatchesAwaitingPosition } from '@/database/catchRec
 import { NO_UNSYNCED_ITEMS } from '@/database/unsyncedItems';
 
 import { buildCatchInput, buildWeather } from '../../test/builders';
-import { openTestAccount } from '../../test/testAccount';
+import { openTestAccount, restartApp } from '../../test/testAccount';
 import { pickPhoto } from '../../test/testMedia';
-import { getSignedInAccount, launchApp, terminateApp } from '../../test/testSession';
 import { deleteCatch, saveCatch, setCatchPosition } from './catchActions';
 
 describe('saveCatch', () => {
@@ -131,12 +130,13 @@ describe('a catch awaiting a position', () => {
   });
 
   test('survives a restart', async () => {
-    const { device, sessionStore, input } = await saveCatchWithoutPosition();
+    const app = await saveCatchWithoutPosition();
 
-    await terminateApp(sessionStore);
-    const { database } = getSignedInAccount(await launchApp(device));
+    const { account } = await restartApp(app);
 
-    expect(await listCatchesAwaitingPosition(database)).toMatchObject([{ id: input.id }]);
+    expect(await listCatchesAwaitingPosition(account.database)).toMatchObject([
+      { id: app.input.id },
+    ]);
   });
 
   test('is pushed with a fix that arrives within the timeout', async () => {

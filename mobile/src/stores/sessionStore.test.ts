@@ -1,12 +1,10 @@
 import { saveCatch } from '@/stores/catchActions';
 
 import { buildCatchInput, buildLakeInput } from '../../test/builders';
-import { createErrorResponse, hangRequest } from '../../test/fakeServer';
+import { createErrorResponse, hangRequest, sendUnavailable } from '../../test/fakeServer';
 import { launchTestApp, openTestAccount } from '../../test/testAccount';
 import { pickPhoto } from '../../test/testMedia';
 import { getSignedInAccount, launchApp, terminateApp } from '../../test/testSession';
-
-const sendUnavailable = () => createErrorResponse(503, 'unavailable');
 
 function getStatus(sessionStore) {
   return sessionStore.getState().session.status;
@@ -20,7 +18,7 @@ function verifyCode({ server, sessionStore }) {
   return sessionStore.getState().verifyCode(server.user.email, '123456');
 }
 
-async function restartApp({ device, sessionStore }) {
+async function relaunchSession({ device, sessionStore }) {
   await terminateApp(sessionStore);
   return launchApp(device);
 }
@@ -61,7 +59,7 @@ describe('launch', () => {
     const app = await openTestAccount({ lakes: [buildLakeInput()] });
     jest.spyOn(app.device.transport, 'fetch').mockImplementation(hangRequest);
 
-    expect(getSnapshot(await restartApp(app)).lakes).toHaveLength(1);
+    expect(getSnapshot(await relaunchSession(app)).lakes).toHaveLength(1);
   });
 
   test('discards a token that outlived a reinstall', async () => {
@@ -77,13 +75,13 @@ describe('launch', () => {
     const app = await openTestAccount();
     jest.spyOn(app.device.secureStorage, 'getItem').mockRejectedValue(new Error('keystore failed'));
 
-    expect(getStatus(await restartApp(app))).toBe('signedIn');
+    expect(getStatus(await relaunchSession(app))).toBe('signedIn');
   });
 
   test('can be retried after the database fails to open', async () => {
     const app = await openTestAccount();
     jest.spyOn(app.device.databases, 'openDatabase').mockRejectedValueOnce(new Error('I/O error'));
-    const sessionStore = await restartApp(app);
+    const sessionStore = await relaunchSession(app);
     expect(getStatus(sessionStore)).toBe('failed');
 
     await sessionStore.getState().restoreSession();
@@ -98,7 +96,7 @@ describe('sign-out', () => {
 
     await app.sessionStore.getState().signOut();
 
-    expect(getStatus(await restartApp(app))).toBe('signedOut');
+    expect(getStatus(await relaunchSession(app))).toBe('signedOut');
   });
 
   test('revokes the token', async () => {
@@ -162,7 +160,7 @@ describe('account deletion', () => {
     jest.spyOn(app.device.files, 'deleteDirectory').mockRejectedValueOnce(new Error('I/O error'));
     await expect(app.sessionStore.getState().deleteAccount()).rejects.toThrow();
 
-    await restartApp(app);
+    await relaunchSession(app);
 
     expect(listStoredNames(app.device)).toEqual([]);
   });

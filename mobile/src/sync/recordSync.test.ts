@@ -4,11 +4,10 @@ import { saveCatch } from '@/stores/catchActions';
 import { importCatches } from '@/stores/catchImport';
 
 import { buildCatchInput, buildWeather } from '../../test/builders';
-import { createErrorResponse } from '../../test/fakeServer';
+import { createErrorResponse, sendUnavailable } from '../../test/fakeServer';
 import { TEST_TIME } from '../../test/standIns/createTestSystem';
-import { openTestAccount } from '../../test/testAccount';
+import { openTestAccount, restartApp } from '../../test/testAccount';
 import { pickPhoto } from '../../test/testMedia';
-import { getSignedInAccount, launchApp, terminateApp } from '../../test/testSession';
 
 function listPushedCatches(server) {
   return server.pushedChanges.flatMap((change) => change.catch ?? []);
@@ -80,7 +79,7 @@ describe('pull', () => {
   async function editDuringPull(remoteFields) {
     const input = buildCatchInput();
     const { account, server } = await openTestAccount({ catches: [input] });
-    server.setRoute('POST /sync', () => createErrorResponse(503, 'unavailable'));
+    server.setRoute('POST /sync', sendUnavailable);
     server.queuedPages.push({ catches: [{ ...input, notes: 'remote', ...remoteFields }] });
     server.runDuringNextRequest('GET /sync', () =>
       saveCatch(account, { catch: { ...input, notes: 'local' } }),
@@ -154,15 +153,23 @@ describe('pull', () => {
   });
 });
 
-test('a launch revalidates the catalog with its ETag and keeps it on a 304', async () => {
-  const { device, server, sessionStore } = await openTestAccount();
-  await terminateApp(sessionStore);
+test('a launch revalidates the catalog with its ETag', async () => {
+  const app = await openTestAccount();
   const inspectRequest = jest.fn();
-  server.runDuringNextRequest('GET /catalog', inspectRequest);
+  app.server.runDuringNextRequest('GET /catalog', inspectRequest);
 
-  const account = getSignedInAccount(await launchApp(device));
+  const { account } = await restartApp(app);
   await account.sync.syncNow();
 
   expect(inspectRequest.mock.calls[0][0].headers.get('If-None-Match')).toBe('"catalog-1"');
+});
+
+test('a 304 keeps the stored catalog', async () => {
+  const app = await openTestAccount();
+  app.server.setRoute('GET /catalog', () => new Response(null, { status: 304 }));
+
+  const { account } = await restartApp(app);
+  await account.sync.syncNow();
+
   expect(account.snapshot.getState().catalog.lures).toHaveLength(3);
 });

@@ -3,7 +3,7 @@ import { saveCatch } from '@/stores/catchActions';
 import { MINUTE_MS } from '@/utils/time';
 
 import { buildCatchInput } from '../../test/builders';
-import { createErrorResponse, hangRequest } from '../../test/fakeServer';
+import { createErrorResponse, hangRequest, sendUnavailable } from '../../test/fakeServer';
 import { openTestAccount } from '../../test/testAccount';
 import { MAX_RETRY_DELAY_MS } from './backoff';
 
@@ -21,8 +21,6 @@ async function saveCatchWithFault(handlePush) {
   expect(getPendingCount(app.account)).toBe(1);
   return app;
 }
-
-const sendUnavailable = () => createErrorResponse(503, 'unavailable');
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());

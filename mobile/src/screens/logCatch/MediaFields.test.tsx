@@ -7,7 +7,6 @@ import {
   BOAT_POSITION,
   listSavedCatches,
   queuePickedMedia,
-  restartApp,
 } from '../../../test/catchLoggingFixtures';
 import {
   launchOnLake,
@@ -16,6 +15,7 @@ import {
   saveOpenDraft,
 } from '../../../test/renderCatchLogging';
 import { TEST_TIME } from '../../../test/standIns/createTestSystem';
+import { restartApp } from '../../../test/testAccount';
 
 const CLIP = { kind: 'video', extension: 'mp4' } as const;
 const CAPTURE = {

@@ -3,12 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { GPS_TIMEOUT_MS } from '@/constants/limits';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
 
-import {
-  BOAT_POSITION,
-  buildFix,
-  listSavedCatches,
-  restartApp,
-} from '../../../test/catchLoggingFixtures';
+import { BOAT_POSITION, buildFix, listSavedCatches } from '../../../test/catchLoggingFixtures';
 import {
   launchOnLake,
   pressButton,
@@ -16,7 +11,7 @@ import {
   saveOpenDraft,
   TEST_LAKE,
 } from '../../../test/renderCatchLogging';
-import type { TestAccount } from '../../../test/testAccount';
+import { restartApp, type TestAccount } from '../../../test/testAccount';
 
 const PIN = { lat: 34.41, lng: -86.25 };
 

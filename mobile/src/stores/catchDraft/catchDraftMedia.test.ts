@@ -1,13 +1,8 @@
 import { MAX_MEDIA_COUNT } from '@/constants/limits';
 import type { PickResult } from '@/device/mediaPicker';
 
-import {
-  buildFix,
-  listSavedCatches,
-  queuePickedMedia,
-  restartApp,
-} from '../../../test/catchLoggingFixtures';
-import { openTestAccount } from '../../../test/testAccount';
+import { buildFix, listSavedCatches, queuePickedMedia } from '../../../test/catchLoggingFixtures';
+import { openTestAccount, restartApp } from '../../../test/testAccount';
 import {
   createEditDraft,
   createNewDraft,
