@@ -7,6 +7,7 @@ import { exportCatches, type ExportFormat } from '@/stores/catchExport';
 import { BottomSheet } from '../BottomSheet';
 import { InlineMessage } from '../InlineMessage';
 import { ListRow } from '../ListRow';
+import { RetryMessage } from '../RetryMessage';
 
 const EMPTY_MESSAGES: Record<ExportFormat, string> = {
   csv: 'Nothing to export yet. Log a catch first.',
@@ -43,10 +44,9 @@ export function ExportSheet({ isVisible, onClose, onImport }: ExportSheetProps):
           <InlineMessage tone="info" message={EMPTY_MESSAGES[exporting.variables]} />
         )}
         {exporting.isError && (
-          <InlineMessage
-            tone="error"
+          <RetryMessage
             message="Couldn’t share the file. Free up some space and try again."
-            action={{ label: 'Retry', onPress: () => startExport(exporting.variables) }}
+            onRetry={() => startExport(exporting.variables)}
           />
         )}
         <ListRow

@@ -6,6 +6,7 @@ import { InlineMessage } from '@/components/InlineMessage';
 import type { Coordinates } from '@/types/geo';
 import { containsPosition } from '@/utils/map/bounds';
 
+import { RetryMessage } from '../RetryMessage';
 import { useBaseMap } from './useBaseMap';
 import { useTileset } from './useTileset';
 
@@ -21,13 +22,7 @@ export function MapCaption({ center, showsAttribution = true }: MapCaptionProps)
     return null;
   }
   if (isError) {
-    return (
-      <InlineMessage
-        tone="error"
-        message="Shorelines didn’t load. Pins still work."
-        action={{ label: 'Retry', onPress: () => void refetch() }}
-      />
-    );
+    return <RetryMessage message="Shorelines didn’t load. Pins still work." onRetry={refetch} />;
   }
   if (tileset && !containsPosition(tileset.bounds, center)) {
     return (

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { InlineMessage } from '@/components/InlineMessage';
+import { RetryMessage } from '@/components/RetryMessage';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Skeleton } from '@/components/Skeleton';
@@ -46,10 +46,9 @@ export function InsightsDashboard(): ReactElement {
   function renderContent(): ReactElement {
     if (isError) {
       return (
-        <InlineMessage
-          tone="error"
+        <RetryMessage
           message="Couldn’t open your catches. They’re still on this phone."
-          action={{ label: 'Retry', onPress: () => void refetch() }}
+          onRetry={refetch}
         />
       );
     }

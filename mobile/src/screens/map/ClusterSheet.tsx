@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { CatchRow } from '@/components/catches/CatchRow';
-import { InlineMessage } from '@/components/InlineMessage';
+import { RetryMessage } from '@/components/RetryMessage';
 import { Skeleton } from '@/components/Skeleton';
 import { CATCH_RECORD_TABLES } from '@/database/catchRecords';
 import { listPinnedCatches } from '@/database/mapPins';
@@ -60,11 +60,7 @@ export function ClusterSheet({ cluster, filter, onHidden }: ClusterSheetProps): 
         contentContainerClassName="px-4 pb-3"
         ListEmptyComponent={
           isError ? (
-            <InlineMessage
-              tone="error"
-              message="Couldn’t open these catches."
-              action={{ label: 'Retry', onPress: () => void refetch() }}
-            />
+            <RetryMessage message="Couldn’t open these catches." onRetry={refetch} />
           ) : (
             <Skeleton className="h-32" />
           )

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { ExpiredSignInNotice } from '@/components/ExpiredSignInNotice';
 import { InlineMessage } from '@/components/InlineMessage';
 import { LegalLinks } from '@/components/LegalLinks';
+import { RetryMessage } from '@/components/RetryMessage';
 import { Skeleton } from '@/components/Skeleton';
 import { useDevice } from '@/hooks/useDevice';
 import { useNeedsSignIn } from '@/hooks/useNeedsSignIn';
@@ -58,11 +59,7 @@ export function PaywallScreen({ route, navigation }: RootScreenProps<'Paywall'>)
       {subscription.outcome && <InlineMessage {...subscription.outcome} />}
       {offersQuery.isPending && <Skeleton className="h-14" />}
       {offersQuery.isError && (
-        <InlineMessage
-          tone="error"
-          message="Couldn’t load prices."
-          action={{ label: 'Retry', onPress: () => void offersQuery.refetch() }}
-        />
+        <RetryMessage message="Couldn’t load prices." onRetry={offersQuery.refetch} />
       )}
       {offersQuery.isSuccess && !offer && (
         <InlineMessage

@@ -4,7 +4,7 @@ import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { InlineMessage } from '@/components/InlineMessage';
+import { RetryMessage } from '@/components/RetryMessage';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Skeleton } from '@/components/Skeleton';
 import { TabFooter } from '@/components/TabFooter';
@@ -80,11 +80,7 @@ export function LakePlanner({ lake }: { lake: LakeRecord }): ReactElement {
         }
       >
         {weekPlans.isError && (
-          <InlineMessage
-            tone="error"
-            message="Couldn’t open your saved plans."
-            action={{ label: 'Retry', onPress: () => void weekPlans.refetch() }}
-          />
+          <RetryMessage message="Couldn’t open your saved plans." onRetry={weekPlans.refetch} />
         )}
         <WeatherCard key={date} lake={lake} date={date} isCollapsible={plan !== undefined} />
         {plan && <PlanOutput key={plan.id} plan={plan} />}

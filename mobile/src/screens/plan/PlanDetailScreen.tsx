@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { InlineMessage } from '@/components/InlineMessage';
+import { RetryMessage } from '@/components/RetryMessage';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SectionCard } from '@/components/SectionCard';
@@ -35,13 +35,7 @@ export function PlanDetailScreen({
       />
       <ScreenScrollView>
         {isPending && <Skeleton className="h-96" />}
-        {isError && (
-          <InlineMessage
-            tone="error"
-            message="Couldn’t open this plan."
-            action={{ label: 'Retry', onPress: () => void refetch() }}
-          />
-        )}
+        {isError && <RetryMessage message="Couldn’t open this plan." onRetry={refetch} />}
         {plan === null && (
           <EmptyState
             icon="compass"

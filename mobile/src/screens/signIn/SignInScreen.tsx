@@ -7,8 +7,8 @@ import { z } from 'zod';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { InlineMessage } from '@/components/InlineMessage';
 import { LegalLinks } from '@/components/LegalLinks';
+import { RetryMessage } from '@/components/RetryMessage';
 import { TextField } from '@/components/TextField';
 
 import { describeSignInError, INVALID_EMAIL_MESSAGE } from './describeSignInError';
@@ -53,11 +53,7 @@ export function SignInScreen(): ReactElement {
         )}
       />
       {codeRequest.error && (
-        <InlineMessage
-          tone="error"
-          message={describeSignInError(codeRequest.error)}
-          action={{ label: 'Retry', onPress: submitEmail }}
-        />
+        <RetryMessage message={describeSignInError(codeRequest.error)} onRetry={submitEmail} />
       )}
       <Button
         label="Send my code"
