@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { REGION_LABELS } from '@/constants/labels';
+import { ALL_WATERS_LABEL, REGION_LABELS } from '@/constants/labels';
 import { useDeferredAction } from '@/hooks/useDeferredAction';
 import { useLakeActions } from '@/hooks/useLakeActions';
 import { useActiveLake, useLakes } from '@/hooks/useLakes';
@@ -98,7 +98,7 @@ export function LakeSwitcherSheet({
         ))}
         {allWaters && (
           <OptionRow
-            label="All waters"
+            label={ALL_WATERS_LABEL}
             description="Every catch, on any lake or none"
             leading={
               <View className="size-12 items-center justify-center rounded-control bg-inset">

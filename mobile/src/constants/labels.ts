@@ -1,5 +1,8 @@
 import type { Clarity, DepthType, Region, Season, StructureTag } from '@/types/api';
 
+export const ALL_WATERS_LABEL = 'All waters';
+export const NO_LURE_LABEL = 'No lure logged';
+
 export const SEASON_LABELS: Record<Season, string> = {
   winter: 'Winter',
   pre_spawn: 'Pre-spawn',

@@ -11,7 +11,7 @@ import { useLakes } from '@/hooks/useLakes';
 import { quoteCell } from '@/utils/catchCsv/cells';
 import type { LakeQuestion } from '@/utils/catchImport/lakes';
 import { formatCatchCount, formatCount } from '@/utils/counts';
-import type { Option } from '@/utils/options';
+import { listLakeOptions, type Option } from '@/utils/options';
 
 import type { ImportDraft } from './importSteps';
 
@@ -66,10 +66,7 @@ export function LakesStep({ draft, questions, onSubmit }: LakesStepProps): React
   const savedLakes = useLakes();
   const [lakeAnswers, setLakeAnswers] = useState(draft.lakeAnswers);
   const lakes = draft.savesNewLakes ? [...savedLakes, ...draft.newLakes] : savedLakes;
-  const options = [
-    ...lakes.map(({ id, name }) => ({ value: id, label: name })),
-    { value: '', label: 'Skip these catches' },
-  ];
+  const options = [...listLakeOptions(lakes), { value: '', label: 'Skip these catches' }];
   return (
     <>
       <ScreenScrollView>

@@ -3,8 +3,10 @@ import { ScrollView, View } from 'react-native';
 
 import { CatchFilterChips } from '@/components/filters/CatchFilterChips';
 import { OptionFilterChip } from '@/components/filters/OptionFilterChip';
+import { ALL_WATERS_LABEL } from '@/constants/labels';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLakes } from '@/hooks/useLakes';
+import { listLakeOptions } from '@/utils/options';
 
 interface InsightsFiltersProps {
   lakeId: string | undefined;
@@ -26,9 +28,9 @@ export function InsightsFilters({ lakeId, onLakeChange }: InsightsFiltersProps):
       <View className={isNarrow ? 'max-w-64' : 'min-w-[55%] max-w-full grow'}>
         <OptionFilterChip
           name="Lake"
-          anyLabel="All waters"
+          anyLabel={ALL_WATERS_LABEL}
           icon="water"
-          options={lakes.map(({ id, name }) => ({ value: id, label: name }))}
+          options={listLakeOptions(lakes)}
           value={lakeId}
           onChange={onLakeChange}
         />

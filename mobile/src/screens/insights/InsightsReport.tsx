@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { LureArtwork } from '@/components/artwork/LureArtwork';
 import { SeasonDot } from '@/components/SeasonDot';
 import { SectionCard } from '@/components/SectionCard';
-import { SEASON_LABELS } from '@/constants/labels';
+import { NO_LURE_LABEL, SEASON_LABELS } from '@/constants/labels';
 import { SEASON_COLORS } from '@/constants/theme';
 import { useLures } from '@/hooks/useCatalog';
 import { formatInteger } from '@/utils/counts';
@@ -25,7 +25,7 @@ export function InsightsReport({ insights, filter }: SectionProps): ReactElement
   // Under a lure filter, that lure is trivially the top bait.
   const pattern = filter.lureId === undefined ? findPattern(insights) : undefined;
   const lureBars = insights.byLure.map(({ value: lureId, count }) => ({
-    label: lures.find(({ id }) => id === lureId)?.name ?? 'No lure logged',
+    label: lures.find(({ id }) => id === lureId)?.name ?? NO_LURE_LABEL,
     count,
     filter: { ...filter, lureId },
     leading: <LureArtwork lureId={lureId} width={68} />,

@@ -15,7 +15,7 @@ import { useLakes } from '@/hooks/useLakes';
 import type { Season } from '@/types/api';
 import type { CatchDraft, CatchFormValues } from '@/types/catchDraft';
 import type { LakeRecord } from '@/types/records';
-import { listOptions } from '@/utils/options';
+import { listLakeOptions, listOptions } from '@/utils/options';
 import { UNIT_SYMBOLS } from '@/utils/units';
 
 import { MeasurementInput } from './MeasurementInput';
@@ -111,7 +111,7 @@ export function MoreFields({ draft, lake, season, timeZone }: MoreFieldsProps): 
           <OptionSheet
             isVisible={visiblePicker === 'lake'}
             title="Lake"
-            options={[...lakes.map(({ id, name }) => ({ value: id, label: name })), NO_LAKE_OPTION]}
+            options={[...listLakeOptions(lakes), NO_LAKE_OPTION]}
             value={lake?.id ?? ''}
             onChange={(lakeId) => setValue('lakeId', lakeId)}
             onClose={() => setVisiblePicker(undefined)}

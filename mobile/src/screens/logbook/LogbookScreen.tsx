@@ -8,12 +8,14 @@ import { IconButton } from '@/components/IconButton';
 import { OptionSheet } from '@/components/OptionSheet';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
+import { ALL_WATERS_LABEL } from '@/constants/labels';
 import { useLures } from '@/hooks/useCatalog';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useLake, useLakes } from '@/hooks/useLakes';
 import { useLogCatch } from '@/hooks/useLogCatch';
 import type { RootScreenProps } from '@/navigation/routes';
 import { parseSearch } from '@/utils/catchSearch';
+import { listLakeOptions } from '@/utils/options';
 
 import { CatchListSkeleton } from './CatchListSkeleton';
 import { LogbookList } from './LogbookList';
@@ -21,8 +23,6 @@ import { LogbookListHeader } from './LogbookListHeader';
 import { NO_QUICK_FILTER } from './quickFilters';
 import { ReadError } from './ReadError';
 import { useLogbook } from './useLogbook';
-
-const ALL_WATERS = 'All waters';
 
 function NoCatches({ onImport }: { onImport: () => void }): ReactElement {
   const { openLogCatch } = useLogCatch();
@@ -62,7 +62,7 @@ export function LogbookScreen({ navigation }: RootScreenProps<'Logbook'>): React
     searchWords,
     ...quickFilter.filter,
   });
-  const scopeName = lake?.name ?? ALL_WATERS;
+  const scopeName = lake?.name ?? ALL_WATERS_LABEL;
 
   function openImport(): void {
     setOpenSheet(undefined);
@@ -143,10 +143,7 @@ export function LogbookScreen({ navigation }: RootScreenProps<'Logbook'>): React
       <OptionSheet
         isVisible={openSheet === 'lake'}
         title="Show catches from"
-        options={[
-          { value: undefined, label: ALL_WATERS },
-          ...lakes.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
+        options={[{ value: undefined, label: ALL_WATERS_LABEL }, ...listLakeOptions(lakes)]}
         value={lake?.id}
         onChange={setLakeId}
         onClose={() => setOpenSheet(undefined)}

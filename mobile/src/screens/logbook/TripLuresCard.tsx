@@ -7,6 +7,7 @@ import { LureThumbnail } from '@/components/artwork/LureThumbnail';
 import { Button } from '@/components/Button';
 import { ProgressBar } from '@/components/ProgressBar';
 import { SectionCard } from '@/components/SectionCard';
+import { NO_LURE_LABEL } from '@/constants/labels';
 import { useLure } from '@/hooks/useCatalog';
 import { useUnits } from '@/hooks/usePreferences';
 import { useTheme } from '@/hooks/useTheme';
@@ -36,7 +37,7 @@ function LureResultRow({
       <LureThumbnail lureId={lureId} color={color} width={72} height={52} />
       <View className="flex-1 gap-0.5">
         <AppText weight="semibold" numberOfLines={1}>
-          {lure?.name ?? 'No lure logged'}
+          {lure?.name ?? NO_LURE_LABEL}
         </AppText>
         <ProgressBar
           fraction={catchCount / totalCount}

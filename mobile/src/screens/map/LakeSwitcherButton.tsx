@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { WeatherIcon } from '@/components/weather/WeatherIcon';
+import { ALL_WATERS_LABEL } from '@/constants/labels';
 import { SHADOWS } from '@/constants/theme';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useUnits } from '@/hooks/usePreferences';
@@ -28,7 +29,7 @@ export function LakeSwitcherButton({
   const units = useUnits();
   const nowMs = useCurrentTimeMs();
   const { weather, fetchedAtMs, isLoading } = useCurrentWeather(lake);
-  const title = lake?.name ?? 'All waters';
+  const title = lake?.name ?? ALL_WATERS_LABEL;
   const reading = weather && formatTemperatureAndWind(weather, units);
 
   function getNote(): string {

@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { SectionCard } from '@/components/SectionCard';
+import { ALL_WATERS_LABEL } from '@/constants/labels';
 import { listPlans } from '@/database/planRepository';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useLakes } from '@/hooks/useLakes';
@@ -51,7 +52,7 @@ export function PastPlans({ lake, excludedPlanId }: PastPlansProps): ReactElemen
         hasOtherLakes && (
           <Chip
             role="checkbox"
-            label="All waters"
+            label={ALL_WATERS_LABEL}
             isSelected={isAllLakes}
             onPress={() => setIsAllLakes(!isAllLakes)}
           />
