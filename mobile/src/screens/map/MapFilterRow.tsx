@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { CatchFilterChips } from '@/components/filters/CatchFilterChips';
 import { useCatchFilter } from '@/hooks/useCatchFilter';
+import { formatInteger } from '@/utils/counts';
 
 import type { MapScope } from './useMapScope';
 
@@ -29,7 +30,7 @@ export function MapFilterRow({ scope, pinCount }: MapFilterRowProps): ReactEleme
       </View>
     );
   }
-  const countText = pinCount?.toLocaleString('en-US') ?? '';
+  const countText = pinCount === undefined ? '' : formatInteger(pinCount);
   return (
     <ScrollView
       horizontal

@@ -11,6 +11,7 @@ import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useSyncStatus, useUnsyncedItems } from '@/hooks/useSyncStatus';
 import { retrySync } from '@/stores/syncActions';
 import type { UnsyncedItem } from '@/types/records';
+import { formatInteger } from '@/utils/counts';
 import { formatAge } from '@/utils/relativeTime';
 
 import { summarizeSync } from './syncText';
@@ -32,7 +33,7 @@ function UnsyncedItemList({
       ))}
       {unlistedCount > 0 && (
         <AppText color="muted" className="text-center">
-          and {unlistedCount.toLocaleString('en-US')} more
+          and {formatInteger(unlistedCount)} more
         </AppText>
       )}
     </>

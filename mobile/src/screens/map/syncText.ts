@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/Icon';
 import type { SyncStatus } from '@/sync/syncStatus';
+import { formatInteger } from '@/utils/counts';
 
 interface SyncSummary {
   /** The pill's text. */
@@ -10,7 +11,7 @@ interface SyncSummary {
 }
 
 export function summarizeSync({ phase, pendingCount, failedCount }: SyncStatus): SyncSummary {
-  const pendingText = pendingCount.toLocaleString('en-US');
+  const pendingText = formatInteger(pendingCount);
   const pendingSuffix = pendingCount > 0 ? `, ${pendingText} to sync` : '';
   switch (phase) {
     case 'synced':
@@ -59,7 +60,7 @@ export function summarizeSync({ phase, pendingCount, failedCount }: SyncStatus):
       };
     case 'failed':
       return {
-        label: `${failedCount.toLocaleString('en-US')} didn’t sync`,
+        label: `${formatInteger(failedCount)} didn’t sync`,
         explanation: 'These are still saved on this phone. Tap one to fix it, or retry.',
         icon: 'alert-circle',
         tone: 'error',
