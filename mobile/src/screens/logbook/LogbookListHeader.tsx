@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { HeaderExtension } from '@/components/HeaderExtension';
+import { HorizontalRadioGroup } from '@/components/HorizontalRadioGroup';
 import { SearchField } from '@/components/SearchField';
 import { SEASON_LABELS } from '@/constants/labels';
 import type { SeasonBestFive } from '@/database/logbook';
@@ -52,14 +53,7 @@ export function LogbookListHeader({
           <BestFiveCard title={formatBestFiveTitle(bestFive, nowMs)} records={bestFive.records} />
         </View>
       )}
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label="Show"
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-1.5 px-4 pt-3"
-      >
+      <HorizontalRadioGroup label="Show" contentContainerClassName="gap-1.5 px-4 pt-3">
         {listQuickFilters(units).map((option) => (
           <Chip
             key={option.label}
@@ -69,7 +63,7 @@ export function LogbookListHeader({
             onPress={() => onQuickFilterChange(option)}
           />
         ))}
-      </ScrollView>
+      </HorizontalRadioGroup>
     </View>
   );
 }

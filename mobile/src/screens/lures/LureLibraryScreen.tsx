@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { HeaderExtension } from '@/components/HeaderExtension';
+import { HorizontalRadioGroup } from '@/components/HorizontalRadioGroup';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SearchField } from '@/components/SearchField';
 import { useLures } from '@/hooks/useCatalog';
@@ -54,12 +55,8 @@ export function LureLibraryScreen(): ReactElement {
       <HeaderExtension>
         <SearchField label="Search lures and retrieves" value={query} onChangeText={setQuery} />
       </HeaderExtension>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label="Lure category"
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
+      <HorizontalRadioGroup
+        label="Lure category"
         className="shrink-0 grow-0"
         contentContainerClassName="gap-1.5 px-4 pb-2 pt-3"
       >
@@ -73,7 +70,7 @@ export function LureLibraryScreen(): ReactElement {
             onPress={() => setFilter(value)}
           />
         ))}
-      </ScrollView>
+      </HorizontalRadioGroup>
       <FlashList
         key={filter}
         data={searchLures(filterLures(lures, filter, confidenceLureIds), query)}

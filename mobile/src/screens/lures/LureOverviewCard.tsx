@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ColorSwatch } from '@/components/artwork/ColorSwatch';
 import { Card } from '@/components/Card';
+import { HorizontalRadioGroup } from '@/components/HorizontalRadioGroup';
 import { LureHero } from '@/components/lures/LureHero';
 import type { Lure } from '@/types/api';
 import { findLureColor } from '@/utils/lureSearch';
@@ -25,13 +26,7 @@ export function LureOverviewCard({
   return (
     <Card className="overflow-hidden">
       <LureHero lureId={lure.id} color={color?.name} />
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label="Colors"
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="px-3 pt-3"
-      >
+      <HorizontalRadioGroup label="Colors" contentContainerClassName="px-3 pt-3">
         {lure.colors.map(({ name }) => (
           <Pressable
             key={name}
@@ -44,7 +39,7 @@ export function LureOverviewCard({
             <ColorSwatch lureId={lure.id} color={name} size={36} />
           </Pressable>
         ))}
-      </ScrollView>
+      </HorizontalRadioGroup>
       <View className="gap-3 px-4 pb-4 pt-2">
         {color && (
           <View className="border-b border-border pb-3">

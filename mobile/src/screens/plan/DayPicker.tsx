@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { HorizontalRadioGroup } from '@/components/HorizontalRadioGroup';
 import { Icon } from '@/components/Icon';
 import { WeatherIcon } from '@/components/weather/WeatherIcon';
 import { useForecast } from '@/hooks/useWeather';
@@ -30,11 +31,8 @@ export function DayPicker({
   const { forecast, isLoading } = useForecast(lake);
   const hours = forecast?.hours ?? [];
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Day to plan"
-      showsHorizontalScrollIndicator={false}
+    <HorizontalRadioGroup
+      label="Day to plan"
       className="-mx-4 shrink-0 grow-0"
       contentContainerClassName="gap-1.5 px-4"
     >
@@ -74,6 +72,6 @@ export function DayPicker({
           </Pressable>
         );
       })}
-    </ScrollView>
+    </HorizontalRadioGroup>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { HorizontalRadioGroup } from '@/components/HorizontalRadioGroup';
 import { WeatherIcon } from '@/components/weather/WeatherIcon';
 import { useUnits } from '@/hooks/usePreferences';
 import type { WeatherSnapshot } from '@/types/api';
@@ -29,11 +30,8 @@ export function HourlyStrip({
 }: HourlyStripProps): ReactElement {
   const units = useUnits();
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Hourly forecast"
-      showsHorizontalScrollIndicator={false}
+    <HorizontalRadioGroup
+      label="Hourly forecast"
       className="-mx-4"
       contentContainerClassName="px-4"
     >
@@ -62,6 +60,6 @@ export function HourlyStrip({
           </Pressable>
         );
       })}
-    </ScrollView>
+    </HorizontalRadioGroup>
   );
 }
