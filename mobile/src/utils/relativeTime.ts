@@ -1,3 +1,19 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+import {
+  DAY_MS,
+  formatLocalDate,
+  formatTime,
+  getLocalDate,
+  HOUR_MS,
+  type Instant,
+  MINUTE_MS,
+  toTimeMs,
+} from './time';
+
+dayjs.extend(utc);
+
 /** Examples: `Today`, `Yesterday`, `Tomorrow`, `Sat, Mar 13`, and `Mar 13, 2024` in another year. */
 export function formatRelativeDate(localDate: string, today: string): string {
   switch (dayjs.utc(localDate).diff(dayjs.utc(today), 'day')) {
