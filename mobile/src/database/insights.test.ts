@@ -55,6 +55,16 @@ test.each([
   expect(insights).toMatchObject({ catchCount: 0, tripCount: 0, personalBests: [] });
 });
 
+test('the top lure’s hours exclude other lures', async () => {
+  const { topLure } = await getInsightsOf([
+    { lureId: 'ned_rig', caughtAt: '2026-04-10T12:00:00.000Z', timeZone: 'UTC' },
+    { lureId: 'spinnerbait', caughtAt: '2026-04-10T13:00:00.000Z', timeZone: 'UTC' },
+    { lureId: 'ned_rig', caughtAt: '2026-04-11T12:00:00.000Z', timeZone: 'UTC' },
+  ]);
+
+  expect(topLure).toMatchObject({ lureId: 'ned_rig', byHour: [{ value: 12, count: 2 }] });
+});
+
 test('tied lures yield no top lure', async () => {
   const { topLure } = await getInsightsOf([{ lureId: 'ned_rig' }, { lureId: 'spinnerbait' }]);
 

@@ -1,94 +1,116 @@
-import type { CatchFilter } from '@/types/catchFilter';
+import type { PressureTrend, Season } from '@/types/api';
+import type { CatchFilter, SkyCondition, WindStrength } from '@/types/catchFilter';
 import type { Insights, PersonalBest, ValueCount } from '@/types/insights';
-import { BASS_SPECIES_LABELS } from '@/utils/species';
 
-import { buildCatchFilterSql, type SqlCondition } from './catchFilterSql';
+import { buildCatchFilterSql } from './catchFilterSql';
 import type { SqlReader } from './database';
-import { JSON_LIST } from './sqlFragments';
-import { countTrips } from './trips';
+import { joinConditions } from './logbookFilterSql';
+import { countTrips, WEIGHED_BASS_CONDITION } from './trips';
 
-type GroupColumn =
-  'lure_id' | 'technique' | 'season' | 'local_hour' | 'sky' | 'wind_strength' | 'pressure_trend';
+/** Parallel arrays, with one element for each matching catch. */
+interface CatchColumns {
+  lureIds: string[];
+  techniques: string[];
+  seasons: Season[];
+  hours: number[];
+  skies: (SkyCondition | null)[];
+  windStrengths: (WindStrength | null)[];
+  pressureTrends: (PressureTrend | null)[];
+}
+
+interface SpeciesWeights extends PersonalBest {
+  weighedCount: number;
+  totalWeightLb: number;
+}
 
 /** A covering index: without it, SQLite picks a narrower one and then reads every wide row. */
 const CATCHES = 'catches INDEXED BY catches_for_insights';
 
-function countByColumn<Value>(
-  reader: SqlReader,
-  column: GroupColumn,
-  filter: CatchFilter,
-): Promise<ValueCount<Value>[]> {
+/** Scans once. A GROUP BY for each column would scan and sort the catches each time. */
+async function readCatchColumns(reader: SqlReader, filter: CatchFilter): Promise<CatchColumns> {
   const { sql, parameters } = buildCatchFilterSql(filter);
-  return reader.getRows(
-    `SELECT ${column} AS value, count(*) AS count FROM ${CATCHES}
-     WHERE ${sql} AND ${column} IS NOT NULL GROUP BY ${column} ORDER BY count DESC, ${column}`,
+  const row = await reader.getFirstRow<{ columns_json: string }>(
+    `SELECT json_object(
+       'lureIds', json_group_array(lure_id),
+       'techniques', json_group_array(technique),
+       'seasons', json_group_array(season),
+       'hours', json_group_array(local_hour),
+       'skies', json_group_array(sky),
+       'windStrengths', json_group_array(wind_strength),
+       'pressureTrends', json_group_array(pressure_trend)
+     ) AS columns_json FROM ${CATCHES} WHERE ${sql}`,
     parameters,
   );
+  // An aggregate without GROUP BY always returns a row.
+  return JSON.parse(row!.columns_json) as CatchColumns;
 }
 
-function buildWeighedBassSql(filter: CatchFilter): SqlCondition {
-  const { sql, parameters } = buildCatchFilterSql(filter);
+/** Counts each value but null, most frequent first and then in ascending order of value. */
+function countValues<Value extends string | number>(values: (Value | null)[]): ValueCount<Value>[] {
+  const countsByValue = new Map<Value, number>();
+  for (const value of values) {
+    if (value !== null) {
+      countsByValue.set(value, (countsByValue.get(value) ?? 0) + 1);
+    }
+  }
+  return [...countsByValue]
+    .map(([value, count]) => ({ value, count }))
+    .sort((first, second) => second.count - first.count || (first.value < second.value ? -1 : 1));
+}
+
+async function getWeightSummary(
+  reader: SqlReader,
+  filter: CatchFilter,
+): Promise<Pick<Insights, 'weighedBassCount' | 'meanWeightLb' | 'personalBests'>> {
+  const bass = joinConditions([buildCatchFilterSql(filter), WEIGHED_BASS_CONDITION], 'AND');
+  // Beside a single max(), SQLite takes `rowid` from the row that holds the maximum.
+  const rows = await reader.getRows<SpeciesWeights>(
+    `SELECT id AS catchId, species, weightLb, local_date AS localDate, weighedCount, totalWeightLb
+     FROM (
+       SELECT rowid AS bestRowId, max(weight_lb) AS weightLb, count(*) AS weighedCount,
+         sum(weight_lb) AS totalWeightLb
+       FROM ${CATCHES} WHERE ${bass.sql} GROUP BY species
+     )
+     JOIN catches ON catches.rowid = bestRowId ORDER BY weightLb DESC`,
+    bass.parameters,
+  );
+  const weighedBassCount = rows.reduce((total, row) => total + row.weighedCount, 0);
+  const totalWeightLb = rows.reduce((total, row) => total + row.totalWeightLb, 0);
   return {
-    sql: `${sql} AND weight_lb > 0 AND species IN ${JSON_LIST}`,
-    parameters: [...parameters, JSON.stringify(Object.keys(BASS_SPECIES_LABELS))],
+    weighedBassCount,
+    meanWeightLb: weighedBassCount > 0 ? totalWeightLb / weighedBassCount : undefined,
+    personalBests: rows,
   };
 }
 
-async function getWeightTotals(
-  reader: SqlReader,
-  filter: CatchFilter,
-): Promise<Pick<Insights, 'weighedBassCount' | 'meanWeightLb'>> {
-  const { sql, parameters } = buildWeighedBassSql(filter);
-  const row = await reader.getFirstRow<{ count: number; mean: number | null }>(
-    `SELECT count(*) AS count, avg(weight_lb) AS mean FROM ${CATCHES} WHERE ${sql}`,
-    parameters,
-  );
-  return { weighedBassCount: row?.count ?? 0, meanWeightLb: row?.mean ?? undefined };
-}
-
-function listPersonalBests(reader: SqlReader, filter: CatchFilter): Promise<PersonalBest[]> {
-  const { sql, parameters } = buildWeighedBassSql(filter);
-  // Beside max(), SQLite takes the other columns from the row that holds the maximum.
-  return reader.getRows(
-    `SELECT id AS catchId, species, weight_lb AS weightLb, local_date AS localDate
-     FROM (SELECT rowid AS best_rowid, max(weight_lb) FROM ${CATCHES} WHERE ${sql} GROUP BY species)
-     JOIN catches ON catches.rowid = best_rowid ORDER BY weight_lb DESC`,
-    parameters,
-  );
-}
-
-async function getTopLure(
-  reader: SqlReader,
-  filter: CatchFilter,
-  byLure: ValueCount<string>[],
-): Promise<Insights['topLure']> {
+function findTopLure(columns: CatchColumns, byLure: ValueCount<string>[]): Insights['topLure'] {
   const [first, second] = byLure.filter(({ value }) => value !== '');
   if (!first || first.count === second?.count) {
     return undefined;
   }
-  const lureFilter = { ...filter, lureId: first.value };
+  const isTopLure = (_: unknown, index: number): boolean => columns.lureIds[index] === first.value;
   return {
     lureId: first.value,
     catchCount: first.count,
-    byHour: await countByColumn(reader, 'local_hour', lureFilter),
-    bySky: await countByColumn(reader, 'sky', lureFilter),
+    byHour: countValues(columns.hours.filter(isTopLure)),
+    bySky: countValues(columns.skies.filter(isTopLure)),
   };
 }
 
 export async function getInsights(reader: SqlReader, filter: CatchFilter): Promise<Insights> {
-  const byLure = await countByColumn<string>(reader, 'lure_id', filter);
+  const columns = await readCatchColumns(reader, filter);
+  const byLure = countValues(columns.lureIds);
   return {
-    catchCount: byLure.reduce((total, { count }) => total + count, 0),
+    catchCount: columns.lureIds.length,
     tripCount: await countTrips(reader, filter),
-    ...(await getWeightTotals(reader, filter)),
-    personalBests: await listPersonalBests(reader, filter),
+    ...(await getWeightSummary(reader, filter)),
     byLure,
-    byTechnique: await countByColumn(reader, 'technique', filter),
-    bySeason: await countByColumn(reader, 'season', filter),
-    byHour: await countByColumn(reader, 'local_hour', filter),
-    bySky: await countByColumn(reader, 'sky', filter),
-    byWindStrength: await countByColumn(reader, 'wind_strength', filter),
-    byPressureTrend: await countByColumn(reader, 'pressure_trend', filter),
-    topLure: await getTopLure(reader, filter, byLure),
+    byTechnique: countValues(columns.techniques),
+    bySeason: countValues(columns.seasons),
+    byHour: countValues(columns.hours),
+    bySky: countValues(columns.skies),
+    byWindStrength: countValues(columns.windStrengths),
+    byPressureTrend: countValues(columns.pressureTrends),
+    topLure: findTopLure(columns, byLure),
   };
 }

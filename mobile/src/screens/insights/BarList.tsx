@@ -44,12 +44,8 @@ export function BarList({ bars }: { bars: Bar[] }): ReactElement {
   const maxCount = Math.max(1, ...bars.map(({ count }) => count));
   return (
     <View>
-      {bars.map((bar) => (
-        <BarButton
-          key={JSON.stringify(bar.filter)}
-          bar={bar}
-          className="min-h-12 flex-row items-center gap-3"
-        >
+      {bars.map((bar, rank) => (
+        <BarButton key={rank} bar={bar} className="min-h-12 flex-row items-center gap-3">
           {bar.leading}
           <View className="flex-1 gap-1 py-1">
             <View className="flex-row gap-2">

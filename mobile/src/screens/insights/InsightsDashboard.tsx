@@ -26,17 +26,18 @@ export function InsightsDashboard(): ReactElement {
   const { isRefreshing, refresh } = usePullToRefresh();
   const filter = { ...sharedFilter, lakeId };
   const {
-    data: insights,
+    data: report,
     isError,
     refetch,
   } = useDatabaseQuery({
     queryKey: ['insights', filter],
     tables: ['catches'],
-    read: (reader) => getInsights(reader, filter),
+    read: async (reader) => ({ filter, insights: await getInsights(reader, filter) }),
     // The tab stays mounted, and saving a catch on the Map must not recount everything.
     enabled: useIsFocused(),
     keepsPreviousData: true,
   });
+  const insights = report?.insights;
 
   function clearAllFilters(): void {
     clearFilter();
@@ -52,7 +53,7 @@ export function InsightsDashboard(): ReactElement {
         />
       );
     }
-    if (!insights) {
+    if (!report) {
       return (
         <>
           <Skeleton className="h-32" />
@@ -61,8 +62,8 @@ export function InsightsDashboard(): ReactElement {
         </>
       );
     }
-    if (insights.catchCount > 0) {
-      return <InsightsReport insights={insights} filter={filter} />;
+    if (report.insights.catchCount > 0) {
+      return <InsightsReport {...report} />;
     }
     if (hasFilter || lakeId !== undefined) {
       return (

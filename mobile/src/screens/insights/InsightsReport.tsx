@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { LureArtwork } from '@/components/artwork/LureArtwork';
 import { SeasonDot } from '@/components/SeasonDot';
@@ -19,7 +19,11 @@ import { SummaryTiles } from './SummaryTiles';
 import { TimeOfDaySection } from './TimeOfDaySection';
 import { WeatherSection } from './WeatherSection';
 
-export function InsightsReport({ insights, filter }: SectionProps): ReactElement {
+/** Memoized, because the dashboard also renders on a focus change and while a new filter loads. */
+export const InsightsReport = memo(function InsightsReport({
+  insights,
+  filter,
+}: SectionProps): ReactElement {
   const lures = useLures();
   const sampleSize = `${formatInteger(insights.catchCount)} fish`;
   // Under a lure filter, that lure is trivially the top bait.
@@ -71,4 +75,4 @@ export function InsightsReport({ insights, filter }: SectionProps): ReactElement
       )}
     </>
   );
-}
+});
