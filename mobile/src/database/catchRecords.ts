@@ -6,6 +6,7 @@ import { toStoredCatch, type CatchRow } from './catchRows';
 import type { SqlReader, TableName } from './database';
 import { listAttachedMedia } from './mediaRepository';
 import { getEntriesByRecordId, getSyncState } from './outboxRepository';
+import { JSON_LIST } from './sqlFragments';
 
 /** The tables from which a CatchRecord is read. */
 export const CATCH_RECORD_TABLES: TableName[] = ['catches', 'media', 'outbox'];
@@ -57,17 +58,21 @@ export function listCatchesAwaitingPosition(reader: SqlReader): Promise<CatchRec
   );
 }
 
-/** Returns the state of each catch that is not synced, by catch ID. */
+/** Returns the state of each of `catchIds` that is not synced, by catch ID. */
 export async function getUnsyncedCatchStates(
   reader: SqlReader,
+  catchIds: string[],
 ): Promise<Record<string, 'local' | 'error'>> {
+  const idsJson = JSON.stringify(catchIds);
   const rows = await reader.getRows<{ id: string; is_failed: number }>(
     `SELECT id, max(is_failed) AS is_failed FROM (
        SELECT record_id AS id, state = 'rejected' AS is_failed
-       FROM outbox WHERE record_type = 'catch'
+       FROM outbox WHERE record_type = 'catch' AND record_id IN ${JSON_LIST}
        UNION ALL
-       SELECT catch_id, state = 'failed' FROM media WHERE state IN ('pending', 'failed')
+       SELECT catch_id, state = 'failed'
+       FROM media WHERE state IN ('pending', 'failed') AND catch_id IN ${JSON_LIST}
      ) GROUP BY id`,
+    [idsJson, idsJson],
   );
   return Object.fromEntries(rows.map((row) => [row.id, row.is_failed ? 'error' : 'local']));
 }

@@ -1,14 +1,30 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { getUnsyncedCatchStates } from '@/database/catchRecords';
+import type { UnsyncedState } from '@/components/map/CatchPin';
+import { CATCH_RECORD_TABLES, getUnsyncedCatchStates } from '@/database/catchRecords';
+import type { SqlReader } from '@/database/database';
 import { listPinCells } from '@/database/mapPins';
 import type { MapMarker } from '@/device/mapView';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { CatchFilter } from '@/types/catchFilter';
 import type { Viewport } from '@/types/geo';
-import { clusterCells, getPinGrid, type PinCluster } from '@/utils/map/pinClusters';
+import { clusterCells, getPinGrid, type PinCluster, type PinGrid } from '@/utils/map/pinClusters';
 
 import { createClusterMarker, listVisibleItems } from './dashboardMarkers';
+
+interface Pins {
+  clusters: PinCluster[];
+  /** By catch ID, for the clusters of one catch. */
+  unsyncedStates: Record<string, UnsyncedState>;
+}
+
+async function readPins(reader: SqlReader, filter: CatchFilter, grid: PinGrid): Promise<Pins> {
+  const clusters = clusterCells(await listPinCells(reader, filter, grid), grid.zoom);
+  const catchIds = clusters
+    .filter(({ catchCount }) => catchCount === 1)
+    .map(({ catchId }) => catchId);
+  return { clusters, unsyncedStates: await getUnsyncedCatchStates(reader, catchIds) };
+}
 
 /** Returns the pins and clusters in `viewport`. The previous ones remain while a query runs. */
 export function useCatchMarkers(
@@ -16,26 +32,18 @@ export function useCatchMarkers(
   viewport: Viewport | undefined,
   onPress: (cluster: PinCluster) => void,
 ): MapMarker[] {
-  const isFocused = useIsFocused();
   const grid = viewport && getPinGrid(viewport);
-  const { data: clusters } = useDatabaseQuery({
-    queryKey: ['pinClusters', filter, grid],
-    tables: ['catches'],
-    read: async (reader) =>
-      grid ? clusterCells(await listPinCells(reader, filter, grid), grid.zoom) : [],
-    enabled: isFocused,
+  const { data: pins } = useDatabaseQuery({
+    queryKey: ['pins', filter, grid],
+    tables: CATCH_RECORD_TABLES,
+    read: async (reader) => grid && readPins(reader, filter, grid),
+    enabled: useIsFocused(),
     keepsPreviousData: true,
   });
-  const { data: unsyncedStates } = useDatabaseQuery({
-    queryKey: ['unsyncedCatchStates'],
-    tables: ['outbox', 'media'],
-    read: getUnsyncedCatchStates,
-    enabled: isFocused,
-  });
-  if (!viewport || !clusters) {
+  if (!viewport || !pins) {
     return [];
   }
-  return listVisibleItems(clusters, viewport).map((cluster) =>
-    createClusterMarker(cluster, unsyncedStates?.[cluster.catchId], () => onPress(cluster)),
+  return listVisibleItems(pins.clusters, viewport).map((cluster) =>
+    createClusterMarker(cluster, pins.unsyncedStates[cluster.catchId], () => onPress(cluster)),
   );
 }
