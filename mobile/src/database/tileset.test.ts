@@ -100,3 +100,22 @@ describe('estimateLakeBounds', () => {
     });
   });
 });
+
+test('concurrent reads share the decoded tiles', async () => {
+  const tileset = await readTileset(connection);
+  const readPolygons = () => tileset.listWaterPolygons(getLakeSearchBounds(OKEECHOBEE), 9);
+
+  const [[first], [second]] = await Promise.all([readPolygons(), readPolygons()]);
+
+  expect(first.getGeometry()).toBe(second.getGeometry());
+});
+
+test('a tile is read again after a failure', async () => {
+  const getRows = jest.fn(connection.getRows);
+  const tileset = await readTileset({ ...connection, getRows });
+  const readPolygons = () => tileset.listWaterPolygons(getLakeSearchBounds(OKEECHOBEE), 9);
+  getRows.mockRejectedValueOnce(new Error('disk I/O error'));
+  await expect(readPolygons()).rejects.toThrow('disk I/O error');
+
+  expect(await readPolygons()).not.toHaveLength(0);
+});

@@ -40,7 +40,7 @@ export async function readTileset(connection: SqlConnection): Promise<Tileset> {
   const levels = levelRows.map(({ level }) => level);
   const maxLevel = levels[0] ?? 0;
   const minLevel = Math.min(maxLevel, ...levels);
-  const tileCache = new QuickLRU<string, WaterPolygon[]>({ maxSize: CACHED_TILE_COUNT });
+  const tileCache = new QuickLRU<string, Promise<WaterPolygon[]>>({ maxSize: CACHED_TILE_COUNT });
 
   async function readTile(address: TileAddress): Promise<WaterPolygon[]> {
     // MBTiles numbers rows from south to north.
@@ -55,10 +55,12 @@ export async function readTileset(connection: SqlConnection): Promise<Tileset> {
       : [];
   }
 
-  async function getTile(address: TileAddress): Promise<WaterPolygon[]> {
+  /** Caches the promise, so that concurrent callers decode a tile once. A failure is evicted. */
+  function getTile(address: TileAddress): Promise<WaterPolygon[]> {
     const tileKey = getTileKey(address);
-    const polygons = tileCache.get(tileKey) ?? (await readTile(address));
+    const polygons = tileCache.get(tileKey) ?? readTile(address);
     tileCache.set(tileKey, polygons);
+    polygons.catch(() => tileCache.delete(tileKey));
     return polygons;
   }
 

@@ -3,9 +3,9 @@ import type { Theme } from '@/constants/theme';
 import type { Bounds, LngLat, Viewport } from '@/types/geo';
 import type { LineShape, MapShape, PolygonShape } from '@/types/mapShape';
 
-import { getBoundsArea, getLineBounds, intersectsBounds } from './bounds';
+import { getBoundsArea, intersectsBounds } from './bounds';
 import { getViewportBounds } from './mercator';
-import type { WaterPolygon } from './waterTile';
+import type { Shoreline, WaterPolygon } from './waterTile';
 
 /** Each shape is a native view on a phone. */
 export const MAX_WATER_SHAPE_COUNT = 150;
@@ -18,12 +18,6 @@ const BANDS = [
   { role: 'shallows', width: 26 },
   { role: 'shallows', width: 12 },
 ] as const;
-
-interface Shoreline {
-  id: string;
-  positions: LngLat[];
-  bounds: Bounds;
-}
 
 /** Narrows the bands as the map zooms out, until shorelines would hide the lakes. */
 function getBandScale(zoom: number): number {
@@ -44,13 +38,7 @@ function prioritizeVisibleItems<Item extends { bounds: Bounds }>(
 /** Returns the shorelines of `polygons`, largest first. */
 function listShorelines(polygons: WaterPolygon[]): Shoreline[] {
   return polygons
-    .flatMap((polygon) =>
-      polygon.getGeometry().shorelines.map((positions, index) => ({
-        id: `${polygon.id}/${index}`,
-        positions,
-        bounds: getLineBounds(positions),
-      })),
-    )
+    .flatMap((polygon) => polygon.getGeometry().shorelines)
     .sort((first, second) => getBoundsArea(second.bounds) - getBoundsArea(first.bounds));
 }
 

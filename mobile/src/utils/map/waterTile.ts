@@ -12,11 +12,17 @@ import { type TileAddress, unprojectPoint } from './mercator';
 /** Coordinates within a tile, from 0 to 1. The tile's buffer lies outside that range. */
 type TilePoint = [x: number, y: number];
 
-export interface WaterGeometry {
+export interface Shoreline {
+  id: string;
+  positions: LngLat[];
+  bounds: Bounds;
+}
+
+interface WaterGeometry {
   /** The exterior ring, then the islands. */
   rings: LngLat[][];
   /** The rings without the segments that tile clipping added. */
-  shorelines: LngLat[][];
+  shorelines: Shoreline[];
 }
 
 /** The part of a water body that lies in one tile. */
@@ -81,10 +87,17 @@ function unprojectLine(points: TilePoint[], { level, column, row }: TileAddress)
   });
 }
 
-function createGeometry(rings: TilePoint[][], address: TileAddress): WaterGeometry {
+function createGeometry(
+  polygonId: string,
+  rings: TilePoint[][],
+  address: TileAddress,
+): WaterGeometry {
   return {
     rings: clipFill(rings).map((ring) => unprojectLine(ring, address)),
-    shorelines: clipShorelines(rings).map((line) => unprojectLine(line, address)),
+    shorelines: clipShorelines(rings).map((line, index) => {
+      const positions = unprojectLine(line, address);
+      return { id: `${polygonId}/${index}`, positions, bounds: getLineBounds(positions) };
+    }),
   };
 }
 
@@ -117,15 +130,17 @@ export function decodeWaterTile(
 ): WaterPolygon[] {
   const tileKey = getTileKey(address);
   return decodePolygons(tileData).map((rings, index) => {
+    const id = `${tileKey}/${index}`;
     const bounds = getRingBounds(rings[0] ?? [], address);
     let geometry: WaterGeometry | undefined;
     return {
-      id: `${tileKey}/${index}`,
+      id,
       tileKey,
       bounds,
       boundsArea: getBoundsArea(bounds),
       getGeometry: () => {
         geometry ??= createGeometry(
+          id,
           isSmoothed ? rings.map(cutCorners).map(cutCorners) : rings,
           address,
         );
