@@ -2,8 +2,8 @@ import { type InitialState, NavigationContainer } from '@react-navigation/native
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { hideToast } from '@/components/ToastHost';
+import { useAccountSnapshot } from '@/hooks/useAccount';
 import { FilterContext } from '@/hooks/useCatchFilter';
-import { useLakes } from '@/hooks/useLakes';
 import { CatchDetailScreen } from '@/screens/catchDetail/CatchDetailScreen';
 import { ImportScreen } from '@/screens/import/ImportScreen';
 import { LakeFormScreen } from '@/screens/lakes/LakeFormScreen';
@@ -32,7 +32,7 @@ const FIRST_LAKE_STATE: InitialState = {
 
 export function AccountNavigator({ initialTab }: { initialTab: keyof TabParamList }): ReactElement {
   const theme = useNavigationTheme();
-  const hasLake = useLakes().length > 0;
+  const hasLake = useAccountSnapshot(({ lakes }) => lakes.length > 0);
   const [filterStore] = useState(createFilterStore);
   // A toast's text and actions belong to this account, and must not outlive its sign-out.
   useEffect(() => hideToast, []);

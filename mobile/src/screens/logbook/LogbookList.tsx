@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -56,20 +56,24 @@ export function LogbookList({
   const items = useMemo(() => flattenTrips(trips), [trips]);
   const weather = trips.find(({ records }) => records[0].weather)?.records[0].weather;
 
-  function renderItem({ item }: { item: LogbookItem }): ReactElement {
-    if (item.type === 'trip') {
-      return <TripHeading trip={item.trip} nowMs={nowMs} showsLake={showsLakes} />;
-    }
-    const { record, isFirst, isLast } = item;
-    return (
-      <CardSegment isFirst={isFirst} isLast={isLast}>
-        <CatchRow
-          record={record}
-          onPress={() => navigation.navigate('CatchDetail', { catchId: record.id })}
-        />
-      </CardSegment>
-    );
-  }
+  // A stable function keeps FlashList from rendering every row on each keystroke of a search.
+  const renderItem = useCallback(
+    ({ item }: { item: LogbookItem }): ReactElement => {
+      if (item.type === 'trip') {
+        return <TripHeading trip={item.trip} nowMs={nowMs} showsLake={showsLakes} />;
+      }
+      const { record, isFirst, isLast } = item;
+      return (
+        <CardSegment isFirst={isFirst} isLast={isLast}>
+          <CatchRow
+            record={record}
+            onPress={() => navigation.navigate('CatchDetail', { catchId: record.id })}
+          />
+        </CardSegment>
+      );
+    },
+    [navigation, nowMs, showsLakes],
+  );
 
   return (
     <View style={{ marginTop: -HEADER_OVERLAP }} className="flex-1">

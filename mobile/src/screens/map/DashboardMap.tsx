@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { type LayoutRectangle, Platform, View } from 'react-native';
+import { type LayoutChangeEvent, type LayoutRectangle, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LandView } from '@/components/map/LandView';
@@ -80,6 +80,13 @@ export function DashboardMap({
     moveCamera({ center: { lat, lng }, zoom: Math.max(camera.zoom, LAKE_ZOOM) });
   }
 
+  function handleOpenAreaLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden screen has no width, which would count as a resize and frame the lake again.
+    if (layout.width > 0) {
+      setOpenArea(layout);
+    }
+  }
+
   function handleClusterPress(cluster: PinCluster): void {
     if (cluster.catchCount === 1) {
       navigation.navigate('CatchDetail', { catchId: cluster.catchId });
@@ -142,7 +149,7 @@ export function DashboardMap({
         {header}
         <View
           pointerEvents="box-none"
-          onLayout={(event) => setOpenArea(event.nativeEvent.layout)}
+          onLayout={handleOpenAreaLayout}
           className="flex-1 justify-between"
         >
           <View pointerEvents="box-none" className="flex-row">

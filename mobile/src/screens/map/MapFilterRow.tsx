@@ -7,13 +7,10 @@ import { useCatchFilter } from '@/hooks/useCatchFilter';
 import { formatInteger } from '@/utils/counts';
 
 import type { MapScope } from './useMapScope';
+import { usePinCount } from './usePinCount';
 
-interface MapFilterRowProps {
-  scope: MapScope;
-  pinCount: number | undefined;
-}
-
-export function MapFilterRow({ scope, pinCount }: MapFilterRowProps): ReactElement {
+export function MapFilterRow({ scope }: { scope: MapScope }): ReactElement {
+  const { data: pinCount } = usePinCount(scope.filter);
   const { hasFilter, clearFilter } = useCatchFilter();
   if (scope.highlight) {
     return (

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -9,8 +8,6 @@ import { ListRow } from '@/components/ListRow';
 import { MapStyleButton } from '@/components/map/MapStyleButton';
 import { TabHeaderActions } from '@/components/TabHeaderActions';
 import { SHADOWS } from '@/constants/theme';
-import { countPins } from '@/database/mapPins';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useLakeActions } from '@/hooks/useLakeActions';
 import { useActiveLake } from '@/hooks/useLakes';
 
@@ -33,13 +30,6 @@ export function MapScreen(): ReactElement {
   const activeLake = useActiveLake();
   const { addLake } = useLakeActions();
   const [isSwitcherVisible, setIsSwitcherVisible] = useState(false);
-  const pinCountQuery = useDatabaseQuery({
-    queryKey: ['pinCount', scope.filter],
-    tables: ['catches'],
-    read: (reader) => countPins(reader, scope.filter),
-    enabled: useIsFocused(),
-    keepsPreviousData: true,
-  });
 
   return (
     <View className="flex-1">
@@ -56,7 +46,7 @@ export function MapScreen(): ReactElement {
               />
               <TabHeaderActions variant="floating" />
             </View>
-            <MapFilterRow scope={scope} pinCount={pinCountQuery.data} />
+            <MapFilterRow scope={scope} />
           </>
         }
         topControls={
@@ -67,7 +57,7 @@ export function MapScreen(): ReactElement {
             </View>
           </>
         }
-        legend={<PinSummary scope={scope} pinCountQuery={pinCountQuery} isCompact={isCompact} />}
+        legend={<PinSummary scope={scope} isCompact={isCompact} />}
         footer={
           <>
             {activeLake ? (

@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { useLogCatch } from '@/hooks/useLogCatch';
 import { SeasonLegend } from './SeasonLegend';
 import { useLatestPin } from './useLatestPin';
 import type { MapScope } from './useMapScope';
+import { usePinCount } from './usePinCount';
 
 interface NoticeProps {
   icon: IconName;
@@ -41,12 +41,12 @@ function Notice({ icon, title, hint, onPress }: NoticeProps): ReactElement {
 
 interface PinSummaryProps {
   scope: MapScope;
-  pinCountQuery: UseQueryResult<number>;
   isCompact: boolean;
 }
 
 /** The season legend, or the reason that the map has no pins. */
-export function PinSummary({ scope, pinCountQuery, isCompact }: PinSummaryProps): ReactNode {
+export function PinSummary({ scope, isCompact }: PinSummaryProps): ReactNode {
+  const pinCountQuery = usePinCount(scope.filter);
   const { hasFilter, clearFilter } = useCatchFilter();
   const { openLogCatch } = useLogCatch();
   const latestPin = useLatestPin();
