@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 /** Longer than the interval over which Leaflet measures a drag's speed for inertia. */
-const DRAG_SETTLE_MS = 120;
+export const DRAG_SETTLE_MS = 120;
 
 /** A pin's label is, for example, "Catch pin: Largemouth, Spawn, on this phone". */
 export function getCatchPins(
