@@ -1,10 +1,8 @@
 import type { CatchInput } from '@/types/records';
-import { DAY_MS, toTimeMs } from '@/utils/time';
+import { MAX_SEASON_SPAN_MS } from '@/utils/season';
+import { toTimeMs } from '@/utils/time';
 
 import type { SqlReader } from './database';
-
-/** Longer than any season, and too short to reach the same season of another year. */
-const SEASON_WINDOW_MS = 180 * DAY_MS;
 
 type CatchDistinction = 'personalBest' | 'seasonBest' | 'none';
 
@@ -20,7 +18,7 @@ export async function getCatchDistinction(
     `SELECT max(weight_lb) AS max_lb,
             max(weight_lb) FILTER (WHERE season = ? AND abs(caught_at_ms - ?) < ?) AS season_max_lb
      FROM catches WHERE deleted_at_ms IS NULL AND species = ? AND id != ?`,
-    [season, toTimeMs(caughtAt), SEASON_WINDOW_MS, species, id],
+    [season, toTimeMs(caughtAt), MAX_SEASON_SPAN_MS, species, id],
   );
   if (weightLb > (others?.max_lb ?? Infinity)) {
     return 'personalBest';

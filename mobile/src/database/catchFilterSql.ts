@@ -2,12 +2,15 @@ import type { SqlValue } from '@/device/database';
 import type { CatchFilter } from '@/types/catchFilter';
 import { BASS_SPECIES_LABELS } from '@/utils/species';
 
-import { JSON_LIST } from './sqlFragments';
+import { JSON_LIST, type SqlCondition } from './sqlFragments';
 
-export interface SqlCondition {
-  sql: string;
-  parameters: SqlValue[];
-}
+const IS_BASS = `species IN ${JSON_LIST}`;
+const BASS_SPECIES_JSON = JSON.stringify(Object.keys(BASS_SPECIES_LABELS));
+
+export const WEIGHED_BASS_CONDITION: SqlCondition = {
+  sql: `weight_lb > 0 AND ${IS_BASS}`,
+  parameters: [BASS_SPECIES_JSON],
+};
 
 /** Returns the condition on `catches` that selects the undeleted catches matching `filter`. */
 export function buildCatchFilterSql(filter: CatchFilter): SqlCondition {
@@ -16,10 +19,7 @@ export function buildCatchFilterSql(filter: CatchFilter): SqlCondition {
     ['local_date >= ?', filter.fromDate],
     ['local_date <= ?', filter.toDate],
     ['season = ?', filter.season],
-    [
-      `species IN ${JSON_LIST}`,
-      filter.isBassOnly && JSON.stringify(Object.keys(BASS_SPECIES_LABELS)),
-    ],
+    [IS_BASS, filter.isBassOnly && BASS_SPECIES_JSON],
     ['lure_id = ?', filter.lureId],
     ['technique = ?', filter.technique],
     [`local_hour IN ${JSON_LIST}`, filter.localHours && JSON.stringify(filter.localHours)],

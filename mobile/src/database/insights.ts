@@ -2,10 +2,10 @@ import type { PressureTrend, Season } from '@/types/api';
 import type { CatchFilter, SkyCondition, WindStrength } from '@/types/catchFilter';
 import type { Insights, PersonalBest, ValueCount } from '@/types/insights';
 
-import { buildCatchFilterSql } from './catchFilterSql';
+import { buildCatchFilterSql, WEIGHED_BASS_CONDITION } from './catchFilterSql';
 import type { SqlReader } from './database';
-import { joinConditions } from './logbookFilterSql';
-import { countTrips, WEIGHED_BASS_CONDITION } from './trips';
+import { joinConditions } from './sqlFragments';
+import { countTrips } from './trips';
 
 /** Parallel arrays, with one element for each matching catch. */
 interface CatchColumns {

@@ -1,18 +1,17 @@
 import type { Season } from '@/types/api';
-import type { CatchFilter } from '@/types/catchFilter';
 import type { CatchRecord } from '@/types/records';
 import { BEST_FIVE_COUNT, selectBestFive, type Weighed } from '@/utils/bestFive';
-import { DAY_MS, toTimeMs } from '@/utils/time';
+import { MAX_SEASON_SPAN_MS } from '@/utils/season';
+import { toTimeMs } from '@/utils/time';
 import { groupIntoTrips, TRIP_GAP_MS, type TripMember } from '@/utils/trips';
 
-import { buildCatchFilterSql } from './catchFilterSql';
+import { hasCatches } from './catchCounts';
+import { buildCatchFilterSql, WEIGHED_BASS_CONDITION } from './catchFilterSql';
 import { listCatchRecords } from './catchRecords';
 import type { SqlReader } from './database';
-import { buildLogbookFilterSql, joinConditions, type LogbookFilter } from './logbookFilterSql';
-import { WEIGHED_BASS_CONDITION } from './trips';
+import { buildLogbookFilterSql, type LogbookFilter } from './logbookFilterSql';
+import { joinConditions } from './sqlFragments';
 
-/** Longer than any season, and shorter than the time until it comes again. */
-const SEASON_SPAN_MS = 182 * DAY_MS;
 const NEWEST_FIRST = 'ORDER BY caught_at_ms DESC, id DESC';
 const ORDER_CLAUSES = {
   newest: NEWEST_FIRST,
@@ -48,21 +47,6 @@ export interface Logbook {
   hasCatches: boolean;
 }
 
-export async function countCatches(reader: SqlReader, filter: CatchFilter): Promise<number> {
-  const { sql, parameters } = buildCatchFilterSql(filter);
-  const row = await reader.getFirstRow<{ catch_count: number }>(
-    `SELECT count(*) AS catch_count FROM catches WHERE ${sql}`,
-    parameters,
-  );
-  return row?.catch_count ?? 0;
-}
-
-export async function hasCatches(reader: SqlReader, filter: CatchFilter): Promise<boolean> {
-  const { sql, parameters } = buildCatchFilterSql(filter);
-  const row = await reader.getFirstRow(`SELECT 1 FROM catches WHERE ${sql} LIMIT 1`, parameters);
-  return row !== undefined;
-}
-
 export async function getCatchPage(
   reader: SqlReader,
   filter: LogbookFilter,
@@ -84,9 +68,8 @@ async function getTripPage(
   limit: number,
 ): Promise<Pick<Logbook, 'trips' | 'hasMore'>> {
   const { records, hasMore } = await getCatchPage(reader, filter, 'newest', limit);
-  const [newestMs = 0, oldestMs = 0] = [records[0], records.at(-1)].map(
-    (record) => record && toTimeMs(record.caughtAt),
-  );
+  const newestMs = toTimeMs(records[0]?.caughtAt ?? 0);
+  const oldestMs = toTimeMs(records.at(-1)?.caughtAt ?? 0);
   // The catches between two matches decide whether those two are of one trip.
   const scope = buildCatchFilterSql({ lakeId: filter.lakeId });
   const members = await reader.getRows<TripMember & { id: string }>(
@@ -122,7 +105,7 @@ async function getSeasonBestFive(
     reader,
     `INDEXED BY catches_by_season_weight
      WHERE ${bass.sql} AND season = ? AND caught_at_ms > ? ORDER BY weight_lb DESC LIMIT ?`,
-    [...bass.parameters, latest.season, latest.timeMs - SEASON_SPAN_MS, BEST_FIVE_COUNT],
+    [...bass.parameters, latest.season, latest.timeMs - MAX_SEASON_SPAN_MS, BEST_FIVE_COUNT],
   );
   return { season: latest.season, localDate: latest.localDate, records: selectBestFive(records) };
 }

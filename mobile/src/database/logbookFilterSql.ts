@@ -1,9 +1,9 @@
 import type { CatchFilter } from '@/types/catchFilter';
 import type { SearchWord } from '@/utils/catchSearch';
 
-import { buildCatchFilterSql, type SqlCondition } from './catchFilterSql';
+import { buildCatchFilterSql } from './catchFilterSql';
 import { IS_ATTACHED } from './mediaRepository';
-import { JSON_LIST } from './sqlFragments';
+import { joinConditions, JSON_LIST, type SqlCondition } from './sqlFragments';
 
 export interface LogbookFilter extends CatchFilter {
   species?: string;
@@ -11,13 +11,6 @@ export interface LogbookFilter extends CatchFilter {
   hasMedia?: boolean;
   /** A catch must match every word. */
   searchWords?: SearchWord[];
-}
-
-export function joinConditions(conditions: SqlCondition[], operator: 'AND' | 'OR'): SqlCondition {
-  return {
-    sql: conditions.map(({ sql }) => `(${sql})`).join(` ${operator} `),
-    parameters: conditions.flatMap(({ parameters }) => parameters),
-  };
 }
 
 function buildSearchWordSql(word: SearchWord): SqlCondition {

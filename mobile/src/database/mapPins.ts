@@ -4,9 +4,11 @@ import type { Bounds, Coordinates } from '@/types/geo';
 import type { CatchRecord } from '@/types/records';
 import type { PinCell, PinGrid } from '@/utils/map/pinClusters';
 
-import { buildCatchFilterSql, type SqlCondition } from './catchFilterSql';
+import { countCatchesWhere } from './catchCounts';
+import { buildCatchFilterSql } from './catchFilterSql';
 import { listCatchRecords } from './catchRecords';
 import type { SqlReader } from './database';
+import type { SqlCondition } from './sqlFragments';
 
 export interface LatestPin extends Coordinates {
   id: string;
@@ -54,13 +56,8 @@ export function listPinCells(
   );
 }
 
-export async function countPins(reader: SqlReader, filter: CatchFilter): Promise<number> {
-  const { sql, parameters } = buildPinSql(filter);
-  const row = await reader.getFirstRow<{ pinCount: number }>(
-    `SELECT count(*) AS pinCount FROM catches WHERE ${sql}`,
-    parameters,
-  );
-  return row?.pinCount ?? 0;
+export function countPins(reader: SqlReader, filter: CatchFilter): Promise<number> {
+  return countCatchesWhere(reader, buildPinSql(filter));
 }
 
 /** Returns the extent of the pins within `searchBounds`, or undefined if there are none. */

@@ -2,15 +2,14 @@ import type { Plan } from '@/types/api';
 import type { CatchFilter } from '@/types/catchFilter';
 import type { CatchRecord } from '@/types/records';
 import { BEST_FIVE_COUNT, type Cull, findCull } from '@/utils/bestFive';
-import { BASS_SPECIES_LABELS } from '@/utils/species';
 import { getLocalDate, toTimeMs } from '@/utils/time';
 import { groupIntoTrips, TRIP_GAP_MS } from '@/utils/trips';
 
-import { buildCatchFilterSql, type SqlCondition } from './catchFilterSql';
+import { buildCatchFilterSql, WEIGHED_BASS_CONDITION } from './catchFilterSql';
 import { listCatchRecords } from './catchRecords';
 import type { SqlReader } from './database';
 import { listPlans } from './planRepository';
-import { JSON_LIST } from './sqlFragments';
+import type { SqlCondition } from './sqlFragments';
 
 const MAX_DAY_PLAN_COUNT = 50;
 
@@ -20,11 +19,6 @@ interface Trip {
   /** The plan for the lake on the day that the trip began. */
   plan?: Plan;
 }
-
-export const WEIGHED_BASS_CONDITION: SqlCondition = {
-  sql: `weight_lb > 0 AND species IN ${JSON_LIST}`,
-  parameters: [JSON.stringify(Object.keys(BASS_SPECIES_LABELS))],
-};
 
 // Each bound walks the lake's index away from the catch until it reaches a gap.
 const TRIP_BOUNDS_SQL = `

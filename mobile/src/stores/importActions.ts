@@ -1,5 +1,5 @@
+import { hasCatches } from '@/database/catchCounts';
 import type { SqlReader } from '@/database/database';
-import { hasCatches } from '@/database/logbook';
 import { getMetadata } from '@/database/metadataRepository';
 import type { LakeInput } from '@/types/records';
 

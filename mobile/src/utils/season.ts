@@ -1,5 +1,10 @@
 import type { Catalog, Region, SeasonPeriod } from '@/types/api';
 
+import { DAY_MS } from './time';
+
+/** Longer than any season, and too short to reach the same season of another year. */
+export const MAX_SEASON_SPAN_MS = 182 * DAY_MS;
+
 const LAST_DAY_OF_FIRST_HALF = 15;
 
 /** Looks up `localDate` (`YYYY-MM-DD`) in the region's table of 24 half-months. */

@@ -10,7 +10,7 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TabHeaderActions } from '@/components/TabHeaderActions';
 import { WeatherAttribution } from '@/components/weather/WeatherAttribution';
-import { countCatchesByLake } from '@/database/lakeCatchCounts';
+import { countCatchesByLake } from '@/database/catchCounts';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useLakeActions } from '@/hooks/useLakeActions';
 import { useActiveLake, useLakes } from '@/hooks/useLakes';

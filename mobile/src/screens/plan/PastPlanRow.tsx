@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { LureThumbnail } from '@/components/artwork/LureThumbnail';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
-import { countDailyBass } from '@/database/dailyBassCount';
+import { countDailyBass } from '@/database/catchCounts';
 import { useLureName } from '@/hooks/useCatalog';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
