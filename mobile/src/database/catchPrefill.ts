@@ -1,8 +1,8 @@
 import type { CatchInput } from '@/types/records';
 
 import type { SqlReader, Transaction } from './database';
-import { getMetadata, setMetadata } from './metadataRepository';
-import { getPreferences, setPreference } from './preferenceRepository';
+import { getMetadata, setMetadata } from './repositories/metadataRepository';
+import { getPreferences, setPreference } from './repositories/preferenceRepository';
 
 export type CatchPrefill = Pick<CatchInput, 'lureId' | 'color' | 'technique'>;
 

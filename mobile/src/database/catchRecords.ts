@@ -2,10 +2,10 @@ import type { SqlValue } from '@/device/database';
 import type { CatchRecord, SyncState } from '@/types/records';
 import { groupItems } from '@/utils/groups';
 
-import { toStoredCatch, type CatchRow } from './catchRows';
+import { type CatchRow, toStoredCatch } from './catchRows';
 import type { SqlReader, TableName } from './database';
-import { listAttachedMedia } from './mediaRepository';
-import { getEntriesByRecordId, getSyncState } from './outboxRepository';
+import { listAttachedMedia } from './repositories/mediaRepository';
+import { getEntriesByRecordId, getSyncState } from './repositories/outboxRepository';
 import { JSON_LIST } from './sqlFragments';
 
 /** The tables from which a CatchRecord is read. */

@@ -1,6 +1,6 @@
 import { createTestDatabases } from '../../test/standIns/createTestDatabases';
 import { openDatabase } from './database';
-import { setMetadata } from './metadataRepository';
+import { setMetadata } from './repositories/metadataRepository';
 
 let database;
 let listener;

@@ -2,7 +2,7 @@ import type { CatchFilter } from '@/types/catchFilter';
 import type { SearchWord } from '@/utils/catchSearch';
 
 import { buildCatchFilterSql } from './catchFilterSql';
-import { IS_ATTACHED } from './mediaRepository';
+import { IS_ATTACHED } from './repositories/mediaRepository';
 import { joinConditions, JSON_LIST, type SqlCondition } from './sqlFragments';
 
 export interface LogbookFilter extends CatchFilter {

@@ -8,7 +8,7 @@ import { groupIntoTrips, TRIP_GAP_MS } from '@/utils/trips';
 import { buildCatchFilterSql, WEIGHED_BASS_CONDITION } from './catchFilterSql';
 import { listCatchRecords } from './catchRecords';
 import type { SqlReader } from './database';
-import { listPlans } from './planRepository';
+import { listPlans } from './repositories/planRepository';
 import type { SqlCondition } from './sqlFragments';
 
 const MAX_DAY_PLAN_COUNT = 50;

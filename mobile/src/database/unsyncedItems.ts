@@ -2,9 +2,9 @@ import type { MediaRecord, UnsyncedItem } from '@/types/records';
 
 import { listCatchRecords } from './catchRecords';
 import type { SqlReader } from './database';
-import { listStoredLakes } from './lakeRepository';
-import { listMediaInState } from './mediaRepository';
-import { listEntries, type OutboxEntry } from './outboxRepository';
+import { listStoredLakes } from './repositories/lakeRepository';
+import { listMediaInState } from './repositories/mediaRepository';
+import { listEntries, type OutboxEntry } from './repositories/outboxRepository';
 import { JSON_LIST } from './sqlFragments';
 
 /** Counts of catches, lakes and media items. Preferences and confidence baits are not shown. */

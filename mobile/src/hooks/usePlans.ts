@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { getPlan, listPlans } from '@/database/planRepository';
+import { getPlan, listPlans } from '@/database/repositories/planRepository';
 import type { Plan } from '@/types/api';
 
 import { useDatabaseQuery } from './useDatabaseQuery';

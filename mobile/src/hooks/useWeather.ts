@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { getForecast } from '@/database/forecastRepository';
+import { getForecast } from '@/database/repositories/forecastRepository';
 import { refreshForecast } from '@/stores/forecastActions';
 import type { WeatherSnapshot } from '@/types/api';
 import type { StoredForecast } from '@/types/records';

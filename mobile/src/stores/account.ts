@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { openDatabase, type Database } from '@/database/database';
-import { createMetadataStorage } from '@/database/metadataRepository';
-import { getUser, storeUser } from '@/database/userRepository';
+import { type Database, openDatabase } from '@/database/database';
+import { createMetadataStorage } from '@/database/repositories/metadataRepository';
+import { getUser, storeUser } from '@/database/repositories/userRepository';
 import type { DeviceServices } from '@/device/deviceServices';
 import type { KeyValueStorage } from '@/device/storage';
 import { ApiClient } from '@/services/apiClient';
@@ -12,7 +12,7 @@ import { SyncEngine } from '@/sync/syncEngine';
 import type { User } from '@/types/api';
 import type { DeviceSettings } from '@/types/records';
 
-import { createSnapshotStore, type AccountSnapshot } from './accountSnapshot';
+import { type AccountSnapshot, createSnapshotStore } from './accountSnapshot';
 import { readDeviceSettings } from './deviceSettings';
 
 /** One user's open database, API client and sync engine. */

@@ -2,14 +2,14 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getCatalog } from '@/database/catalogRepository';
-import { listConfidenceBaits } from '@/database/confidenceBaitRepository';
 import type { Database, SqlReader, TableName } from '@/database/database';
-import { listLakeRecords } from '@/database/lakeRepository';
-import { getLastSyncedAtMs } from '@/database/metadataRepository';
-import { getPreferences } from '@/database/preferenceRepository';
+import { getCatalog } from '@/database/repositories/catalogRepository';
+import { listConfidenceBaits } from '@/database/repositories/confidenceBaitRepository';
+import { listLakeRecords } from '@/database/repositories/lakeRepository';
+import { getLastSyncedAtMs } from '@/database/repositories/metadataRepository';
+import { getPreferences } from '@/database/repositories/preferenceRepository';
+import { getUser } from '@/database/repositories/userRepository';
 import { countUnsyncedItems, type UnsyncedCounts } from '@/database/unsyncedItems';
-import { getUser } from '@/database/userRepository';
 import type { Catalog, ConfidenceBait, User } from '@/types/api';
 import type { LakeRecord, Preferences } from '@/types/records';
 

@@ -1,14 +1,22 @@
 import { GPS_TIMEOUT_MS } from '@/constants/limits';
 import { storeCatchPrefill } from '@/database/catchPrefill';
-import { eraseCatches, listStoredCatches, storeCatches } from '@/database/catchRepository';
 import type { Transaction } from '@/database/database';
+import {
+  eraseCatches,
+  listStoredCatches,
+  storeCatches,
+} from '@/database/repositories/catchRepository';
 import {
   discardMediaOfCatches,
   insertAttachments,
   listAttachedMedia,
   markMediaForRemoval,
-} from '@/database/mediaRepository';
-import { enqueueChanges, PUSH_PRIORITY, removeEntries } from '@/database/outboxRepository';
+} from '@/database/repositories/mediaRepository';
+import {
+  enqueueChanges,
+  PUSH_PRIORITY,
+  removeEntries,
+} from '@/database/repositories/outboxRepository';
 import { getNextUpdatedAt, toTombstone } from '@/database/versions';
 import type { Coordinates } from '@/types/geo';
 import type { CatchInput, MediaAttachment, StoredCatch } from '@/types/records';

@@ -1,5 +1,5 @@
-import { storeCatches } from '@/database/catchRepository';
-import { enqueueChanges, PUSH_PRIORITY } from '@/database/outboxRepository';
+import { storeCatches } from '@/database/repositories/catchRepository';
+import { enqueueChanges, PUSH_PRIORITY } from '@/database/repositories/outboxRepository';
 import { getNextUpdatedAt } from '@/database/versions';
 import { CATCH_TABLE, getRecordsById } from '@/sync/recordTables';
 import type { Coordinates } from '@/types/geo';

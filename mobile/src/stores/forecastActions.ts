@@ -1,4 +1,4 @@
-import { getForecast, storeForecast } from '@/database/forecastRepository';
+import { getForecast, storeForecast } from '@/database/repositories/forecastRepository';
 import { fetchForecastHours } from '@/services/weatherApi';
 import type { Coordinates } from '@/types/geo';
 import type { StoredForecast } from '@/types/records';

@@ -1,6 +1,6 @@
 import { hasCatches } from '@/database/catchCounts';
 import type { SqlReader } from '@/database/database';
-import { getMetadata } from '@/database/metadataRepository';
+import { getMetadata } from '@/database/repositories/metadataRepository';
 import type { LakeInput } from '@/types/records';
 
 import type { Account } from './account';

@@ -1,7 +1,11 @@
 import type { Transaction } from '@/database/database';
-import { listLakeRecords, listStoredLakes, storeLakes } from '@/database/lakeRepository';
-import { enqueueChanges, PUSH_PRIORITY } from '@/database/outboxRepository';
-import { getPreferences, setPreference } from '@/database/preferenceRepository';
+import {
+  listLakeRecords,
+  listStoredLakes,
+  storeLakes,
+} from '@/database/repositories/lakeRepository';
+import { enqueueChanges, PUSH_PRIORITY } from '@/database/repositories/outboxRepository';
+import { getPreferences, setPreference } from '@/database/repositories/preferenceRepository';
 import { getNextUpdatedAt, toTombstone } from '@/database/versions';
 import type { LakeInput } from '@/types/records';
 

@@ -1,4 +1,4 @@
-import { listPlans } from '@/database/planRepository';
+import { listPlans } from '@/database/repositories/planRepository';
 import { ConnectionError } from '@/services/errors';
 
 import { buildPlan } from '../../test/builders';

@@ -1,5 +1,5 @@
-import { removeMetadata } from '@/database/metadataRepository';
-import { storePlans } from '@/database/planRepository';
+import { removeMetadata } from '@/database/repositories/metadataRepository';
+import { storePlans } from '@/database/repositories/planRepository';
 import { ConnectionError } from '@/services/errors';
 import { postPlanRequest } from '@/services/planApi';
 import type { Plan, PlanRequest } from '@/types/api';

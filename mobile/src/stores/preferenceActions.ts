@@ -1,9 +1,9 @@
 import {
   listStoredConfidenceBaits,
   storeConfidenceBaits,
-} from '@/database/confidenceBaitRepository';
-import { enqueueChanges } from '@/database/outboxRepository';
-import { setPreference } from '@/database/preferenceRepository';
+} from '@/database/repositories/confidenceBaitRepository';
+import { enqueueChanges } from '@/database/repositories/outboxRepository';
+import { setPreference } from '@/database/repositories/preferenceRepository';
 import { getNextUpdatedAt, toTombstone } from '@/database/versions';
 import type { ConfidenceBait, Units } from '@/types/api';
 import type { DeviceSettings } from '@/types/records';

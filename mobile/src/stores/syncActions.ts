@@ -1,4 +1,4 @@
-import { requeueRejectedEntries } from '@/database/outboxRepository';
+import { requeueRejectedEntries } from '@/database/repositories/outboxRepository';
 import { requeueRefusedUploads } from '@/database/uploadQueue';
 
 import type { Account } from './account';

@@ -1,4 +1,8 @@
-import { discardMedia, eraseDiscardedMedia, listMediaInState } from '@/database/mediaRepository';
+import {
+  discardMedia,
+  eraseDiscardedMedia,
+  listMediaInState,
+} from '@/database/repositories/mediaRepository';
 import { deleteMedia } from '@/services/mediaApi';
 
 import type { SyncContext } from './syncContext';

@@ -2,9 +2,9 @@ import type { Transaction } from '@/database/database';
 import {
   discardMedia,
   getMediaStatesById,
-  storeServerMedia,
   type ServerMedia,
-} from '@/database/mediaRepository';
+  storeServerMedia,
+} from '@/database/repositories/mediaRepository';
 import type { Catch, MediaType } from '@/types/api';
 
 const VIDEO_EXTENSIONS = ['mp4', 'mov'];

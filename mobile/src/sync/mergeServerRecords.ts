@@ -1,12 +1,12 @@
-import { storeCatches } from '@/database/catchRepository';
 import type { Transaction } from '@/database/database';
-import { discardMediaOfCatches } from '@/database/mediaRepository';
+import { storeCatches } from '@/database/repositories/catchRepository';
+import { discardMediaOfCatches } from '@/database/repositories/mediaRepository';
 import {
   getEntriesByRecordId,
   removeEntries,
   requeueRejectedEntries,
-} from '@/database/outboxRepository';
-import { storeServerPreferences } from '@/database/preferenceRepository';
+} from '@/database/repositories/outboxRepository';
+import { storeServerPreferences } from '@/database/repositories/preferenceRepository';
 import type { Version } from '@/database/versions';
 import type { Catch, PullPage } from '@/types/api';
 import { toTimeMs } from '@/utils/time';

@@ -1,10 +1,14 @@
 import type { Transaction } from '@/database/database';
-import { discardUnseenUploads, listMediaInState } from '@/database/mediaRepository';
-import { getMetadata, removeMetadata, setMetadata } from '@/database/metadataRepository';
-import { enqueueAllRecords } from '@/database/outboxRepository';
-import { storePlans } from '@/database/planRepository';
+import { discardUnseenUploads, listMediaInState } from '@/database/repositories/mediaRepository';
+import {
+  getMetadata,
+  removeMetadata,
+  setMetadata,
+} from '@/database/repositories/metadataRepository';
+import { enqueueAllRecords } from '@/database/repositories/outboxRepository';
+import { storePlans } from '@/database/repositories/planRepository';
+import { storeUser } from '@/database/repositories/userRepository';
 import { requeueFinishedUploads } from '@/database/uploadQueue';
-import { storeUser } from '@/database/userRepository';
 import { hasErrorCode } from '@/services/errors';
 import { fetchPullPage } from '@/services/syncApi';
 import type { PullPage } from '@/types/api';

@@ -1,4 +1,4 @@
-import { PUSH_PRIORITY } from '@/database/outboxRepository';
+import { PUSH_PRIORITY } from '@/database/repositories/outboxRepository';
 import type { ApiClient } from '@/services/apiClient';
 import { ApiError, hasErrorCode } from '@/services/errors';
 import { postChanges } from '@/services/syncApi';

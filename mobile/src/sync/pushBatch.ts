@@ -1,5 +1,5 @@
 import type { SqlReader } from '@/database/database';
-import { listEntries, type OutboxEntry } from '@/database/outboxRepository';
+import { listEntries, type OutboxEntry } from '@/database/repositories/outboxRepository';
 import type { Catch, Change } from '@/types/api';
 import type { StoredCatch } from '@/types/records';
 

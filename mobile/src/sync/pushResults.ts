@@ -1,11 +1,14 @@
 import type { Transaction } from '@/database/database';
-import { discardMediaOfCatches } from '@/database/mediaRepository';
+import { discardMediaOfCatches } from '@/database/repositories/mediaRepository';
 import {
   getEntriesByRecordId,
   markEntryRejected,
   removeEntries,
-} from '@/database/outboxRepository';
-import { revertPreference, storeServerPreferences } from '@/database/preferenceRepository';
+} from '@/database/repositories/outboxRepository';
+import {
+  revertPreference,
+  storeServerPreferences,
+} from '@/database/repositories/preferenceRepository';
 import { cancelPhotoReuploads } from '@/database/uploadQueue';
 import type { ChangeResult } from '@/types/api';
 import type { RecordType } from '@/types/records';

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 
-import { getCatalogEtag, storeCatalog } from '@/database/catalogRepository';
-import { listEntries } from '@/database/outboxRepository';
-import { storeUser } from '@/database/userRepository';
+import { getCatalogEtag, storeCatalog } from '@/database/repositories/catalogRepository';
+import { listEntries } from '@/database/repositories/outboxRepository';
+import { storeUser } from '@/database/repositories/userRepository';
 import { fetchChangedCatalog } from '@/services/syncApi';
 import type { PullPage, User } from '@/types/api';
 import { DAY_MS } from '@/utils/time';

@@ -1,11 +1,14 @@
-import { listStoredCatches, storeCatches } from '@/database/catchRepository';
+import type { SqlReader, Transaction } from '@/database/database';
+import { listStoredCatches, storeCatches } from '@/database/repositories/catchRepository';
 import {
   listStoredConfidenceBaits,
   storeConfidenceBaits,
-} from '@/database/confidenceBaitRepository';
-import type { SqlReader, Transaction } from '@/database/database';
-import { listStoredLakes, storeLakes } from '@/database/lakeRepository';
-import { listStoredPreferences, storePreferences } from '@/database/preferenceRepository';
+} from '@/database/repositories/confidenceBaitRepository';
+import { listStoredLakes, storeLakes } from '@/database/repositories/lakeRepository';
+import {
+  listStoredPreferences,
+  storePreferences,
+} from '@/database/repositories/preferenceRepository';
 import type { ConfidenceBait, Preference } from '@/types/api';
 import type { RecordType, StoredCatch, StoredLake } from '@/types/records';
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { setLastSyncedAtMs } from '@/database/metadataRepository';
+import { setLastSyncedAtMs } from '@/database/repositories/metadataRepository';
 import type { Unsubscribe } from '@/device/system';
 import { ApiError } from '@/services/errors';
 import type { DeviceSettings, MediaRecord } from '@/types/records';

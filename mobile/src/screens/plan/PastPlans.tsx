@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { SectionCard } from '@/components/SectionCard';
 import { ALL_WATERS_LABEL } from '@/constants/labels';
-import { listPlans } from '@/database/planRepository';
+import { listPlans } from '@/database/repositories/planRepository';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useLakes } from '@/hooks/useLakes';
 import type { LakeRecord } from '@/types/records';

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { listPlans } from '@/database/planRepository';
+import { listPlans } from '@/database/repositories/planRepository';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { Plan } from '@/types/api';
 

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@/device/storage';
 
-import type { Database, SqlReader, Transaction } from './database';
-import { upsertRows } from './upsertRows';
+import type { Database, SqlReader, Transaction } from '../database';
+import { upsertRows } from '../upsertRows';
 
 const LAST_SYNC_KEY = 'lastSyncedAtMs';
 

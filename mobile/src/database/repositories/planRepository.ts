@@ -1,8 +1,8 @@
 import type { Plan } from '@/types/api';
 import { toTimeMs } from '@/utils/time';
 
-import type { SqlReader, Transaction } from './database';
-import { upsertRows } from './upsertRows';
+import type { SqlReader, Transaction } from '../database';
+import { upsertRows } from '../upsertRows';
 
 /** An undefined field matches every plan. */
 interface PlanFilter {

@@ -1,12 +1,12 @@
 import type { LakeInput, LakeRecord, StoredLake } from '@/types/records';
 import { toIsoString, toTimeMs } from '@/utils/time';
 
-import type { SqlReader, Transaction } from './database';
+import type { SqlReader, Transaction } from '../database';
+import { JSON_LIST } from '../sqlFragments';
+import { upsertRows } from '../upsertRows';
+import { toVersion, toVersionColumns, type VersionColumns } from '../versions';
 import { getEntriesByRecordId, getSyncState } from './outboxRepository';
 import { getPreferences } from './preferenceRepository';
-import { JSON_LIST } from './sqlFragments';
-import { upsertRows } from './upsertRows';
-import { toVersion, toVersionColumns, type VersionColumns } from './versions';
 
 interface LakeRow extends VersionColumns {
   id: string;

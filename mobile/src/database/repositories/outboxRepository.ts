@@ -1,8 +1,8 @@
 import type { ErrorCode } from '@/types/api';
 import type { RecordType, SyncState } from '@/types/records';
 
-import type { SqlReader, Transaction } from './database';
-import { JSON_LIST } from './sqlFragments';
+import type { SqlReader, Transaction } from '../database';
+import { JSON_LIST } from '../sqlFragments';
 
 export type OutboxState = 'pending' | 'awaiting_position' | 'rejected';
 

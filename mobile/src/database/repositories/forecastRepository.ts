@@ -2,8 +2,8 @@ import type { WeatherSnapshot } from '@/types/api';
 import type { Coordinates } from '@/types/geo';
 import type { StoredForecast } from '@/types/records';
 
-import type { SqlReader, Transaction } from './database';
-import { upsertRows } from './upsertRows';
+import type { SqlReader, Transaction } from '../database';
+import { upsertRows } from '../upsertRows';
 
 function formatGridCell({ lat, lng }: Coordinates): string {
   return `${lat},${lng}`;

@@ -2,11 +2,11 @@ import type { Preference, PreferenceKey } from '@/types/api';
 import type { Preferences } from '@/types/records';
 import { toIsoString, toTimeMs } from '@/utils/time';
 
-import type { SqlReader, Transaction } from './database';
+import type { SqlReader, Transaction } from '../database';
+import { JSON_LIST } from '../sqlFragments';
+import { upsertRows } from '../upsertRows';
+import { getNextUpdatedAt } from '../versions';
 import { enqueueChanges } from './outboxRepository';
-import { JSON_LIST } from './sqlFragments';
-import { upsertRows } from './upsertRows';
-import { getNextUpdatedAt } from './versions';
 
 interface PreferenceRow {
   key: PreferenceKey;

@@ -1,9 +1,9 @@
 import type { ConfidenceBait } from '@/types/api';
 
-import type { SqlReader, Transaction } from './database';
-import { JSON_LIST } from './sqlFragments';
-import { upsertRows } from './upsertRows';
-import { toVersion, toVersionColumns, type VersionColumns } from './versions';
+import type { SqlReader, Transaction } from '../database';
+import { JSON_LIST } from '../sqlFragments';
+import { upsertRows } from '../upsertRows';
+import { toVersion, toVersionColumns, type VersionColumns } from '../versions';
 
 interface ConfidenceBaitRow extends VersionColumns {
   lure_id: string;

@@ -1,7 +1,7 @@
 import type { Catalog } from '@/types/api';
 
-import type { SqlReader, Transaction } from './database';
-import { upsertRows } from './upsertRows';
+import type { SqlReader, Transaction } from '../database';
+import { upsertRows } from '../upsertRows';
 
 export async function getCatalog(reader: SqlReader): Promise<Catalog | undefined> {
   const row = await reader.getFirstRow<{ catalog_json: string }>(

@@ -1,9 +1,9 @@
 import type { User } from '@/types/api';
 
-import type { SqlReader, Transaction } from './database';
+import type { SqlReader, Transaction } from '../database';
+import { requeueRefusedUploads } from '../uploadQueue';
+import { upsertRows } from '../upsertRows';
 import { requeueRejectedEntries } from './outboxRepository';
-import { requeueRefusedUploads } from './uploadQueue';
-import { upsertRows } from './upsertRows';
 
 export async function getUser(reader: SqlReader): Promise<User | undefined> {
   const row = await reader.getFirstRow<{ user_json: string }>('SELECT user_json FROM user');

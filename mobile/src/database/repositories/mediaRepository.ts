@@ -2,9 +2,9 @@ import type { SqlValue } from '@/device/database';
 import type { MediaType } from '@/types/api';
 import type { MediaAttachment, MediaRecord, SyncErrorCode, SyncState } from '@/types/records';
 
-import type { SqlReader, Transaction } from './database';
-import { JSON_LIST } from './sqlFragments';
-import { upsertRows } from './upsertRows';
+import type { SqlReader, Transaction } from '../database';
+import { JSON_LIST } from '../sqlFragments';
+import { upsertRows } from '../upsertRows';
 
 /**
  * - `pending`: waits for upload.

@@ -1,9 +1,9 @@
 import type { StoredCatch } from '@/types/records';
 
-import { toCatchColumns, toStoredCatch, type CatchRow } from './catchRows';
-import type { SqlReader, Transaction } from './database';
-import { JSON_LIST } from './sqlFragments';
-import { upsertRows } from './upsertRows';
+import { type CatchRow, toCatchColumns, toStoredCatch } from '../catchRows';
+import type { SqlReader, Transaction } from '../database';
+import { JSON_LIST } from '../sqlFragments';
+import { upsertRows } from '../upsertRows';
 
 /** Includes tombstones. */
 export async function listStoredCatches(reader: SqlReader, ids: string[]): Promise<StoredCatch[]> {
