@@ -6,7 +6,7 @@ import { MEASUREMENTS } from '@/utils/catchCsv/measurements';
 import { type BadRow, parseCatchRows, type ParsedCatch } from '@/utils/catchCsv/parseCatchRows';
 import { type FormatQuestion, inspectFormat } from '@/utils/catchCsv/questions';
 import { getCaughtAtMs } from '@/utils/catchCsv/rowTime';
-import { assertImportableSize, FileRefusal, readTable } from '@/utils/catchCsv/table';
+import { assertImportableSize, InvalidFileError, readTable } from '@/utils/catchCsv/table';
 import { getKnownPosition } from '@/utils/catchImport/lakes';
 import { getTimeZone } from '@/utils/geo';
 import { parseUnit } from '@/utils/measurementTerms';
@@ -104,7 +104,7 @@ async function main(): Promise<void> {
   // npm runs a script in the project's root, and passes the caller's directory as INIT_CWD.
   const filePath = path.resolve(String(process.env.INIT_CWD ?? '.'), fileName);
   const output = await parseFile(filePath, values).catch((error: unknown): Output => {
-    if (error instanceof FileRefusal) {
+    if (error instanceof InvalidFileError) {
       return { catches: [], errors: [{ line: 1, message: error.message }] };
     }
     throw error;

@@ -11,7 +11,7 @@ import { deleteLake, saveLake } from './lakeActions';
 const LAST_IMPORT_KEY = 'lastImport';
 
 /** What an import added, kept so that it can be undone after a restart too. */
-export interface ImportReceipt {
+export interface ImportManifest {
   fileName: string;
   importedAtMs: number;
   catchIds: string[];
@@ -31,13 +31,13 @@ async function deleteUnusedLakes(account: Account, lakeIds: string[]): Promise<v
   }
 }
 
-export async function getLastImport(reader: SqlReader): Promise<ImportReceipt | undefined> {
+export async function getLastImport(reader: SqlReader): Promise<ImportManifest | undefined> {
   const json = await getMetadata(reader, LAST_IMPORT_KEY);
-  return json === undefined ? undefined : (JSON.parse(json) as ImportReceipt);
+  return json === undefined ? undefined : (JSON.parse(json) as ImportManifest);
 }
 
 /** Adds the lakes and the catches. When it throws, no catch was added. */
-export async function runImport(account: Account, input: RunImportInput): Promise<ImportReceipt> {
+export async function runImport(account: Account, input: RunImportInput): Promise<ImportManifest> {
   const { fileName, lakes } = input;
   const lakeIds = lakes.map(({ id }) => id);
   try {
@@ -45,10 +45,15 @@ export async function runImport(account: Account, input: RunImportInput): Promis
       await saveLake(account, lake);
     }
     const catchIds = await importCatches(account, input);
-    const receipt = { fileName, importedAtMs: account.device.clock.getTimeMs(), catchIds, lakeIds };
-    // The catches are committed, and the returned receipt can undo them even if this write fails.
-    await account.storage.setItem(LAST_IMPORT_KEY, JSON.stringify(receipt)).catch(() => undefined);
-    return receipt;
+    const manifest = {
+      fileName,
+      importedAtMs: account.device.clock.getTimeMs(),
+      catchIds,
+      lakeIds,
+    };
+    // The catches are committed, and the returned manifest can undo them even if this write fails.
+    await account.storage.setItem(LAST_IMPORT_KEY, JSON.stringify(manifest)).catch(() => undefined);
+    return manifest;
   } catch (error) {
     await deleteUnusedLakes(account, lakeIds);
     throw error;
@@ -56,8 +61,8 @@ export async function runImport(account: Account, input: RunImportInput): Promis
 }
 
 /** Deletes an import's catches, and those of its lakes that have gained no other catch. */
-export async function undoImport(account: Account, receipt: ImportReceipt): Promise<void> {
-  await deleteCatches(account, receipt.catchIds);
-  await deleteUnusedLakes(account, receipt.lakeIds);
+export async function undoImport(account: Account, manifest: ImportManifest): Promise<void> {
+  await deleteCatches(account, manifest.catchIds);
+  await deleteUnusedLakes(account, manifest.lakeIds);
   await account.storage.removeItem(LAST_IMPORT_KEY);
 }

@@ -22,11 +22,11 @@ interface ExportSheetProps {
 }
 
 export function ExportSheet({ isVisible, onClose, onImport }: ExportSheetProps): ReactElement {
-  const exporting = useAccountMutation(exportCatches);
+  const exportMutation = useAccountMutation(exportCatches);
 
   function startExport(format: ExportFormat): void {
-    if (!exporting.isPending) {
-      exporting.mutate(format);
+    if (!exportMutation.isPending) {
+      exportMutation.mutate(format);
     }
   }
 
@@ -36,17 +36,17 @@ export function ExportSheet({ isVisible, onClose, onImport }: ExportSheetProps):
       title={onImport ? 'Import and export' : 'Export catches'}
       subtitle="Your catches are yours. Free, even offline."
       onClose={onClose}
-      onHidden={exporting.reset}
+      onHidden={exportMutation.reset}
     >
       <ScrollView contentContainerClassName="gap-4 px-4 pb-5 pt-1">
-        {exporting.isPending && <InlineMessage tone="info" message="Preparing your file…" />}
-        {exporting.data === 'empty' && (
-          <InlineMessage tone="info" message={EMPTY_MESSAGES[exporting.variables]} />
+        {exportMutation.isPending && <InlineMessage tone="info" message="Preparing your file…" />}
+        {exportMutation.data === 'empty' && (
+          <InlineMessage tone="info" message={EMPTY_MESSAGES[exportMutation.variables]} />
         )}
-        {exporting.isError && (
+        {exportMutation.isError && (
           <RetryMessage
             message="Couldn’t share the file. Free up some space and try again."
-            onRetry={() => startExport(exporting.variables)}
+            onRetry={() => startExport(exportMutation.variables)}
           />
         )}
         <ListRow

@@ -34,7 +34,7 @@ interface DoneStepProps {
 }
 
 export function DoneStep({ step, onOpenLogbook, onUndone }: DoneStepProps): ReactElement {
-  const { receipt } = step;
+  const { manifest } = step;
   const { additions, duplicates, errors } = step.preview;
   const [biggestBass] = useMemo(
     () => selectBestFive(additions.map(({ record }) => record)),
@@ -48,13 +48,13 @@ export function DoneStep({ step, onOpenLogbook, onUndone }: DoneStepProps): Reac
           <View className="flex-row items-center gap-2 pt-1">
             <Icon name="checkmark-circle" size={28} color="success" />
             <AppText role="heading" aria-live="polite" variant="heading" className="flex-1">
-              {`${formatCatchCount(receipt.catchIds.length)} added`}
+              {`${formatCatchCount(manifest.catchIds.length)} added`}
             </AppText>
           </View>
-          {receipt.lakeIds.length > 0 && (
+          {manifest.lakeIds.length > 0 && (
             <SummaryLine
               icon="water-outline"
-              text={`${formatCount(receipt.lakeIds.length, 'new lake')} saved`}
+              text={`${formatCount(manifest.lakeIds.length, 'new lake')} saved`}
             />
           )}
           {duplicates.length > 0 && (
@@ -78,7 +78,7 @@ export function DoneStep({ step, onOpenLogbook, onUndone }: DoneStepProps): Reac
         )}
       </ScreenScrollView>
       <BottomBar>
-        <UndoImportButton receipt={receipt} onUndone={onUndone} className="min-w-28" />
+        <UndoImportButton manifest={manifest} onUndone={onUndone} className="min-w-28" />
         <Button label="Open Logbook" onPress={onOpenLogbook} className="flex-1" />
       </BottomBar>
     </>

@@ -55,12 +55,12 @@ const COLUMN_NAMES = [
 
 function LastImportCard(): ReactElement | null {
   const nowMs = useCurrentTimeMs();
-  const { data: receipt } = useDatabaseQuery({
+  const { data: manifest } = useDatabaseQuery({
     queryKey: ['lastImport'],
     tables: ['metadata'],
     read: getLastImport,
   });
-  if (!receipt) {
+  if (!manifest) {
     return null;
   }
   return (
@@ -70,13 +70,13 @@ function LastImportCard(): ReactElement | null {
           Last import
         </AppText>
         <AppText weight="semibold" numberOfLines={1}>
-          {receipt.fileName}
+          {manifest.fileName}
         </AppText>
         <AppText variant="caption" color="muted">
-          {`${formatCatchCount(receipt.catchIds.length)} · ${formatAge(receipt.importedAtMs, nowMs)}`}
+          {`${formatCatchCount(manifest.catchIds.length)} · ${formatAge(manifest.importedAtMs, nowMs)}`}
         </AppText>
       </View>
-      <UndoImportButton receipt={receipt} />
+      <UndoImportButton manifest={manifest} />
     </Card>
   );
 }

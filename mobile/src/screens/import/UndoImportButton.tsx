@@ -4,27 +4,27 @@ import { Button } from '@/components/Button';
 import { DeferredConfirmSheet } from '@/components/DeferredConfirmSheet';
 import { showToast } from '@/components/ToastHost';
 import { useAccountMutation } from '@/hooks/useAccount';
-import { type ImportReceipt, undoImport } from '@/stores/importActions';
+import { type ImportManifest, undoImport } from '@/stores/importActions';
 import { formatCatchCount } from '@/utils/counts';
 
 interface UndoImportButtonProps {
-  receipt: ImportReceipt;
+  manifest: ImportManifest;
   onUndone?: () => void;
   className?: string;
 }
 
 export function UndoImportButton({
-  receipt,
+  manifest,
   onUndone,
   className,
 }: UndoImportButtonProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const undoing = useAccountMutation(undoImport);
-  const catchCount = formatCatchCount(receipt.catchIds.length);
+  const undoMutation = useAccountMutation(undoImport);
+  const catchCount = formatCatchCount(manifest.catchIds.length);
 
   async function runUndo(): Promise<void> {
     try {
-      await undoing.mutateAsync(receipt);
+      await undoMutation.mutateAsync(manifest);
       showToast({ title: 'Import undone', message: `${catchCount} removed.` });
       onUndone?.();
     } catch {
@@ -43,14 +43,14 @@ export function UndoImportButton({
         accessibilityLabel="Undo import"
         variant="secondary"
         icon="arrow-undo-outline"
-        isLoading={undoing.isPending}
+        isLoading={undoMutation.isPending}
         onPress={() => setIsSheetVisible(true)}
         className={className}
       />
       <DeferredConfirmSheet
         isVisible={isSheetVisible}
         title="Undo this import?"
-        message={`This removes the ${catchCount} from ${receipt.fileName}, with any photos or changes you’ve added since. Your other catches stay.`}
+        message={`This removes the ${catchCount} from ${manifest.fileName}, with any photos or changes you’ve added since. Your other catches stay.`}
         confirmLabel={`Remove ${catchCount}`}
         onConfirm={() => void runUndo()}
         onClose={() => setIsSheetVisible(false)}

@@ -122,7 +122,7 @@ describe('lakes in the file', () => {
 });
 
 describe('undo', () => {
-  it('removes only what the stored receipt lists', async () => {
+  it('removes only what the stored manifest lists', async () => {
     const ownCatch = buildCatchInput();
     const account = await openAccount({ catches: [ownCatch] });
     await importText(account, CLEAN_CSV);
@@ -135,10 +135,10 @@ describe('undo', () => {
 
   it('keeps a new lake that has gained another catch', async () => {
     const account = await openAccount();
-    const receipt = await importText(account, CLEAN_CSV);
-    await saveCatch(account, { catch: buildCatchInput({ lakeId: receipt.lakeIds[0] }) });
+    const manifest = await importText(account, CLEAN_CSV);
+    await saveCatch(account, { catch: buildCatchInput({ lakeId: manifest.lakeIds[0] }) });
 
-    await undoImport(account, receipt);
+    await undoImport(account, manifest);
 
     expect(listLakeNames(account)).toEqual(['Pine Lake']);
   });

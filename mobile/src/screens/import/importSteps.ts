@@ -2,7 +2,7 @@ import { FREE_LAKE_COUNT } from '@/constants/limits';
 import { listCatchHistory } from '@/database/catchHistory';
 import type { PickedDocument } from '@/device/documents';
 import type { Account } from '@/stores/account';
-import type { ImportReceipt } from '@/stores/importActions';
+import type { ImportManifest } from '@/stores/importActions';
 import type { LakeInput } from '@/types/records';
 import { parseCatchRows, type ParsedRows } from '@/utils/catchCsv/parseCatchRows';
 import {
@@ -12,7 +12,7 @@ import {
 } from '@/utils/catchCsv/questions';
 import {
   assertImportableSize,
-  FileRefusal,
+  InvalidFileError,
   readTable,
   SAVE_AS_UTF8_HINT,
   type Table,
@@ -45,7 +45,7 @@ export type ImportStep =
   | { name: 'lakes'; draft: ImportDraft; questions: LakeQuestion[] }
   | { name: 'preview'; draft: ImportDraft; preview: ImportPreview; hasFailed?: boolean }
   | { name: 'importing'; storedCount: number; totalCount: number }
-  | { name: 'done'; preview: ImportPreview; receipt: ImportReceipt };
+  | { name: 'done'; preview: ImportPreview; manifest: ImportManifest };
 
 export type StepOf<Name extends ImportStep['name']> = Extract<ImportStep, { name: Name }>;
 
@@ -96,7 +96,7 @@ export async function parseTable(
   });
 }
 
-/** Leads to the format questions, if the file has any. Throws FileRefusal. */
+/** Leads to the format questions, if the file has any. Throws InvalidFileError. */
 export async function openDocument(
   account: Account,
   isPro: boolean,
@@ -104,7 +104,7 @@ export async function openDocument(
 ): Promise<ImportStep> {
   assertImportableSize(document.sizeBytes);
   const text = await document.readText().catch(() => {
-    throw new FileRefusal(`This file couldn’t be read as text. ${SAVE_AS_UTF8_HINT}`);
+    throw new InvalidFileError(`This file couldn’t be read as text. ${SAVE_AS_UTF8_HINT}`);
   });
   const table = readTable(text);
   const inspection = inspectFormat(table);

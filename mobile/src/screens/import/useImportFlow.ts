@@ -5,7 +5,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useIsPro } from '@/hooks/useUser';
 import { runImport } from '@/stores/importActions';
 import type { FormatAnswers } from '@/utils/catchCsv/questions';
-import { FileRefusal, type Table } from '@/utils/catchCsv/table';
+import { InvalidFileError, type Table } from '@/utils/catchCsv/table';
 
 import {
   type ImportDraft,
@@ -35,7 +35,9 @@ export function useImportFlow(): ImportFlow {
 
   function showRefusal(error: unknown): void {
     const refusal =
-      error instanceof FileRefusal ? error.message : 'This file couldn’t be opened. Try again.';
+      error instanceof InvalidFileError
+        ? error.message
+        : 'This file couldn’t be opened. Try again.';
     setStep({ name: 'start', refusal });
   }
 
@@ -59,8 +61,8 @@ export function useImportFlow(): ImportFlow {
       setStep({ name: 'importing', storedCount, totalCount: catches.length });
     onProgress(0);
     const lakes = listLakesToSave(previewStep);
-    const receipt = await runImport(account, { fileName, lakes, catches, onProgress });
-    setStep({ name: 'done', preview, receipt });
+    const manifest = await runImport(account, { fileName, lakes, catches, onProgress });
+    setStep({ name: 'done', preview, manifest });
     void notificationAsync(NotificationFeedbackType.Success);
   }
 

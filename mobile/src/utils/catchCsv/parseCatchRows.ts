@@ -16,8 +16,8 @@ import { readCoordinateColumns, readPosition } from './rowPosition';
 import { createTextReader, type LureNames, type RowText } from './rowText';
 import { createTimeReader, type RowTime } from './rowTime';
 import {
-  FileRefusal,
   getCell,
+  InvalidFileError,
   SAVE_AS_UTF8_HINT,
   type Table,
   type TableRow,
@@ -169,7 +169,7 @@ function createRowReader(table: Table, options: ParseOptions): (row: TableRow) =
   };
 }
 
-/** Every data row ends up in `catches` or in `errors`. Throws FileRefusal. */
+/** Every data row ends up in `catches` or in `errors`. Throws InvalidFileError. */
 export async function parseCatchRows(table: Table, options: ParseOptions): Promise<ParsedRows> {
   const readRow = createRowReader(table, options);
   const catches: ParsedCatch[] = [];
@@ -184,7 +184,7 @@ export async function parseCatchRows(table: Table, options: ParseOptions): Promi
       errors.push({ line: row.line, message: error.message });
     }
     if (catches.length > MAX_IMPORT_ROW_COUNT) {
-      throw new FileRefusal(TOO_MANY_ROWS_MESSAGE);
+      throw new InvalidFileError(TOO_MANY_ROWS_MESSAGE);
     }
   });
   return { catches, errors };

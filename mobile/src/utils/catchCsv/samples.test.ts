@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { parseCsv, previewCsv, readSampleCsv } from '../../../test/catchCsv';
-import { FileRefusal } from './table';
+import { InvalidFileError } from './table';
 
 const SAMPLE_NAMES = ['clean.csv', 'spreadsheet-metric.csv', 'anglers-log.csv'];
 
@@ -85,7 +85,7 @@ it('reads the same catches however a spreadsheet saves a sample', async () => {
   );
 });
 
-it('throws nothing but FileRefusal for arbitrary text', async () => {
+it('throws nothing but InvalidFileError for arbitrary text', async () => {
   const header = fc.constantFrom('', 'Date,Time,Weight,Lat,Lon\n');
   await fc.assert(
     fc.asyncProperty(header, fc.string({ unit: 'binary' }), async (headerText, body) => {
@@ -94,7 +94,7 @@ it('throws nothing but FileRefusal for arbitrary text', async () => {
         (reason) => reason,
       );
 
-      expect(error === undefined || error instanceof FileRefusal).toBe(true);
+      expect(error === undefined || error instanceof InvalidFileError).toBe(true);
     }),
   );
 });

@@ -22,7 +22,7 @@ export const SAVE_AS_UTF8_HINT = 'In your spreadsheet, choose Save As, then “C
 export const TOO_MANY_ROWS_MESSAGE = `This file has more than ${formatInteger(MAX_IMPORT_ROW_COUNT)} rows. Split it and import each part.`;
 
 /** A file that cannot be imported at all. `message` is shown to the angler. */
-export class FileRefusal extends Error {}
+export class InvalidFileError extends Error {}
 
 export interface TableRow {
   /** 1-based line of the file on which the row starts. */
@@ -54,7 +54,7 @@ export function getCell(row: TableRow, column: Column | undefined): string {
 
 export function assertImportableSize(sizeBytes: number): void {
   if (sizeBytes > MAX_IMPORT_BYTES) {
-    throw new FileRefusal(
+    throw new InvalidFileError(
       `This file is ${formatBytes(sizeBytes)}, and the limit is ${formatBytes(MAX_IMPORT_BYTES)}. Split it and import each part.`,
     );
   }
@@ -82,10 +82,10 @@ function findHeader(text: string): Header | undefined {
 
 function assertCsvText(text: string): void {
   if (text === '') {
-    throw new FileRefusal('This file is empty. Export it again and pick the new file.');
+    throw new InvalidFileError('This file is empty. Export it again and pick the new file.');
   }
   if (BINARY_START_PATTERN.test(text)) {
-    throw new FileRefusal(`This file isn’t CSV text in UTF-8. ${SAVE_AS_UTF8_HINT}`);
+    throw new InvalidFileError(`This file isn’t CSV text in UTF-8. ${SAVE_AS_UTF8_HINT}`);
   }
 }
 
@@ -106,7 +106,7 @@ function readRowsBelowHeader(text: string, header: Header): TableRow[] {
         rows.push({ line, cells, hasUnclosedQuote: errors.length > 0 });
       }
       if (rows.length > MAX_IMPORT_ROW_COUNT || rowIndex > SPREADSHEET_ROW_COUNT) {
-        throw new FileRefusal(TOO_MANY_ROWS_MESSAGE);
+        throw new InvalidFileError(TOO_MANY_ROWS_MESSAGE);
       }
       rowIndex += 1;
       line += content.split('\n').length;
@@ -143,13 +143,13 @@ function isDataRow(row: TableRow, header: Header): boolean {
   );
 }
 
-/** Splits a CSV file into named columns and data rows. Throws FileRefusal. */
+/** Splits a CSV file into named columns and data rows. Throws InvalidFileError. */
 export function readTable(fileText: string): Table {
   const text = fileText.replace(/\r\n?/g, '\n').trimEnd();
   assertCsvText(text);
   const header = findHeader(text);
   if (!header) {
-    throw new FileRefusal(
+    throw new InvalidFileError(
       'No row of column names was found. Add one with Date and at least one more, such as Species or Weight.',
     );
   }
@@ -157,7 +157,7 @@ export function readTable(fileText: string): Table {
   const columnsWithUnits = rows[0] && applyUnitsRow(header.columns, rows[0]);
   const dataRows = columnsWithUnits ? rows.slice(1) : rows;
   if (dataRows.length === 0) {
-    throw new FileRefusal('This file has column names but no catches under them.');
+    throw new InvalidFileError('This file has column names but no catches under them.');
   }
   return {
     columns: columnsWithUnits ?? header.columns,
