@@ -1,6 +1,5 @@
-import type { Locator } from '@playwright/test';
-
 import type { Catch } from '@/types/api';
+import { HOUR_MS, toIsoString } from '@/utils/time';
 
 import { captureScreen } from '../support/captureScreen';
 import {
@@ -15,7 +14,8 @@ import {
 } from '../support/catches';
 import { getCatchPins } from '../support/map';
 import { getButton, getVisibleText } from '../support/navigation';
-import { test } from '../support/screenshotFixtures';
+import { advanceClock, CAPTURE_DATE, CAPTURE_TIME_MS, test } from '../support/screenshotFixtures';
+import { createScrollStep } from '../support/scrolling';
 
 /** Off the east shore of Lake Okeechobee. */
 const SPOT = { lat: 26.985, lng: -80.623 };
@@ -34,14 +34,11 @@ const TROPHY: Partial<Catch> = {
   notes: 'Hit on the second rip out of the outside hydrilla edge.',
 };
 
-function scrollTo(target: Locator): () => Promise<void> {
-  return () => target.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
-}
-
 test.use({ geolocation: { latitude: SPOT.lat, longitude: SPOT.lng, accuracy: 4 } });
 
 test('Log Catch', async ({ page, account }) => {
-  await account.addLake();
+  const lake = await account.addLake();
+  await account.generatePlan({ lakeId: lake.id, date: CAPTURE_DATE, useConfidence: false });
   await account.addCatches([TACKLE]);
   await account.setPreference('lastLureId', TACKLE.lureId);
   const updatedAt = new Date().toISOString();
@@ -64,15 +61,23 @@ test('Log Catch', async ({ page, account }) => {
   await page.getByRole('radio', { name: TACKLE.color }).click();
 
   await pickFile(page, 'Pick photo', EXIF_PHOTO_PATH);
-  await captureScreen(page, 'log-catch-photo-offer', scrollTo(getButton(page, 'More')));
+  await captureScreen(
+    page,
+    'log-catch-photo-offer',
+    createScrollStep(getButton(page, 'More'), 'end'),
+  );
   await getButton(page, 'No thanks').click();
   await getButton(page, 'More').click();
-  await captureScreen(page, 'log-catch-more', scrollTo(getField(page, 'Notes')));
+  await captureScreen(page, 'log-catch-more', createScrollStep(getField(page, 'Notes'), 'end'));
 
   await page.getByRole('radio', { name: 'Other' }).click();
   await getField(page, 'Weight').fill('31');
   await getButton(page, 'Save catch').click();
-  await captureScreen(page, 'log-catch-invalid', scrollTo(page.getByRole('alert').last()));
+  await captureScreen(
+    page,
+    'log-catch-invalid',
+    createScrollStep(page.getByRole('alert').last(), 'end'),
+  );
   await getButton(page, 'Close').click();
   await captureScreen(page, 'log-catch-discard');
   await getButton(page, 'Discard').click();
@@ -87,6 +92,16 @@ test('Log Catch with location denied', async ({ page, context, account }) => {
   await signInToMap(page, account);
   await openLogCatch(page);
   await captureScreen(page, 'log-catch-location-denied');
+});
+
+test('Log Catch left open', async ({ page, account }) => {
+  await account.addLake();
+  await signInToMap(page, account);
+  await openLogCatch(page);
+  await page.getByText(/^GPS/).waitFor();
+  await advanceClock(page, 2 * HOUR_MS);
+  await getButton(page, 'Use now').waitFor();
+  await captureScreen(page, 'log-catch-stale');
 });
 
 test('a catch without a GPS fix', async ({ page, context, account }) => {
@@ -114,8 +129,11 @@ test('Catch Detail', async ({ page, account }) => {
   await captureScreen(
     page,
     'catch-detail-end',
-    scrollTo(page.getByRole('region', { name: 'Details' })),
+    createScrollStep(page.getByRole('region', { name: 'Details' }), 'end'),
   );
+  await getButton(page, 'Expand map').click();
+  await captureScreen(page, 'catch-detail-map');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Delete').click();
   await captureScreen(page, 'catch-detail-delete');
   await getButton(page, 'Cancel').click();
@@ -127,9 +145,13 @@ test('Catch Detail', async ({ page, account }) => {
   await captureScreen(page, 'catch-detail-photo-viewer');
   await getButton(page, 'Close').click();
   await page.getByText('Saved, will sync').waitFor({ state: 'hidden' });
-  await captureScreen(page, 'catch-detail-photo', scrollTo(getButton(page, 'View photo')));
+  await captureScreen(
+    page,
+    'catch-detail-photo',
+    createScrollStep(getButton(page, 'View photo'), 'end'),
+  );
 
-  const deletedAt = new Date().toISOString();
+  const deletedAt = toIsoString(CAPTURE_TIME_MS + HOUR_MS);
   await account.pushChanges([{ catch: { ...trophy!, updatedAt: deletedAt, deletedAt } }]);
   await page.getByText('This catch was deleted').waitFor();
   await captureScreen(page, 'catch-detail-deleted');
@@ -156,7 +178,11 @@ test('Catch Detail with long text, clips and problems', async ({ page, account }
   await captureScreen(page, 'catch-detail-confirm-position');
 
   await getButton(page, 'Edit').click();
-  await captureScreen(page, 'edit-catch-confirm-position');
+  await captureScreen(
+    page,
+    'edit-catch-confirm-position',
+    createScrollStep(getButton(page, 'Confirm'), 'end'),
+  );
   await getButton(page, 'Confirm').click();
   await pickFile(page, 'Pick photo', PHOTO_PATH);
   await getButton(page, 'Remove photo').waitFor();
@@ -165,14 +191,18 @@ test('Catch Detail with long text, clips and problems', async ({ page, account }
   await addClip(page, { name: 'damaged.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(40_000) });
   await getButton(page, 'Action camera').click();
   await getButton(page, 'Files').click();
-  await captureScreen(page, 'edit-catch-media-limit', scrollTo(page.getByRole('alert')));
+  await captureScreen(
+    page,
+    'edit-catch-media-limit',
+    createScrollStep(page.getByRole('alert'), 'end'),
+  );
 
   await saveCatch(page);
   await page.getByText('Clip 2 didn’t upload').waitFor();
   await page.getByText('Saved, will sync').waitFor({ state: 'hidden' });
   await captureScreen(page, 'catch-detail-sync-error');
   const mediaCard = page.getByRole('region', { name: 'Action camera' });
-  await captureScreen(page, 'catch-detail-clips', scrollTo(mediaCard));
+  await captureScreen(page, 'catch-detail-clips', createScrollStep(mediaCard, 'end'));
   await getButton(page, 'Play clip 1').click();
   await captureScreen(page, 'catch-detail-clip-player');
   await getButton(page, 'Close').click();

@@ -2,6 +2,7 @@ import { captureScreen } from '../support/captureScreen';
 import { failDatabase, stallDatabase } from '../support/databaseFaults';
 import { getButton, openTab, signIn } from '../support/navigation';
 import { test } from '../support/screenshotFixtures';
+import { createScrollStep } from '../support/scrolling';
 
 test('locked and empty insights', async ({ page, account }) => {
   await account.addLake();
@@ -38,8 +39,10 @@ test('full insights', async ({ page }) => {
   await captureScreen(page, 'insights');
   const sections = { time: 'By time of day', weather: 'By weather', bests: 'Personal bests' };
   for (const [suffix, name] of Object.entries(sections)) {
-    await captureScreen(page, `insights-${suffix}`, () =>
-      page.getByRole('region', { name }).evaluate((section) => section.scrollIntoView()),
+    await captureScreen(
+      page,
+      `insights-${suffix}`,
+      createScrollStep(page.getByRole('region', { name })),
     );
   }
   await getButton(page, /^Lure filter/).click();

@@ -57,6 +57,9 @@ test('customized lake', async ({ page, account }) => {
   );
   await getButton(page, 'Add spot').click();
   await captureScreen(page, 'lake-form-add-spot');
+  await getButton(page.getByRole('dialog'), 'Map style').click();
+  await page.getByRole('radio', { name: 'Street map' }).click();
+  await captureScreen(page, 'lake-form-street-map');
 });
 
 test('downgraded account without weather', async ({ page, account }) => {
@@ -70,4 +73,7 @@ test('downgraded account without weather', async ({ page, account }) => {
   await captureScreen(page, 'lakes-downgraded');
   await getButton(page, 'View Lake Guntersville').click();
   await captureScreen(page, 'lake-read-only');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').click();
+  await captureScreen(page, 'settings-downgraded');
 });

@@ -18,6 +18,7 @@ import { expect } from '../support/fixtures';
 import { getTripHeadings, openImport, pickSample, signInToLogbook } from '../support/logbook';
 import { getButton, getVisibleText, openTab, signIn } from '../support/navigation';
 import { CAPTURE_DATE, CAPTURE_TIME_MS, test } from '../support/screenshotFixtures';
+import { createScrollStep } from '../support/scrolling';
 import type { ServerAccount } from '../support/ServerAccount';
 
 const LONG_LAKE_NAME = 'Lake Chargoggagoggmanchauggagoggchaubunagungamaugg North Arm';
@@ -55,10 +56,6 @@ async function addCatchesWithWeather(
     .toBe(true);
 }
 
-function scrollToTopEdge(locator: Locator): () => Promise<void> {
-  return () => locator.evaluate((element) => element.scrollIntoView());
-}
-
 function getHeading(page: Page, name: string): Locator {
   return page.getByRole('heading', { name, exact: true });
 }
@@ -90,14 +87,14 @@ test('Logbook and trip', async ({ page, account }) => {
   await captureScreen(
     page,
     'trip-plan',
-    scrollToTopEdge(page.getByRole('region', { name: /Plan and results|What caught fish/ })),
+    createScrollStep(page.getByRole('region', { name: /Plan and results|What caught fish/ })),
   );
   await captureScreen(
     page,
     'trip-conditions',
-    scrollToTopEdge(page.getByRole('region', { name: 'Conditions' })),
+    createScrollStep(page.getByRole('region', { name: 'Conditions' })),
   );
-  await captureScreen(page, 'trip-timeline', scrollToTopEdge(getHeading(page, 'Timeline')));
+  await captureScreen(page, 'trip-timeline', createScrollStep(getHeading(page, 'Timeline')));
 });
 
 test('Logbook offline, with long text', async ({ page, context, account }) => {
@@ -132,7 +129,7 @@ test('Logbook offline, with long text', async ({ page, context, account }) => {
   await captureScreen(
     page,
     'logbook-rows',
-    scrollToTopEdge(page.getByRole('radiogroup', { name: 'Show' })),
+    createScrollStep(page.getByRole('radiogroup', { name: 'Show' })),
   );
 
   await getButton(page, /^Trip: Today/).click();

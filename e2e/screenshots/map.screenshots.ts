@@ -61,6 +61,9 @@ test('map of a free angler', async ({ page, context, account }) => {
   });
   await getButton(page, /^Switch lake: Lake/).waitFor();
   await captureScreen(page, 'map-no-catches');
+  await account.addCatches([{ lat: 27.38, lng: -81.28 }]);
+  await getButton(page, /^No pins on this lake/).waitFor();
+  await captureScreen(page, 'map-no-pins-on-lake');
 
   await account.addCatches([
     { lakeId, lat: 26.85, lng: -80.9, season: 'spawn', weightLb: 5.75, lureId: 'bladed_jig' },
@@ -99,6 +102,11 @@ test('map of a free angler', async ({ page, context, account }) => {
   await getButton(page, 'Retry').click();
   await getButton(page, 'Sign in again').waitFor();
   await captureScreen(page, 'map-sync-expired');
+  await getButton(page, 'Close').click();
+  await openTab(page, 'Plan');
+  await captureScreen(page, 'plan-sign-in-expired');
+  await getButton(page, 'Settings').click();
+  await captureScreen(page, 'settings-sign-in-expired');
   await getButton(page, 'Sign in again').click();
   await getButton(page, 'Send my code').waitFor();
   await captureScreen(page, 'sign-in-again');

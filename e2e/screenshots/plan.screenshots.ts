@@ -1,5 +1,8 @@
 import type { Page, Route } from '@playwright/test';
 
+import { FREE_PLAN_COUNT } from '@/constants/limits';
+import { HOUR_MS } from '@/utils/time';
+
 import { captureScreen } from '../support/captureScreen';
 import { getButton, getVisibleText, openTab, signIn } from '../support/navigation';
 import {
@@ -9,15 +12,15 @@ import {
   getGenerateButton,
   getRegion,
   openPlanTab,
+  spendPlanCredits,
 } from '../support/plan';
-import { CAPTURE_DATE, test } from '../support/screenshotFixtures';
+import { advanceClock, CAPTURE_DATE, test } from '../support/screenshotFixtures';
+import { createScrollStep } from '../support/scrolling';
 
 const FORECAST_URL = '**/weather/forecast?*';
 
 function captureRegion(page: Page, name: string, regionName: string): Promise<void> {
-  return captureScreen(page, name, () =>
-    getRegion(page, regionName).evaluate((element) => element.scrollIntoView()),
-  );
+  return captureScreen(page, name, createScrollStep(getRegion(page, regionName)));
 }
 
 test('plan for a Pro angler', async ({ page, account }) => {
@@ -67,6 +70,14 @@ test('plan for a free angler', async ({ page, context, account }) => {
   await generatePlan(page);
   await captureScreen(page, 'plan-notice');
   await captureRegion(page, 'plan-locked', 'Day progression');
+});
+
+test('plan after sunset, with no credits left', async ({ page, account }) => {
+  await spendPlanCredits(account, await account.addLake(), FREE_PLAN_COUNT);
+  await openPlanTab(page, account);
+  await advanceClock(page, 11 * HOUR_MS);
+  await getButton(page, 'Plan tomorrow').waitFor();
+  await captureScreen(page, 'plan-after-sunset');
 });
 
 test('plan without a forecast or a lake', async ({ page, account }) => {

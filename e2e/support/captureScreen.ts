@@ -33,21 +33,24 @@ const VARIANTS: Variant[] = [
   { name: '390x844-dark', phone: LARGE_PHONE, colorScheme: 'dark', fontScale: 1 },
 ];
 
-/** Resolves once the document has stopped changing. */
+/** Resolves once the document has stopped changing and scrolling. */
 function waitForRender(page: Page): Promise<void> {
   return page.evaluate(async ({ idleMs, timeoutMs }) => {
     const startTimeMs = performance.now();
-    let mutationTimeMs = startTimeMs;
-    const observer = new MutationObserver(() => {
-      mutationTimeMs = performance.now();
-    });
+    let changeTimeMs = startTimeMs;
+    function recordChange(): void {
+      changeTimeMs = performance.now();
+    }
+    document.addEventListener('scroll', recordChange, { capture: true });
+    const observer = new MutationObserver(recordChange);
     observer.observe(document.body, { attributes: true, childList: true, subtree: true });
     do {
       // A resize or a media query change is reported in one frame and rendered by the next.
       await new Promise(requestAnimationFrame);
       await new Promise(requestAnimationFrame);
-    } while (performance.now() < Math.min(mutationTimeMs + idleMs, startTimeMs + timeoutMs));
+    } while (performance.now() < Math.min(changeTimeMs + idleMs, startTimeMs + timeoutMs));
     observer.disconnect();
+    document.removeEventListener('scroll', recordChange, { capture: true });
   }, RENDER_WAIT);
 }
 

@@ -20,7 +20,12 @@ export async function preserveMediaQueryEvents(page: Page): Promise<void> {
  * sizes and their own font, keep their size as on a phone.
  */
 export function setFontScale(page: Page, fontScale: number): Promise<void> {
-  return page.evaluate((scale) => {
+  return page.evaluate(async (scale) => {
+    document.documentElement.style.setProperty('--font-scale', String(scale));
+    // The preview reads --font-scale into `Dimensions` on each resize.
+    visualViewport?.dispatchEvent(new Event('resize'));
+    await new Promise(requestAnimationFrame);
+
     const styleRules = [...document.styleSheets]
       .flatMap((styleSheet) => [...styleSheet.cssRules])
       .filter((rule) => rule instanceof CSSStyleRule);
@@ -33,8 +38,5 @@ export function setFontScale(page: Page, fontScale: number): Promise<void> {
         }
       }
     }
-    document.documentElement.style.setProperty('--font-scale', String(scale));
-    // The preview reads --font-scale into `Dimensions` on each resize.
-    visualViewport?.dispatchEvent(new Event('resize'));
   }, fontScale);
 }

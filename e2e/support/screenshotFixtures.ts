@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { convertWallTimeToMs, DAY_MS, getLocalDate, getWallTime } from '@/utils/time';
 
 import { preserveMediaQueryEvents } from './displaySettings';
@@ -14,14 +16,22 @@ export const CAPTURE_TIME_MS = convertWallTimeToMs(
 );
 export const CAPTURE_DATE = getLocalDate(CAPTURE_TIME_MS, LAKE_TIME_ZONE);
 
+/** Runs in the page. page.clock would also replace the animation frames that a capture waits on. */
+function offsetClock(offsetMs: number): void {
+  const getTimeMs = Date.now.bind(Date);
+  Date.now = () => getTimeMs() + offsetMs;
+}
+
+/** Moves the page's clock forward, as if the app returned from `durationMs` in the background. */
+export async function advanceClock(page: Page, durationMs: number): Promise<void> {
+  await page.evaluate(offsetClock, durationMs);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
 export const test = baseTest.extend({
   page: async ({ page }, provide) => {
     await preserveMediaQueryEvents(page);
-    // page.clock would also replace the timers and animation frames that a capture waits on.
-    await page.addInitScript((offsetMs) => {
-      const getSystemTimeMs = Date.now.bind(Date);
-      Date.now = () => getSystemTimeMs() + offsetMs;
-    }, CAPTURE_TIME_MS - Date.now());
+    await page.addInitScript(offsetClock, CAPTURE_TIME_MS - Date.now());
     await provide(page);
   },
 });

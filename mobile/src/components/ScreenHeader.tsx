@@ -9,6 +9,9 @@ import { FocusedStatusBar } from './FocusedStatusBar';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
+/** A longer title, such as a lake or lure name, is set smaller and may wrap. */
+const MAX_LARGE_TITLE_LENGTH = 14;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -29,7 +32,12 @@ export function ScreenHeader({
   const insets = useSafeAreaInsets();
   const titles = (
     <>
-      <AppText role="heading" variant="title" color="on-action" numberOfLines={1}>
+      <AppText
+        role="heading"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        color="on-action"
+        numberOfLines={2}
+      >
         {title}
       </AppText>
       {subtitle !== undefined && (
@@ -65,7 +73,7 @@ export function ScreenHeader({
         <View className="min-h-14 flex-1 justify-center">{titles}</View>
       )}
       {/* The spacer keeps white text off the gradient's light end. */}
-      {actions ?? <View className="w-8" />}
+      {actions ?? <View className="w-5" />}
     </View>
   );
 }

@@ -32,36 +32,37 @@ export function ScreenScrollView({
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
   return (
-    <KeyboardAwareScrollView
-      ref={ref}
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      style={{ marginTop: headerControls ? -HEADER_OVERLAP : 0 }}
-      contentContainerStyle={{
-        flexGrow: 1,
-        gap: 12,
-        padding: 16,
-        paddingTop: headerControls ? HEADER_OVERLAP : 12,
-        paddingBottom: insets.bottom + 32,
-      }}
-      refreshControl={
-        refresh && (
-          <RefreshControl
-            refreshing={refresh.isRefreshing}
-            onRefresh={refresh.onRefresh}
-            tintColor={colors.accent}
-            colors={[colors.action]}
-            {...(headerControls && getHeaderRefreshProps(colors))}
-          />
-        )
-      }
-    >
-      {headerControls && (
-        <View className="-mx-4">
-          <HeaderExtension isOverlapped>{headerControls}</HeaderExtension>
-        </View>
-      )}
-      {children}
-    </KeyboardAwareScrollView>
+    <View style={{ marginTop: headerControls ? -HEADER_OVERLAP : 0 }} className="flex-1">
+      <KeyboardAwareScrollView
+        ref={ref}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          flexGrow: 1,
+          gap: 12,
+          padding: 16,
+          paddingTop: headerControls ? HEADER_OVERLAP : 12,
+          paddingBottom: insets.bottom + 32,
+        }}
+        refreshControl={
+          refresh && (
+            <RefreshControl
+              refreshing={refresh.isRefreshing}
+              onRefresh={refresh.onRefresh}
+              tintColor={colors.accent}
+              colors={[colors.action]}
+              {...(headerControls && getHeaderRefreshProps(colors))}
+            />
+          )
+        }
+      >
+        {headerControls && (
+          <View className="-mx-4">
+            <HeaderExtension isOverlapped>{headerControls}</HeaderExtension>
+          </View>
+        )}
+        {children}
+      </KeyboardAwareScrollView>
+    </View>
   );
 }

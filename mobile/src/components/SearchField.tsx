@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -23,13 +24,15 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       returnKeyType="search"
       trailing={
         value !== '' && (
-          <IconButton
-            icon="close-circle"
-            label="Clear search"
-            variant="plain"
-            color="icon"
-            onPress={() => onChangeText('')}
-          />
+          <View className="-mr-3">
+            <IconButton
+              icon="close-circle"
+              label="Clear search"
+              variant="plain"
+              color="icon"
+              onPress={() => onChangeText('')}
+            />
+          </View>
         )
       }
     />

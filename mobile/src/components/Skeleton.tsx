@@ -7,7 +7,7 @@ export function Skeleton({ className }: { className: string }): ReactElement {
     <View
       role="progressbar"
       aria-label="Loading"
-      className={`rounded-card bg-border opacity-60 ${className}`}
+      className={`rounded-card bg-skeleton ${className}`}
     />
   );
 }

@@ -29,7 +29,8 @@ function ExpandedMap({ markers, getCamera }: ExpandedMapProps): ReactElement {
     <View className="flex-1 overflow-hidden">
       <MapCanvas controller={controller} markers={markers} />
       <View pointerEvents="box-none" className="absolute inset-x-3 bottom-3 gap-2">
-        <View className="gap-2 self-end">
+        {/* The margin clears the street map's legal link. */}
+        <View className="mb-6 gap-2 self-end">
           <MapStyleButton />
           <ZoomButtons controller={controller} />
         </View>

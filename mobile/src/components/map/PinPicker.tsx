@@ -14,6 +14,7 @@ import { getScreenDistance } from '@/utils/map/mercator';
 import { CatchPin } from './CatchPin';
 import { MapCanvas } from './MapCanvas';
 import { RoundPin } from './RoundPin';
+import { useBaseMap } from './useBaseMap';
 import { useMapController } from './useMapController';
 import { ZoomButtons } from './ZoomButtons';
 
@@ -77,6 +78,7 @@ export function PinPicker({
   children,
 }: PinPickerProps): ReactElement {
   const controller = useMapController({ center: position, zoom });
+  const hasPlatformLogo = useBaseMap() === 'platform';
   const appliedZoomRef = useRef(zoom);
 
   function isOffCenter(camera: Camera): boolean {
@@ -114,16 +116,24 @@ export function PinPicker({
         onPress={onChange}
       />
       <CenterPin season={season} icon={icon} />
-      <View pointerEvents="none" className="absolute inset-2 justify-between">
-        <View className="flex-row pr-14">
-          {badge && <Badge label={badge.label} icon={badge.icon} tone={badge.tone ?? 'surface'} />}
+      {/* Apple's and Google's logos and legal links must stay visible along the bottom edge. */}
+      <View
+        pointerEvents="box-none"
+        className={`absolute inset-x-0 top-0 ${hasPlatformLogo ? 'bottom-7' : 'bottom-0'}`}
+      >
+        <View pointerEvents="none" className="absolute inset-2 justify-between">
+          <View className="flex-row pr-14">
+            {badge && (
+              <Badge label={badge.label} icon={badge.icon} tone={badge.tone ?? 'surface'} />
+            )}
+          </View>
+          <Badge label={hint} tone="navy" className="self-end" />
         </View>
-        <Badge label={hint} tone="navy" className="self-end" />
+        <View className="absolute right-2 top-2">
+          <ZoomButtons controller={controller} />
+        </View>
+        {children}
       </View>
-      <View className="absolute right-2 top-2">
-        <ZoomButtons controller={controller} />
-      </View>
-      {children}
     </View>
   );
 }

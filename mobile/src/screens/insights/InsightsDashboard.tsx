@@ -56,7 +56,11 @@ export function InsightsDashboard(): ReactElement {
     if (!report) {
       return (
         <>
-          <Skeleton className="h-32" />
+          <View className="flex-row gap-2">
+            <Skeleton className="h-32 flex-1" />
+            <Skeleton className="h-32 flex-1" />
+            <Skeleton className="h-32 flex-1" />
+          </View>
           <Skeleton className="h-32" />
           <Skeleton className="h-80" />
         </>

@@ -26,7 +26,7 @@ export function PatternCard({ pattern }: { pattern: Pattern }): ReactNode {
           {lure.name} is your top bait.
         </AppText>
         <AppText variant="label" weight="regular" color="on-action">
-          {pattern.findings.join(' ')}
+          {pattern.findings.join('\n')}
         </AppText>
       </View>
       <View className="size-24 -rotate-12 items-center justify-center rounded-full bg-on-action">

@@ -34,7 +34,7 @@ export function PersonalBestsSection({
           <View className="flex-1">
             <WeightText weightLb={weightLb} units={units} variant="heading" />
             <AppText variant="caption" color="muted">
-              {getSpeciesLabel(species)} · {formatLocalDate(localDate)}
+              {getSpeciesLabel(species)} · {formatLocalDate(localDate).replaceAll(' ', '\u00A0')}
             </AppText>
           </View>
           <Icon name="chevron-forward" size={18} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { SectionCard } from '@/components/SectionCard';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatInteger } from '@/utils/counts';
 
 import { BarButton } from './BarList';
@@ -14,13 +15,15 @@ const MAX_COLUMN_HEIGHT = 88;
 export function TimeOfDaySection({ insights, filter }: SectionProps): ReactElement {
   const periods = countByTimePeriod(insights.byHour);
   const maxCount = Math.max(...periods.map(({ count }) => count));
+  // On a small phone, six 48 pt targets need the card's padding too.
+  const marginClassName = useIsNarrow() ? '-mx-4' : '-mx-2';
   return (
     <SectionCard
       icon="time"
       title="By time of day"
-      subtitle={`${formatInteger(insights.catchCount)} fish, by the clock on the lake`}
+      subtitle={`${formatInteger(insights.catchCount)} fish, in lake time`}
     >
-      <View className="-mx-4 flex-row">
+      <View className={`flex-row ${marginClassName}`}>
         {periods.map(({ value: period, count }) => (
           <BarButton
             key={period.phrase}

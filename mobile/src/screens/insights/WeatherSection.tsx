@@ -26,7 +26,7 @@ function SkyTiles({ insights, filter }: SectionProps): ReactElement {
           <BarButton
             key={sky}
             bar={{ label, count, filter: { ...filter, sky } }}
-            className={`min-w-[52px] grow items-center rounded-control px-1 py-2.5 ${isLargest ? 'bg-action' : 'bg-inset'}`}
+            className={`min-w-[20%] grow items-center rounded-control px-1 py-2.5 ${isLargest ? 'bg-action' : 'bg-inset'}`}
           >
             <Icon name={SKY_ICONS[sky]} size={24} color={isLargest ? 'on-action' : 'accent'} />
             <AppText variant="heading" color={isLargest ? 'on-action' : 'foreground'}>
@@ -64,7 +64,11 @@ export function WeatherSection({ insights, filter }: SectionProps): ReactElement
     <SectionCard
       icon="partly-sunny"
       title="By weather"
-      subtitle={`${formatInteger(sampleSize)} of ${formatInteger(insights.catchCount)} fish have weather`}
+      subtitle={
+        sampleSize === insights.catchCount
+          ? `${formatInteger(sampleSize)} fish`
+          : `${formatInteger(sampleSize)} of ${formatInteger(insights.catchCount)} fish have weather`
+      }
     >
       {sampleSize === 0 ? (
         <AppText color="muted">Weather is added to each catch once it syncs.</AppText>

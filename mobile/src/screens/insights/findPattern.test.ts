@@ -21,7 +21,7 @@ test('a time period with most of the catches is a finding', () => {
   });
 
   expect(findPattern({ catchCount: 20, topLure }).findings).toContain(
-    '7 of its fish came from 5 to 8 AM.',
+    '7 of them came from 5 to 8 AM.',
   );
 });
 

@@ -43,11 +43,11 @@ export function findPattern({
   ];
   const period = findMajority(countByTimePeriod(topLure.byHour), topLure.catchCount);
   if (period) {
-    findings.push(`${formatInteger(period.count)} of its fish came ${period.value.phrase}.`);
+    findings.push(`${formatInteger(period.count)} of them came ${period.value.phrase}.`);
   }
   const sky = findMajority(topLure.bySky, topLure.catchCount);
   if (sky) {
-    findings.push(`${formatInteger(sky.count)} of its fish came ${SKY_PHRASES[sky.value]}.`);
+    findings.push(`${formatInteger(sky.count)} of them came ${SKY_PHRASES[sky.value]}.`);
   }
   return { lureId: topLure.lureId, findings };
 }

@@ -19,9 +19,9 @@ export function LakeLimitNotice({ lake }: { lake: LakeRecord }): ReactElement {
         title="Only on this phone"
         message={`${lake.name} didn’t sync: a free account keeps one lake, and yours already has one.`}
       />
-      <View className="flex-row gap-2">
-        <DeleteLakeButton lake={lake} label="Remove" className="flex-1" />
-        <Button label="Keep with Pro" size="medium" onPress={openPaywall} className="flex-1" />
+      <View className="flex-row flex-wrap gap-2">
+        <DeleteLakeButton lake={lake} label="Remove" className="grow" />
+        <Button label="Keep with Pro" size="medium" onPress={openPaywall} className="grow" />
       </View>
     </Card>
   );

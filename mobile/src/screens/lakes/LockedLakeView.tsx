@@ -27,7 +27,7 @@ export function LockedLakeView({ lake, onDeleted }: LockedLakeViewProps): ReactE
           tone="info"
           icon="lock-closed"
           title="Read-only"
-          message="Free accounts keep one lake."
+          message="A free account keeps one lake."
           action={{ label: 'Get Pro', onPress: openPaywall }}
         />
         <LakeThumbnail lake={lake} className="h-48 rounded-card border border-border" />

@@ -85,7 +85,12 @@ export function SpotSheet({
               onPress={() => closeWithAction(onRemove)}
             />
           )}
-          <Button label="Save spot" onPress={() => void saveSpot()} className="flex-1" />
+          <Button
+            label="Save spot"
+            icon="checkmark-circle"
+            onPress={() => void saveSpot()}
+            className="flex-1"
+          />
         </View>
       }
     >

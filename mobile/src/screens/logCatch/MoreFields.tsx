@@ -10,6 +10,7 @@ import { SeasonBadge } from '@/components/SeasonBadge';
 import { SelectField } from '@/components/SelectField';
 import { TextField } from '@/components/TextField';
 import { STRUCTURE_LABELS } from '@/constants/labels';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLakes } from '@/hooks/useLakes';
 import type { Season } from '@/types/api';
@@ -37,6 +38,7 @@ export function MoreFields({ draft, lake, season, timeZone }: MoreFieldsProps): 
   const { control, setValue } = useFormContext<CatchFormValues>();
   const { errors } = useFormState({ control });
   const lakes = useLakes();
+  const isNarrow = useIsNarrow();
   const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(OPTIONAL_FIELDS.some((name) => values[name] !== ''));
   const [visiblePicker, setVisiblePicker] = useState<'lake' | 'structure'>();
@@ -51,11 +53,13 @@ export function MoreFields({ draft, lake, season, timeZone }: MoreFieldsProps): 
 
   return (
     <View className="gap-3">
-      <View className="-my-1 flex-row items-center gap-2">
+      <View className="-my-1 flex-row items-center justify-between gap-2">
         <SeasonBadge season={season} />
-        <AppText variant="caption" color="muted" className="flex-1">
-          {isOnline ? 'Weather is added for you.' : 'Weather is added once you’re online.'}
-        </AppText>
+        {!isNarrow && (
+          <AppText variant="caption" color="muted" className="flex-1">
+            {isOnline ? 'Weather is added for you.' : 'Weather is added once you’re online.'}
+          </AppText>
+        )}
         <Pressable
           role="button"
           aria-label="More"

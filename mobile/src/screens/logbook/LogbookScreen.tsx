@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ExportSheet } from '@/components/catches/ExportSheet';
 import { EmptyState } from '@/components/EmptyState';
+import { HeaderExtension } from '@/components/HeaderExtension';
 import { IconButton } from '@/components/IconButton';
 import { OptionSheet } from '@/components/OptionSheet';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -82,7 +83,9 @@ export function LogbookScreen({ navigation }: RootScreenProps<'Logbook'>): React
     if (!logbook.data) {
       return (
         <View>
-          <Skeleton className="mx-4 mt-3 h-11" />
+          <HeaderExtension isOverlapped>
+            <Skeleton className="h-14" />
+          </HeaderExtension>
           <Skeleton className="mx-4 mt-3 h-44" />
           <CatchListSkeleton />
         </View>

@@ -70,7 +70,7 @@ export function MapActionBar({ isCompact }: { isCompact: boolean }): ReactElemen
         style={SHADOWS.action}
         className="flex-1 flex-row items-center justify-center gap-2 rounded-card bg-action active:opacity-70"
       >
-        <Icon name="add-circle" size={isCompact ? 24 : 28} color="on-action" />
+        {!isCompact && <Icon name="add-circle" size={28} color="on-action" />}
         <AppText
           variant={isCompact ? 'subheading' : 'heading'}
           color="on-action"

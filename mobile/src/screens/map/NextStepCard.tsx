@@ -54,7 +54,7 @@ function PlanPrompt(): ReactElement {
       <View className="flex-1">
         <AppText weight="semibold">Plan today</AppText>
         <AppText variant="caption" color="muted" numberOfLines={1}>
-          What to throw, where and when
+          What to throw and where
         </AppText>
       </View>
     </>

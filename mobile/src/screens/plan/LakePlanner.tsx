@@ -58,10 +58,9 @@ export function LakePlanner({ lake }: { lake: LakeRecord }): ReactElement {
 
   if (weekPlans.isPending) {
     return (
-      <View className="gap-3 px-4 py-3">
-        <Skeleton className="h-12" />
+      <ScreenScrollView headerControls={<View className="h-12" />}>
         <Skeleton className="h-80" />
-      </View>
+      </ScreenScrollView>
     );
   }
   return (

@@ -42,7 +42,8 @@ export function AdjustmentsCard({ adjustments }: { adjustments: Adjustment[] }):
               setSelected(adjustment);
               setIsSheetVisible(true);
             }}
-            className={adjustment.trigger === 'no_bites' ? 'w-full' : 'min-w-[44%] grow'}
+            isDense
+            className={adjustment.trigger === 'no_bites' ? 'w-full' : 'min-w-[48%] grow'}
           />
         ))}
       </View>

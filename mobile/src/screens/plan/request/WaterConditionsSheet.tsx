@@ -103,7 +103,7 @@ export function WaterConditionsSheet({
             )}
           />
           <AppText variant="caption" color="muted">
-            Clear if you can see a lure {formatDepth(CLEAR_VISIBILITY_FT, units)} down, muddy if
+            Clear: you can see a lure {formatDepth(CLEAR_VISIBILITY_FT, units)} down.{'\n'}Muddy:
             it’s gone by {formatDepth(MUDDY_VISIBILITY_FT, units)}.
           </AppText>
         </View>
