@@ -2,19 +2,17 @@ import {
   addClip,
   downloadMedia,
   EXIF_PHOTO_PATH,
-  getField,
   openLogCatch,
   PHOTO_PATH,
   pickFile,
   saveCatch,
-  signInToMap,
   SYNC_TIMEOUT_MS,
   waitForServerCatch,
 } from './support/catches';
 import { LAKE_CENTER } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { getCatchPins } from './support/map';
-import { getButton, getVisibleText } from './support/navigation';
+import { getButton, getField, getVisibleText, signInToMap } from './support/navigation';
 
 let lakeId: string;
 

@@ -8,7 +8,7 @@ import {
   saveRejectedLake,
 } from './support/lakes';
 import { dragPinPicker } from './support/map';
-import { getButton, openTab, signIn } from './support/navigation';
+import { getButton, getField, openTab, signIn } from './support/navigation';
 
 test('acceptance 1: lake limit for free users', async ({ page, account }) => {
   await signIn(page, account.email);
@@ -17,7 +17,7 @@ test('acceptance 1: lake limit for free users', async ({ page, account }) => {
   await getButton(page, 'Add lake').click();
 
   await expect(page.getByText('LAYDOWN PRO').first()).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Lake name' })).toBeHidden();
+  await expect(getField(page, 'Lake name')).toBeHidden();
   await expect
     .poll(() => listServerLakes(account))
     .toMatchObject([
@@ -32,7 +32,7 @@ test.describe('without location permission', () => {
     const offsetToTexas = { x: 45, y: -65 };
     await signIn(page, account.email);
 
-    await page.getByRole('textbox', { name: 'Lake name' }).fill('Farm pond');
+    await getField(page, 'Lake name').fill('Farm pond');
     await dragPinPicker(page, offsetToTexas);
     await getButton(page, 'Save lake').click();
 
@@ -59,7 +59,7 @@ test('a Pro user’s named spot appears on the map', async ({ page, account }) =
 
   await getButton(page, 'Edit Lake Okeechobee').click();
   await getButton(page, 'Add spot').click();
-  await page.getByRole('textbox', { name: 'Spot name' }).fill('Monkey Box');
+  await getField(page, 'Spot name').fill('Monkey Box');
   await dragPinPicker(page, { x: 80, y: 0 });
   await getButton(page, 'Save spot').click();
   await getButton(page, 'Save lake').click();

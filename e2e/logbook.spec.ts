@@ -1,9 +1,9 @@
 import { MINUTE_MS, toIsoString } from '@/utils/time';
 
-import { getField, openLogCatch, saveCatch, signInToMap } from './support/catches';
+import { openLogCatch, saveCatch } from './support/catches';
 import { expect, test } from './support/fixtures';
 import { getTripHeadings, signInToLogbook } from './support/logbook';
-import { getButton, getVisibleText } from './support/navigation';
+import { getButton, getField, getVisibleText, signInToMap } from './support/navigation';
 
 test('a sixth bass culls the lightest of the best five', async ({ page, account }) => {
   const lake = await account.addLake();

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/navigation';
-import { generatePlan, getRegion, openPlanTab } from './support/plan';
+import { getButton, getField, getRegion } from './support/navigation';
+import { generatePlan, openPlanTab } from './support/plan';
 
 test.beforeEach(async ({ page, account }) => {
   await account.addLake();
@@ -14,7 +14,7 @@ test('a nickname finds a lure and its retrieves without a connection', async ({
 }) => {
   await context.setOffline(true);
 
-  await page.getByRole('textbox', { name: 'Search lures and retrieves' }).fill('Chatter bait');
+  await getField(page, 'Search lures and retrieves').fill('Chatter bait');
   await getButton(page, 'Bladed jig').click();
 
   await expect(page.getByRole('img', { name: 'Path of the lure: Rip and fall' })).toBeVisible();

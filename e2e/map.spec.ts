@@ -1,13 +1,12 @@
 import { expect, test } from './support/fixtures';
 import { LAKE_ST_CLAIR } from './support/lakes';
 import { getCatchPins, getSyncPill } from './support/map';
-import { getButton, openTab, signIn } from './support/navigation';
+import { getButton, signInToMap } from './support/navigation';
 
 test('a pin opens its catch', async ({ page, account }) => {
   const lake = await account.addLake();
   await account.addCatches([{ lakeId: lake.id, species: 'smallmouth' }]);
-  await signIn(page, account.email);
-  await openTab(page, 'Map');
+  await signInToMap(page, account);
 
   await getCatchPins(page).click();
 
@@ -20,8 +19,7 @@ test('a cluster zooms in until its pins separate', async ({ page, account }) => 
     { lakeId, lat: 26.95 },
     { lakeId, lat: 26.952 },
   ]);
-  await signIn(page, account.email);
-  await openTab(page, 'Map');
+  await signInToMap(page, account);
 
   await getButton(page, 'Group of 2 catches').click();
 
@@ -31,8 +29,7 @@ test('a cluster zooms in until its pins separate', async ({ page, account }) => 
 test('a cluster that cannot split lists its catches', async ({ page, account }) => {
   const { id: lakeId } = await account.addLake();
   await account.addCatches([{ lakeId }, { lakeId, species: 'smallmouth' }]);
-  await signIn(page, account.email);
-  await openTab(page, 'Map');
+  await signInToMap(page, account);
 
   await getButton(page, 'Group of 2 catches').click();
   await getButton(page, /Smallmouth/).click();
@@ -42,8 +39,7 @@ test('a cluster that cannot split lists its catches', async ({ page, account }) 
 
 test('a catch logged far from the active lake comes into view', async ({ page, account }) => {
   await account.addLake(LAKE_ST_CLAIR);
-  await signIn(page, account.email);
-  await openTab(page, 'Map');
+  await signInToMap(page, account);
 
   await getButton(page, 'Quick log').click();
 
@@ -53,8 +49,7 @@ test('a catch logged far from the active lake comes into view', async ({ page, a
 
 test('the sync pill lists an offline catch until it syncs', async ({ page, context, account }) => {
   await account.addLake();
-  await signIn(page, account.email);
-  await openTab(page, 'Map');
+  await signInToMap(page, account);
   await expect(getSyncPill(page)).toContainText('Synced');
   await context.setOffline(true);
   await getButton(page, 'Quick log').click();

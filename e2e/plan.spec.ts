@@ -3,13 +3,12 @@ import { formatInZone, getLocalDate } from '@/utils/time';
 
 import { LAKE_CENTER, LAKE_TIME_ZONE } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { getButton, getVisibleText, openTab } from './support/navigation';
+import { getButton, getRegion, getVisibleText, openTab } from './support/navigation';
 import {
   addPlanWithEvidence,
   generatePlan,
   generatePlanWithoutWeather,
   getGenerateButton,
-  getRegion,
   openPlanTab,
   spendPlanCredits,
 } from './support/plan';

@@ -1,6 +1,12 @@
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { getButton, getVisibleText, requestSignInCode, signIn } from './support/navigation';
+import {
+  getButton,
+  getField,
+  getVisibleText,
+  requestSignInCode,
+  signIn,
+} from './support/navigation';
 import { createEmail, getSignInCode, getWrongSignInCode } from './support/ServerAccount';
 
 test('a new account opens on Add Lake', async ({ page }) => {
@@ -41,7 +47,7 @@ test('a resent code signs in', async ({ page }) => {
 
 test('sign-in without a connection can be retried', async ({ page, context }) => {
   await page.goto('/');
-  await page.getByRole('textbox', { name: 'Email' }).fill(createEmail());
+  await getField(page, 'Email').fill(createEmail());
   await context.setOffline(true);
   await getButton(page, 'Send my code').click();
   await expect(page.getByRole('alert')).toContainText('Needs a connection');

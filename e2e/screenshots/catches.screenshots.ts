@@ -5,15 +5,13 @@ import { captureScreen } from '../support/captureScreen';
 import {
   addClip,
   EXIF_PHOTO_PATH,
-  getField,
   openLogCatch,
   PHOTO_PATH,
   pickFile,
   saveCatch,
-  signInToMap,
 } from '../support/catches';
 import { getCatchPins } from '../support/map';
-import { getButton, getVisibleText } from '../support/navigation';
+import { getButton, getField, getVisibleText, signInToMap } from '../support/navigation';
 import { advanceClock, CAPTURE_DATE, CAPTURE_TIME_MS, test } from '../support/screenshotFixtures';
 import { createScrollStep } from '../support/scrolling';
 

@@ -4,19 +4,19 @@ import type { Catch } from '@/types/api';
 import { DAY_MS, MINUTE_MS, toIsoString } from '@/utils/time';
 
 import { captureScreen } from '../support/captureScreen';
-import {
-  getField,
-  openLogCatch,
-  PHOTO_PATH,
-  pickFile,
-  saveCatch,
-  signInToMap,
-} from '../support/catches';
+import { openLogCatch, PHOTO_PATH, pickFile, saveCatch } from '../support/catches';
 import { failDatabase, stallDatabase } from '../support/databaseFaults';
 import { LAKE_CENTER } from '../support/environment';
 import { expect } from '../support/fixtures';
 import { getTripHeadings, openImport, pickSample, signInToLogbook } from '../support/logbook';
-import { getButton, getVisibleText, openTab, signIn } from '../support/navigation';
+import {
+  getButton,
+  getField,
+  getVisibleText,
+  openTab,
+  signIn,
+  signInToMap,
+} from '../support/navigation';
 import { CAPTURE_DATE, CAPTURE_TIME_MS, test } from '../support/screenshotFixtures';
 import { createScrollStep } from '../support/scrolling';
 import type { ServerAccount } from '../support/ServerAccount';

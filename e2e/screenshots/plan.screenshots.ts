@@ -4,13 +4,12 @@ import { FREE_PLAN_COUNT } from '@/constants/limits';
 import { HOUR_MS } from '@/utils/time';
 
 import { captureScreen } from '../support/captureScreen';
-import { getButton, getVisibleText, openTab, signIn } from '../support/navigation';
+import { getButton, getRegion, getVisibleText, openTab, signIn } from '../support/navigation';
 import {
   addPlanWithEvidence,
   generatePlan,
   generatePlanWithoutWeather,
   getGenerateButton,
-  getRegion,
   openPlanTab,
   spendPlanCredits,
 } from '../support/plan';

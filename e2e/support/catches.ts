@@ -1,11 +1,11 @@
 import path from 'node:path';
 
-import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Page } from '@playwright/test';
 
 import type { Catch } from '@/types/api';
 
 import { API_URL } from './environment';
-import { getButton, openTab, signIn } from './navigation';
+import { getButton } from './navigation';
 import type { ServerAccount } from './ServerAccount';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures');
@@ -17,15 +17,6 @@ const CLIP_PATH = path.join(FIXTURE_DIRECTORY, 'clip.mp4');
 export const SYNC_TIMEOUT_MS = 60_000;
 
 type ChosenFile = Parameters<FileChooser['setFiles']>[0];
-
-export async function signInToMap(page: Page, account: ServerAccount): Promise<void> {
-  await signIn(page, account.email);
-  await openTab(page, 'Map');
-}
-
-export function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 export async function openLogCatch(page: Page): Promise<void> {
   await getButton(page, 'Log catch').click();

@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Lake, PullPage } from '@/types/api';
 
-import { getButton } from './navigation';
+import { getButton, getField } from './navigation';
 import { requestJson, type ServerAccount } from './ServerAccount';
 
 export function getActiveLakeCard(page: Page): Locator {
@@ -11,7 +11,7 @@ export function getActiveLakeCard(page: Page): Locator {
 
 /** Saves the open Add Lake form with its pin at the browser's position. Ends on Lakes. */
 export async function saveLakeAtOwnPosition(page: Page, name = 'Lake Okeechobee'): Promise<void> {
-  await page.getByRole('textbox', { name: 'Lake name' }).fill(name);
+  await getField(page, 'Lake name').fill(name);
   await expect(page.getByText('From pin')).toBeVisible();
   await getButton(page, 'Save lake').click();
   await expect(page.getByRole('heading', { name: 'Lakes' })).toBeVisible();

@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import type { Locator, Page } from '@playwright/test';
 
-import { pickFile, signInToMap } from './catches';
-import { getButton } from './navigation';
+import { pickFile } from './catches';
+import { getButton, signInToMap } from './navigation';
 import type { ServerAccount } from './ServerAccount';
 
 const SAMPLE_DIRECTORY = path.join(__dirname, '../../mobile/test/fixtures/catchImport');

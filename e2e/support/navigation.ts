@@ -1,9 +1,19 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getSignInCode } from './ServerAccount';
+import type { Plan } from '@/types/api';
+
+import { getSignInCode, type ServerAccount } from './ServerAccount';
 
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export function getRegion(page: Page, name: string): Locator {
+  return page.getByRole('region', { name, exact: true });
 }
 
 /** Matches text on the focused screen only; screens under it stay mounted. */
@@ -22,7 +32,7 @@ export async function openTab(
 }
 
 export async function requestSignInCode(page: Page, email: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await getField(page, 'Email').fill(email);
   await getButton(page, 'Send my code').click();
   await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
 }
@@ -31,6 +41,11 @@ export async function requestSignInCode(page: Page, email: string): Promise<void
 export async function signIn(page: Page, email: string): Promise<void> {
   await page.goto('/');
   await requestSignInCode(page, email);
-  await page.getByRole('textbox', { name: 'Six-digit code' }).fill(await getSignInCode(email));
+  await getField(page, 'Six-digit code').fill(await getSignInCode(email));
   await page.getByRole('heading', { name: /^(Lakes|Add lake)$/i }).waitFor();
+}
+
+export async function signInToMap(page: Page, account: ServerAccount): Promise<void> {
+  await signIn(page, account.email);
+  await openTab(page, 'Map');
 }

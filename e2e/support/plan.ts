@@ -2,12 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { Lake, Plan } from '@/types/api';
 
-import { getButton, openTab, signIn } from './navigation';
+import { getButton, getRegion, openTab, signIn } from './navigation';
 import { requestJson, type ServerAccount } from './ServerAccount';
-
-export function getRegion(page: Page, name: string): Locator {
-  return page.getByRole('region', { name, exact: true });
-}
 
 export function getGenerateButton(page: Page): Locator {
   return getButton(page, /^Generate plan/);
