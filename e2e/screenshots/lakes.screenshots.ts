@@ -1,15 +1,17 @@
 import type { Lake } from '@/types/api';
 
 import { captureScreen } from '../support/captureScreen';
-import { addLakesAndDowngrade, LAKE_ST_CLAIR, saveRejectedLake } from '../support/lakes';
+import {
+  addLakesAndDowngrade,
+  LAKE_GUNTERSVILLE,
+  LAKE_ST_CLAIR,
+  saveRejectedLake,
+} from '../support/lakes';
 import { getButton, signIn } from '../support/navigation';
 import { test } from '../support/screenshotFixtures';
 
 const CUSTOMIZED_LAKE: Partial<Lake> = {
-  name: 'Lake Guntersville',
-  centerLat: 34.42,
-  centerLng: -86.26,
-  timeZone: 'America/Chicago',
+  ...LAKE_GUNTERSVILLE,
   clarity: 'stained',
   depthType: 'mixed',
   structureTags: ['grass', 'ledges', 'bridges'],

@@ -1,10 +1,39 @@
+import type { Season } from '@/types/api';
+
 import { captureScreen } from '../support/captureScreen';
 import { failDatabase } from '../support/databaseFaults';
+import { LAKE_GUNTERSVILLE, listServerLakes } from '../support/lakes';
 import { getCatchPins, getSyncPill } from '../support/map';
 import { getButton, openTab, signIn } from '../support/navigation';
 import { CAPTURE_DATE, test } from '../support/screenshotFixtures';
-import { listServerLakes } from '../support/lakes';
 import { ServerAccount } from '../support/ServerAccount';
+
+/** Open water on Lake Guntersville, with the season of each catch made there. */
+const GUNTERSVILLE_SPOTS: { lat: number; lng: number; seasons: Season[] }[] = [
+  { lat: 34.515, lng: -86.16, seasons: ['fall'] },
+  { lat: 34.47, lng: -86.19, seasons: ['summer', 'summer', 'fall', 'winter', 'summer', 'fall'] },
+  { lat: 34.43, lng: -86.225, seasons: ['post_spawn'] },
+  { lat: 34.39, lng: -86.22, seasons: ['spawn'] },
+  { lat: 34.415, lng: -86.32, seasons: ['pre_spawn', 'spawn', 'spawn', 'post_spawn'] },
+  { lat: 34.37, lng: -86.29, seasons: ['pre_spawn'] },
+  { lat: 34.33, lng: -86.35, seasons: ['summer'] },
+];
+
+test('map with pins of every season', async ({ page, context, account }) => {
+  await context.setGeolocation({ latitude: 34.378, longitude: -86.262, accuracy: 4 });
+  await account.grantPro();
+  const { id: lakeId } = await account.addLake(LAKE_GUNTERSVILLE);
+  await account.addCatches(
+    GUNTERSVILLE_SPOTS.flatMap(({ seasons, ...position }) =>
+      seasons.map((season) => ({ ...position, lakeId, season })),
+    ),
+  );
+  await account.generatePlan({ lakeId, date: CAPTURE_DATE, useConfidence: false });
+  await signIn(page, account.email);
+  await openTab(page, 'Map');
+  await getCatchPins(page).first().waitFor();
+  await captureScreen(page, 'map');
+});
 
 test('map of the Pro demo account', async ({ page }) => {
   const account = await ServerAccount.signIn('pro@example.com');

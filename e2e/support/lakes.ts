@@ -17,6 +17,13 @@ export async function saveLakeAtOwnPosition(page: Page, name = 'Lake Okeechobee'
   await expect(page.getByRole('heading', { name: 'Lakes' })).toBeVisible();
 }
 
+export const LAKE_GUNTERSVILLE: Partial<Lake> = {
+  name: 'Lake Guntersville',
+  centerLat: 34.42,
+  centerLng: -86.26,
+  timeZone: 'America/Chicago',
+};
+
 export const LAKE_ST_CLAIR: Partial<Lake> = {
   name: 'Lake St. Clair',
   centerLat: 42.45,

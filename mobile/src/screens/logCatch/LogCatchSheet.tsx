@@ -12,7 +12,8 @@ export function LogCatchSheet(): ReactNode {
   const account = useAccount();
   const { draft, ...state } = useStore(getCatchDraftStore(account));
   useEffect(() => {
-    void resumeCatchLogging(account);
+    // After a failed read, the draft and the catches stay stored for the next launch.
+    resumeCatchLogging(account).catch(() => undefined);
   }, [account]);
   return draft && <CatchFormSheet key={draft.id} draft={draft} {...state} />;
 }
