@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { PlanRequest } from '@/types/api';
+import { MINUTE_MS } from '@/utils/time';
 
 import { buildLakeInput, buildPlan } from '../../../../test/builders';
 import { createErrorResponse } from '../../../../test/fakeServer';
@@ -11,14 +12,14 @@ import type { TestAccountOptions } from '../../../../test/testAccount';
 const lake = buildLakeInput();
 
 async function renderPlanScreen(options: TestAccountOptions = {}) {
-  const { server } = await renderWithAccount(<PlanStack />, { lakes: [lake], ...options });
+  const { server, ...app } = await renderWithAccount(<PlanStack />, { lakes: [lake], ...options });
   const requests: PlanRequest[] = [];
   server.setRoute('POST /plans', async (request) => {
     const body = (await request.json()) as PlanRequest;
     requests.push(body);
     return Response.json(buildPlan({ lakeId: lake.id, date: body.date }));
   });
-  return { server, requests };
+  return { ...app, server, requests };
 }
 
 async function pressControl(role: string, name: string | RegExp) {
@@ -45,6 +46,17 @@ test('requests the selected day with its sun times', async () => {
   expect(requests).toMatchObject([
     { date: '2026-04-16', sunTimes: { sunrise: expect.stringContaining('2026-04-16T11:') } },
   ]);
+});
+
+test('offers to plan tomorrow after sunset', async () => {
+  const { device, requests } = await renderPlanScreen();
+  device.clock.setTimeMs(Date.parse('2026-04-10T21:00:00-05:00'));
+  await act(() => device.lifecycle.setForeground(true));
+
+  await pressControl('button', 'Plan tomorrow');
+  await generatePlan();
+
+  expect(requests).toMatchObject([{ date: '2026-04-11' }]);
 });
 
 test('sends a Fahrenheit reading in Celsius', async () => {
@@ -113,6 +125,18 @@ test('says that plans need a connection when the request gets no response', asyn
   await pressControl('button', /Generate plan/);
 
   expect(await screen.findByText('Plans need a connection')).toBeVisible();
+});
+
+test('stops saying that plans need a connection once a sync gets through', async () => {
+  const { account, device, server } = await renderPlanScreen();
+  server.setRoute('POST /plans', () => Promise.reject(new TypeError('Network request failed')));
+  await pressControl('button', /Generate plan/);
+  await screen.findByText('Plans need a connection');
+
+  device.clock.advanceTimeMs(MINUTE_MS);
+  await act(() => account.sync.syncNow());
+
+  expect(screen.queryByText('Plans need a connection')).toBeNull();
 });
 
 test('keeps the stored plan when a new one fails', async () => {
