@@ -44,7 +44,10 @@ export function LurePickerSheet({
     read: listRecentTackle,
   });
   const recentTackle = data ?? [];
-  const planCards = [plan?.primary, plan?.pivot].filter((card) => card !== undefined);
+  const adjustmentCards = plan?.adjustments.map(({ card }) => card) ?? [];
+  const planCards = [plan?.primary, plan?.pivot, ...adjustmentCards].filter(
+    (card) => card !== undefined,
+  );
   const rows = listLurePickerRows(
     lures,
     query,

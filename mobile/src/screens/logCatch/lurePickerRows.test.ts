@@ -1,13 +1,18 @@
 import { buildCatalog } from '../../../test/builders';
 import { listLurePickerRows } from './lurePickerRows';
 
-function listLabels(query: string, recentLureIds: string[], confidenceLureIds: string[]) {
+function listLabels(
+  query: string,
+  recentLureIds: string[],
+  confidenceLureIds: string[],
+  plannedLureIds: string[] = [],
+) {
   const rows = listLurePickerRows(
     buildCatalog().lures,
     query,
     recentLureIds,
     confidenceLureIds,
-    [],
+    plannedLureIds,
   );
   return rows.map((row) => (row.type === 'heading' ? row.title : row.lure.id));
 }
@@ -29,4 +34,14 @@ it('omits a recent lure that the catalog lacks', () => {
 
 it('lists only the matches of a search', () => {
   expect(listLabels('ned', ['spinnerbait'], [])).toEqual(['ned_rig']);
+});
+
+it('lists the plan’s lures once each, in the plan’s order', () => {
+  expect(listLabels('', [], [], ['spinnerbait', 'ned_rig', 'spinnerbait'])).toEqual([
+    'In your plan',
+    'spinnerbait',
+    'ned_rig',
+    'More lures',
+    'flipping_jig',
+  ]);
 });

@@ -34,7 +34,9 @@ export function listLurePickerRows(
     .sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
   const confidenceLures = otherLures.filter(({ id }) => confidenceLureIds.includes(id));
   const unmarkedLures = otherLures.filter((lure) => !confidenceLures.includes(lure));
-  const plannedLures = unmarkedLures.filter(({ id }) => plannedLureIds.includes(id));
+  const plannedLures = [...new Set(plannedLureIds)].flatMap((lureId) =>
+    unmarkedLures.filter(({ id }) => id === lureId),
+  );
   const remainingLures = unmarkedLures.filter((lure) => !plannedLures.includes(lure));
   return [
     ...createSection('Recent', recentLures),

@@ -17,7 +17,12 @@ import { formatWeight } from '@/utils/units';
 
 import { listLureResults, type LureResult } from './tripSummary';
 
-const PLAN_ROLE_LABELS = { primary: 'Primary', pivot: 'Pivot', unplanned: 'Your call' };
+const PLAN_ROLE_LABELS = {
+  primary: 'Primary',
+  pivot: 'Pivot',
+  adjustment: 'Backup',
+  unplanned: 'Your call',
+};
 
 function LureResultRow({
   result,

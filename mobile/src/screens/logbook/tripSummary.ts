@@ -6,7 +6,7 @@ import { groupItems } from '@/utils/groups';
 import { isBass } from '@/utils/species';
 import { formatWeight } from '@/utils/units';
 
-type PlanRole = 'primary' | 'pivot' | 'unplanned';
+type PlanRole = 'primary' | 'pivot' | 'adjustment' | 'unplanned';
 
 export interface LureResult {
   /** Empty for the catches without a lure. */
@@ -47,9 +47,11 @@ export function listLureResults(records: CatchRecord[], plan: Plan | undefined):
     const card = plan?.[planRole];
     return card ? createResult(card.lureId, planRole, card.color) : [];
   });
+  const getOtherRole = (lureId: string): PlanRole =>
+    plan?.adjustments.some(({ card }) => card.lureId === lureId) ? 'adjustment' : 'unplanned';
   const others = [...recordsByLureId.keys()]
     .filter((lureId) => !planned.some((result) => result.lureId === lureId))
-    .map((lureId) => createResult(lureId, plan && 'unplanned'))
+    .map((lureId) => createResult(lureId, plan && getOtherRole(lureId)))
     .sort((first, second) => second.catchCount - first.catchCount);
   return [...planned, ...others];
 }
