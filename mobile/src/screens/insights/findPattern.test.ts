@@ -20,7 +20,7 @@ test('a time period with most of the catches is a finding', () => {
     ],
   });
 
-  expect(findPattern({ catchCount: 20, topLure }).findings).toContain(
+  expect(findPattern({ catchCount: 20, tripCount: 3, topLure }).findings).toContain(
     '7 of them came from 5 to 8 AM.',
   );
 });
@@ -28,7 +28,15 @@ test('a time period with most of the catches is a finding', () => {
 test('a sky with only half of the catches is not a finding', () => {
   const topLure = buildTopLure({ bySky: [{ value: 'rain', count: 5 }] });
 
-  expect(findPattern({ catchCount: 20, topLure }).findings).toEqual([
+  expect(findPattern({ catchCount: 20, tripCount: 3, topLure }).findings).toEqual([
+    'It caught 10 of these 20 fish.',
+  ]);
+});
+
+test('the sky of a single trip is not a finding', () => {
+  const topLure = buildTopLure({ bySky: [{ value: 'clear', count: 10 }] });
+
+  expect(findPattern({ catchCount: 20, tripCount: 1, topLure }).findings).toEqual([
     'It caught 10 of these 20 fish.',
   ]);
 });

@@ -8,6 +8,9 @@ const MIN_TOTAL_CATCH_COUNT = 10;
 /** The fewest fish behind any one statement. */
 const MIN_SUPPORTING_CATCH_COUNT = 5;
 
+/** On fewer trips, the time and sky only describe the days that were fished. */
+const MIN_CONDITION_TRIP_COUNT = 3;
+
 const SKY_PHRASES: Record<SkyCondition, string> = {
   clear: 'under clear skies',
   mixed: 'under partly cloudy skies',
@@ -29,8 +32,9 @@ function findMajority<Value>(
 
 export function findPattern({
   catchCount,
+  tripCount,
   topLure,
-}: Pick<Insights, 'catchCount' | 'topLure'>): Pattern | undefined {
+}: Pick<Insights, 'catchCount' | 'tripCount' | 'topLure'>): Pattern | undefined {
   if (
     catchCount < MIN_TOTAL_CATCH_COUNT ||
     !topLure ||
@@ -41,6 +45,9 @@ export function findPattern({
   const findings = [
     `It caught ${formatInteger(topLure.catchCount)} of these ${formatInteger(catchCount)} fish.`,
   ];
+  if (tripCount < MIN_CONDITION_TRIP_COUNT) {
+    return { lureId: topLure.lureId, findings };
+  }
   const period = findMajority(countByTimePeriod(topLure.byHour), topLure.catchCount);
   if (period) {
     findings.push(`${formatInteger(period.count)} of them came ${period.value.phrase}.`);
