@@ -57,10 +57,6 @@ export async function launchOnLake({
   return app;
 }
 
-export async function pressButton(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function saveOpenDraft(): Promise<void> {
   await fireEvent.press(await screen.findByRole('button', { name: 'Save catch', disabled: false }));
   await screen.findByText('Saved, will sync');

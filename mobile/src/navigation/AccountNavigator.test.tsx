@@ -6,7 +6,8 @@ import { billingWithoutStore } from '@/device/expo/billing';
 import { buildUser } from '../../test/builders';
 import { buildFix } from '../../test/catchLoggingFixtures';
 import { createErrorResponse } from '../../test/fakeServer';
-import { pressButton, TEST_LAKE } from '../../test/renderCatchLogging';
+import { pressButton, pressControl } from '../../test/interactions';
+import { TEST_LAKE } from '../../test/renderCatchLogging';
 import { openTestAccount } from '../../test/testAccount';
 
 // jest-expo has no mock of this native module.
@@ -100,7 +101,7 @@ test('an upgrade that began with Add lake continues to the lake form', async () 
 
 test('the Map’s next step opens today, whichever day Plan showed last', async () => {
   await openAppOnTab('Plan');
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Sat 11' }));
+  await pressControl('radio', 'Sat 11');
   await fireEvent.press(screen.getByRole('tab', { name: 'Map' }));
 
   await fireEvent.press(await screen.findByText('Plan today'));

@@ -1,13 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildLakeInput } from '../../../test/builders';
 import { IMPORT_CATALOG, readSampleCsv } from '../../../test/catchCsv';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { LogbookStack } from '../../../test/LogbookStack';
 import { renderWithAccount } from '../../../test/renderWithAccount';
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function pickFile(text, documentOverrides, accountOptions) {
   const app = await renderWithAccount(<LogbookStack initialRouteName="Import" />, {
@@ -17,7 +14,7 @@ async function pickFile(text, documentOverrides, accountOptions) {
     ...accountOptions,
   });
   app.device.documents.setPickedText(text, documentOverrides);
-  await pressControl('button', 'Choose a CSV file');
+  await pressButton('Choose a CSV file');
   return app;
 }
 
@@ -55,7 +52,7 @@ it('saves no lake when the angler turns that off', async () => {
   const { account } = await pickFile(readSampleCsv('clean.csv'), {}, { isPro: true });
 
   await pressControl('switch', 'Save 1 new lake');
-  await pressControl('button', 'Import 3 catches');
+  await pressButton('Import 3 catches');
 
   await screen.findByText('3 catches added');
   expect(account.snapshot.getState().lakes).toHaveLength(1);
@@ -65,7 +62,7 @@ it('returns to the preview when the catches cannot be stored', async () => {
   const { account } = await pickFile(readSampleCsv('clean.csv'));
   jest.spyOn(account.database, 'runTransaction').mockRejectedValue(new Error('disk is full'));
 
-  await pressControl('button', 'Import 3 catches');
+  await pressButton('Import 3 catches');
 
   expect(await screen.findByText('Nothing was imported')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import 3 catches' })).toBeEnabled();

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildLakeInput } from '../../../test/builders';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { layOutMaps, moveTestCamera } from '../../../test/mapEvents';
 import { renderWithAccount } from '../../../test/renderWithAccount';
 import { LakeFormScreen } from './LakeFormScreen';
@@ -23,13 +24,9 @@ async function renderLakes(options) {
   return { ...app, getLakes: () => app.account.snapshot.getState().lakes };
 }
 
-async function pressControl(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function openNewLakeForm() {
   const app = await renderLakes();
-  await pressControl('Add lake');
+  await pressButton('Add lake');
   return app;
 }
 
@@ -40,7 +37,7 @@ async function fillForm(name) {
 }
 
 async function saveForm() {
-  await pressControl('Save lake');
+  await pressButton('Save lake');
   await screen.findByRole('heading', { name: 'Lakes' });
 }
 
@@ -68,8 +65,8 @@ describe('a new lake', () => {
 
   test('keeps a chosen region when the pin moves', async () => {
     const { getLakes } = await openNewLakeForm();
-    await pressControl(/^Region/);
-    await pressControl('Midwest', 'radio');
+    await pressButton(/^Region/);
+    await pressControl('radio', 'Midwest');
 
     await fillForm('Lake Fork');
     await saveForm();
@@ -84,7 +81,7 @@ describe('a new lake', () => {
     await openNewLakeForm();
 
     await fillForm(name);
-    await pressControl('Save lake');
+    await pressButton('Save lake');
 
     expect(await screen.findByText(expectedMessage)).toBeVisible();
   });
@@ -92,7 +89,7 @@ describe('a new lake', () => {
   test('needs a pin', async () => {
     await openNewLakeForm();
 
-    await pressControl('Save lake');
+    await pressButton('Save lake');
 
     expect(await screen.findByText('Drag the map to put the pin on your lake.')).toBeVisible();
   });
@@ -102,7 +99,7 @@ describe('a new lake', () => {
     await fillForm('Lake Fork');
     jest.spyOn(account.database, 'runTransaction').mockRejectedValue(new Error('disk is full'));
 
-    await pressControl('Save lake');
+    await pressButton('Save lake');
 
     expect(await screen.findByText(/^Couldn’t save the lake/)).toBeVisible();
     expect(screen.getByLabelText('Lake name')).toHaveDisplayValue('Lake Fork');
@@ -112,7 +109,7 @@ describe('a new lake', () => {
     await openNewLakeForm();
     await fillForm('Lake Fork');
 
-    await pressControl('Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -121,10 +118,10 @@ describe('a new lake', () => {
 describe('a saved lake', () => {
   test('takes a Pro user’s customization', async () => {
     const { getLakes } = await renderLakes({ isPro: true, lakes: [buildLakeInput()] });
-    await pressControl('Edit Lake Guntersville');
+    await pressButton('Edit Lake Guntersville');
 
-    await pressControl('Stained', 'radio');
-    await pressControl('Grass', 'checkbox');
+    await pressControl('radio', 'Stained');
+    await pressControl('checkbox', 'Grass');
     await fireEvent.changeText(screen.getByPlaceholderText(/^Ramps/), 'Launch at the dam.');
     await saveForm();
 
@@ -133,7 +130,7 @@ describe('a saved lake', () => {
 
   test('keeps its Pro fields through a free user’s edit', async () => {
     const { getLakes } = await renderLakes({ lakes: [buildLakeInput(PRO_FIELDS)] });
-    await pressControl('Edit Lake Guntersville');
+    await pressButton('Edit Lake Guntersville');
 
     await fillForm('Big G');
     await saveForm();
@@ -144,7 +141,7 @@ describe('a saved lake', () => {
   test('shows a free user the customization locked', async () => {
     await renderLakes({ lakes: [buildLakeInput()] });
 
-    await pressControl('Edit Lake Guntersville');
+    await pressButton('Edit Lake Guntersville');
 
     expect(screen.getByRole('button', { name: 'Customize with Pro' })).toBeVisible();
     expect(screen.queryByRole('radio', { name: 'Stained' })).toBeNull();
@@ -155,7 +152,7 @@ describe('a saved lake', () => {
       lakes: [buildLakeInput(), buildLakeInput({ name: 'Lake Fork', ...PRO_FIELDS })],
     });
 
-    await pressControl('View Lake Fork');
+    await pressButton('View Lake Fork');
 
     expect(screen.getByText('Launch at the dam.')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Save lake' })).toBeNull();
@@ -163,10 +160,10 @@ describe('a saved lake', () => {
 
   test('is deleted after a confirmation', async () => {
     const { getLakes } = await renderLakes({ lakes: [buildLakeInput()] });
-    await pressControl('Edit Lake Guntersville');
+    await pressButton('Edit Lake Guntersville');
 
-    await pressControl('Delete lake');
-    await pressControl('Delete');
+    await pressButton('Delete lake');
+    await pressButton('Delete');
 
     expect(await screen.findByText('Where do you fish?')).toBeVisible();
     expect(getLakes()).toEqual([]);

@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS, toIsoString } from '@/utils/time';
 
 import { BOAT_POSITION, buildFix, listSavedCatches } from '../../../test/catchLoggingFixtures';
-import { launchOnLake, pressButton, saveOpenDraft } from '../../../test/renderCatchLogging';
+import { pressButton } from '../../../test/interactions';
+import { launchOnLake, saveOpenDraft } from '../../../test/renderCatchLogging';
 import { TEST_TIME } from '../../../test/standIns/createTestSystem';
 
 const NEXT_DAY_LAT = 34.5;

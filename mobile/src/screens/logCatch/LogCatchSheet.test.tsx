@@ -6,12 +6,8 @@ import { HOUR_MS, MINUTE_MS, toIsoString } from '@/utils/time';
 
 import { buildCatchInput, buildPlan } from '../../../test/builders';
 import { BOAT_POSITION, buildFix, listSavedCatches } from '../../../test/catchLoggingFixtures';
-import {
-  launchOnLake,
-  pressButton,
-  saveOpenDraft,
-  TEST_LAKE,
-} from '../../../test/renderCatchLogging';
+import { pressButton } from '../../../test/interactions';
+import { launchOnLake, saveOpenDraft, TEST_LAKE } from '../../../test/renderCatchLogging';
 import { TEST_TIME } from '../../../test/standIns/createTestSystem';
 
 const EARLIER_TIME = toIsoString(Date.parse(TEST_TIME) - HOUR_MS);

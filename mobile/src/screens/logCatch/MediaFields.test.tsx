@@ -8,12 +8,8 @@ import {
   listSavedCatches,
   queuePickedMedia,
 } from '../../../test/catchLoggingFixtures';
-import {
-  launchOnLake,
-  pressButton,
-  renderCatchLogging,
-  saveOpenDraft,
-} from '../../../test/renderCatchLogging';
+import { pressButton } from '../../../test/interactions';
+import { launchOnLake, renderCatchLogging, saveOpenDraft } from '../../../test/renderCatchLogging';
 import { TEST_TIME } from '../../../test/standIns/createTestSystem';
 import { restartApp } from '../../../test/testAccount';
 

@@ -4,9 +4,9 @@ import { GPS_TIMEOUT_MS } from '@/constants/limits';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
 
 import { BOAT_POSITION, buildFix, listSavedCatches } from '../../../test/catchLoggingFixtures';
+import { pressButton } from '../../../test/interactions';
 import {
   launchOnLake,
-  pressButton,
   renderCatchLogging,
   saveOpenDraft,
   TEST_LAKE,

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { saveCatch } from '@/stores/catchActions';
 
 import { buildCatchInput, buildLakeInput, buildPlan, buildWeather } from '../../../test/builders';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { LogbookStack } from '../../../test/LogbookStack';
 import { renderWithAccount } from '../../../test/renderWithAccount';
 
@@ -33,10 +34,6 @@ function renderLogbook(options, stackProps) {
   });
 }
 
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 describe('Logbook', () => {
   it('invites a first catch when there are no records', async () => {
     await renderLogbook({ catches: [] });
@@ -63,7 +60,7 @@ describe('Logbook', () => {
   it('shows another lake without making it the active one', async () => {
     const { account } = await renderLogbook();
 
-    await pressControl('button', 'Logbook lake: All waters');
+    await pressButton('Logbook lake: All waters');
     await pressControl('radio', 'Wheeler Lake');
 
     expect(await screen.findByText('No catches on this lake')).toBeOnTheScreen();
@@ -88,7 +85,7 @@ describe('Logbook', () => {
     jest.spyOn(account.database, 'getRows').mockRejectedValueOnce(new Error('disk I/O error'));
     await pressControl('radio', 'Spotted');
 
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText(/^1 bass/)).toBeOnTheScreen();
   });
@@ -98,8 +95,8 @@ describe('Logbook', () => {
       catches: [buildCatchInput({ positionSource: 'lake_center' })],
     });
 
-    await pressControl('button', 'Import and export');
-    await pressControl('button', 'Export waypoints (GPX)');
+    await pressButton('Import and export');
+    await pressButton('Export waypoints (GPX)');
 
     expect(await screen.findByText(/there are no waypoints/)).toBeOnTheScreen();
     expect(device.documents.sharedDocuments).toEqual([]);
@@ -110,7 +107,7 @@ describe('Trip', () => {
   it('sets the day’s plan beside what caught fish', async () => {
     await renderLogbook({ plans: [buildPlan({ lakeId })] });
 
-    await pressControl('button', /^Trip: Today/);
+    await pressButton(/^Trip: Today/);
 
     expect(await screen.findByLabelText('Plan and results')).toHaveTextContent(
       /1 of 2 fish on plan lures.*SpinnerbaitPrimary1 fish · 4 lb 8 oz.*Flipping jigPivotNo fish.*Ned rigYour call1 fish/,
@@ -120,7 +117,7 @@ describe('Trip', () => {
   it('gives the range of the trip’s weather', async () => {
     await renderLogbook();
 
-    await pressControl('button', /^Trip: Today/);
+    await pressButton(/^Trip: Today/);
 
     expect(await screen.findByText('50–68°')).toBeOnTheScreen();
   });
@@ -128,7 +125,7 @@ describe('Trip', () => {
   it('has no map when no catch has a pin', async () => {
     await renderLogbook({ catches: [buildCatchInput({ positionSource: 'lake_center' })] });
 
-    await pressControl('button', /^Trip: Today/);
+    await pressButton(/^Trip: Today/);
 
     await screen.findByText('Timeline');
     expect(screen.queryByLabelText('Catch map')).toBeNull();

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '../../../test/interactions';
 import { PlanStack } from '../../../test/PlanStack';
 import { renderWithAccount } from '../../../test/renderWithAccount';
 
@@ -53,16 +54,16 @@ test('"Show all lures" clears a search without matches', async () => {
   await renderOfflineLibrary();
   await fireEvent.changeText(screen.getByLabelText('Search lures and retrieves'), 'dynamite');
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Show all lures' }));
+  await pressButton('Show all lures');
 
   expect(await screen.findAllByRole('checkbox')).toHaveLength(3);
 });
 
 test('a swatch on the detail screen says when to use its color', async () => {
   await renderOfflineLibrary();
-  await fireEvent.press(await screen.findByRole('button', { name: 'Spinnerbait' }));
+  await pressButton('Spinnerbait');
 
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Black and blue' }));
+  await pressControl('radio', 'Black and blue');
 
   expect(screen.getByText('For muddy water')).toBeOnTheScreen();
 });

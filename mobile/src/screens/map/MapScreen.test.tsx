@@ -7,6 +7,7 @@ import { setActiveLake } from '@/stores/lakeActions';
 
 import { buildCatchInput, buildLakeInput } from '../../../test/builders';
 import { createErrorResponse, hangRequest } from '../../../test/fakeServer';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { layOutMaps, moveTestCamera } from '../../../test/mapEvents';
 import { renderWithAccount } from '../../../test/renderWithAccount';
 import { createTestDatabases } from '../../../test/standIns/createTestDatabases';
@@ -35,10 +36,6 @@ async function renderMap(options = {}, params = undefined) {
   return app;
 }
 
-async function pressControl(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 function expectPinSeasons(expectedSeasons) {
   return waitFor(() => {
     const labels = screen
@@ -61,7 +58,7 @@ test('shows only the active lake’s pins', async () => {
 test('a lake without pins leads to the pins on other waters', async () => {
   await renderMap({ catches: [buildCatchInput({ lakeId: undefined, season: 'fall' })] });
 
-  await pressControl(/^No pins on this lake/);
+  await pressButton(/^No pins on this lake/);
 
   await expectPinSeasons(['Fall']);
 });
@@ -72,8 +69,8 @@ test.each([
 ])('switches to %s', async (choice, expectedSeasons) => {
   await renderMap();
 
-  await pressControl('Switch lake: Lake Guntersville');
-  await pressControl(choice, 'radio');
+  await pressButton('Switch lake: Lake Guntersville');
+  await pressControl('radio', choice);
 
   await expectPinSeasons(expectedSeasons);
 });
@@ -102,8 +99,8 @@ test('keeps the camera after a visit to another tab', async () => {
 test('a filter without a match shows no pins and says so', async () => {
   await renderMap();
 
-  await pressControl(/^Season(?! key)/);
-  await pressControl('Winter', 'radio');
+  await pressButton(/^Season(?! key)/);
+  await pressControl('radio', 'Winter');
 
   expect(await screen.findByText('No catches match')).toBeOnTheScreen();
   await expectPinSeasons([]);
@@ -114,7 +111,7 @@ test('a highlight narrows a free user’s pins until it is cleared', async () =>
   await renderMap({ isPro: false }, { highlight });
   await expectPinSeasons(['Fall']);
 
-  await pressControl('Clear Fall bass');
+  await pressButton('Clear Fall bass');
 
   await expectPinSeasons(['Fall', 'Spawn']);
 });
@@ -177,8 +174,8 @@ test.each(['Add your lake', 'Log catch'])(
 
 test('falls back from the street map to the bundled map when the signal drops', async () => {
   const { device } = await renderMap();
-  await pressControl('Map style');
-  await pressControl('Street map', 'radio');
+  await pressButton('Map style');
+  await pressControl('radio', 'Street map');
   expect(await screen.findByTestId('map-view')).not.toHaveProp('landColor', expect.any(String));
 
   await act(() => device.connectivity.setState({ isConnected: false }));
@@ -217,10 +214,10 @@ describe('sync status', () => {
       return Response.json({ results });
     });
     await logCatch(account);
-    await pressControl('Sync status: 1 didn’t sync');
+    await pressButton('Sync status: 1 didn’t sync');
     server.setRoute('POST /sync');
 
-    await pressControl('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Everything on this phone is backed up.')).toBeOnTheScreen();
   });
@@ -233,7 +230,7 @@ describe('sync status', () => {
     app.server.setRoute(`PUT /media/uploads/${clip.id}/parts/2`, hangRequest);
     await act(() => saveCatch(app.account, { catch: buildCatchInput(), addedMedia: [clip] }));
 
-    await pressControl(/^Sync status/);
+    await pressButton(/^Sync status/);
 
     expect(await screen.findByLabelText('Clip 1 of Largemouth: Uploading 50%')).toBeOnTheScreen();
   });
@@ -243,7 +240,7 @@ describe('sync status', () => {
     server.setRoute('POST /sync', () => createErrorResponse(401, 'unauthorized'));
     await logCatch(account);
 
-    await pressControl('Sync status: Sign in again to sync');
+    await pressButton('Sync status: Sign in again to sync');
 
     expect(await screen.findByRole('button', { name: 'Sign in again' })).toBeEnabled();
   });

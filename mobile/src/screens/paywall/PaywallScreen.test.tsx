@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { billingWithoutStore } from '@/device/expo/billing';
 import { Stack } from '@/navigation/Stack';
 
 import { createErrorResponse } from '../../../test/fakeServer';
+import { pressButton } from '../../../test/interactions';
 import { renderWithAccount } from '../../../test/renderWithAccount';
 import { PaywallScreen } from './PaywallScreen';
 
@@ -21,10 +22,6 @@ function renderPaywall(billingOverrides = {}, params = {}) {
     </Stack.Navigator>,
     { device: { billing } },
   );
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('the benefit that opened it is listed first', async () => {

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Plan } from '@/types/api';
 
 import { buildCatchInput, buildLakeInput, buildPlan } from '../../../test/builders';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { PROGRESSION } from '../../../test/planProgression';
 import { PlanStack } from '../../../test/PlanStack';
 import { renderWithAccount } from '../../../test/renderWithAccount';
@@ -88,7 +89,7 @@ test('counts only the bass of that lake and local day on a past plan', async () 
 test('opens the plan of a deleted lake', async () => {
   await renderStoredPlan({ lakeId: buildLakeInput().id, date: '2026-04-03' });
 
-  await fireEvent.press(await screen.findByRole('checkbox', { name: 'All waters' }));
+  await pressControl('checkbox', 'All waters');
   await fireEvent.press(await screen.findByText(/Deleted lake/));
 
   expect(await screen.findByText('Friday’s plan')).toBeOnTheScreen();
@@ -98,7 +99,7 @@ test('lists older plans on request', async () => {
   const plans = Array.from({ length: 8 }, () => buildPlan({ lakeId: lake.id, date: '2026-04-03' }));
   await renderStoredPlan({}, { plans });
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Show more plans' }));
+  await pressButton('Show more plans');
 
   await waitFor(() => expect(screen.getAllByText('Fri, Apr 3')).toHaveLength(8));
 });

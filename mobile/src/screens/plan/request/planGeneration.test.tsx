@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@/utils/time';
 
 import { buildLakeInput, buildPlan } from '../../../../test/builders';
 import { createErrorResponse } from '../../../../test/fakeServer';
+import { pressButton, pressControl } from '../../../../test/interactions';
 import { PlanStack } from '../../../../test/PlanStack';
 import { renderWithAccount } from '../../../../test/renderWithAccount';
 import type { TestAccountOptions } from '../../../../test/testAccount';
@@ -22,19 +23,15 @@ async function renderPlanScreen(options: TestAccountOptions = {}) {
   return { ...app, server, requests };
 }
 
-async function pressControl(role: string, name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function generatePlan() {
-  await pressControl('button', /Generate plan/);
+  await pressButton(/Generate plan/);
   await screen.findByText('PRIMARY');
 }
 
 async function enterWaterTemp(text: string) {
-  await pressControl('button', /Water temp and clarity/);
+  await pressButton(/Water temp and clarity/);
   await fireEvent.changeText(await screen.findByLabelText('Water temperature'), text);
-  await pressControl('button', 'Done');
+  await pressButton('Done');
 }
 
 test('requests the selected day with its sun times', async () => {
@@ -53,7 +50,7 @@ test('offers to plan tomorrow after sunset', async () => {
   device.clock.setTimeMs(Date.parse('2026-04-10T21:00:00-05:00'));
   await act(() => device.lifecycle.setForeground(true));
 
-  await pressControl('button', 'Plan tomorrow');
+  await pressButton('Plan tomorrow');
   await generatePlan();
 
   expect(requests).toMatchObject([{ date: '2026-04-11' }]);
@@ -107,7 +104,7 @@ test('opens the Paywall when another device spent the last credit', async () => 
   const { server } = await renderPlanScreen({ user: { planCreditsUsed: 4 } });
   server.setRoute('POST /plans', () => createErrorResponse(402, 'plan_limit'));
 
-  await pressControl('button', 'Generate plan, 1 of 5 left');
+  await pressButton('Generate plan, 1 of 5 left');
 
   expect(await screen.findByText('Paywall {"benefit":"plans"}')).toBeOnTheScreen();
 });
@@ -122,7 +119,7 @@ test('says that plans need a connection when the request gets no response', asyn
   const { server } = await renderPlanScreen();
   server.setRoute('POST /plans', () => Promise.reject(new TypeError('Network request failed')));
 
-  await pressControl('button', /Generate plan/);
+  await pressButton(/Generate plan/);
 
   expect(await screen.findByText('Plans need a connection')).toBeVisible();
 });
@@ -130,7 +127,7 @@ test('says that plans need a connection when the request gets no response', asyn
 test('stops saying that plans need a connection once a sync gets through', async () => {
   const { account, device, server } = await renderPlanScreen();
   server.setRoute('POST /plans', () => Promise.reject(new TypeError('Network request failed')));
-  await pressControl('button', /Generate plan/);
+  await pressButton(/Generate plan/);
   await screen.findByText('Plans need a connection');
 
   device.clock.advanceTimeMs(MINUTE_MS);
@@ -143,7 +140,7 @@ test('keeps the stored plan when a new one fails', async () => {
   const { server } = await renderPlanScreen({ plans: [buildPlan({ lakeId: lake.id })] });
   server.setRoute('POST /plans', () => createErrorResponse(500, 'internal_error'));
 
-  await pressControl('button', /Generate plan/);
+  await pressButton(/Generate plan/);
 
   expect(await screen.findByText('Couldn’t make your plan')).toBeVisible();
   expect(screen.getByText('PRIMARY')).toBeVisible();

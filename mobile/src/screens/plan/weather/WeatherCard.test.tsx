@@ -1,10 +1,11 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { refreshForecast } from '@/stores/forecastActions';
 import { getGridCell } from '@/utils/forecast';
 import { HOUR_MS, toIsoString, toTimeMs } from '@/utils/time';
 
 import { buildLakeRecord, buildWeather } from '../../../../test/builders';
+import { pressControl } from '../../../../test/interactions';
 import { createAppWrapper } from '../../../../test/renderWithAccount';
 import { TEST_TIME } from '../../../../test/standIns/createTestSystem';
 import { openTestAccount } from '../../../../test/testAccount';
@@ -37,7 +38,7 @@ test('shows the current hour of a stored forecast, with its age', async () => {
 test('a tap on an hour shows its readings', async () => {
   await renderStoredForecast(0);
 
-  await fireEvent.press(await screen.findByRole('radio', { name: /^12 PM/ }));
+  await pressControl('radio', /^12 PM/);
 
   expect(screen.getByText('From W')).toBeVisible();
 });
