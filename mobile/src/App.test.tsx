@@ -5,9 +5,6 @@ import { launchTestApp, openTestAccount } from '../test/testAccount';
 import { launchApp, terminateApp } from '../test/testSession';
 import { App } from './App';
 
-// jest-expo has no mock of this native module.
-jest.mock('expo-video', () => ({}));
-
 async function relaunchApp(options) {
   const { device, sessionStore } = await openTestAccount({ lakes: [buildLakeInput()], ...options });
   await terminateApp(sessionStore);

@@ -12,3 +12,9 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
   default: require('./standIns/TestModal').TestModal,
 }));
+
+// expo-video ships no mock.
+jest.mock('expo-video', () => ({
+  useVideoPlayer: jest.fn(() => ({ play: jest.fn(), addListener: () => ({ remove: jest.fn() }) })),
+  VideoView: () => null,
+}));

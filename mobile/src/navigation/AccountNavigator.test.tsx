@@ -10,9 +10,6 @@ import { pressButton, pressControl } from '../../test/interactions';
 import { TEST_LAKE } from '../../test/renderCatchLogging';
 import { openTestAccount } from '../../test/testAccount';
 
-// jest-expo has no mock of this native module.
-jest.mock('expo-video', () => ({}));
-
 const OFFER = { id: 'pro_yearly', period: 'year', price: 30, formattedPrice: '$30' };
 
 async function openAppOnTab(name) {

@@ -15,12 +15,6 @@ import { openTestAccount, type TestAccount } from '../../../test/testAccount';
 import { pickVideo } from '../../../test/testMedia';
 import { CatchDetailScreen } from './CatchDetailScreen';
 
-// expo-video ships no jest mock.
-jest.mock('expo-video', () => ({
-  useVideoPlayer: jest.fn(() => ({ play: jest.fn(), addListener: () => ({ remove: jest.fn() }) })),
-  VideoView: () => null,
-}));
-
 const CATCH = buildCatchInput();
 
 function renderScreen(app: TestAccount) {
