@@ -7,7 +7,7 @@ function getNativeModal() {
   return screen.container.queryAll((element) => element.type === 'Modal')[0];
 }
 
-it('calls onHidden once after closing', async () => {
+test('calls onHidden once after closing', async () => {
   const props = { title: 'Lure', onClose: jest.fn(), onHidden: jest.fn() };
   await render(<BottomSheet {...props} isVisible />);
 
@@ -17,7 +17,7 @@ it('calls onHidden once after closing', async () => {
   expect(props.onHidden).toHaveBeenCalledTimes(1);
 });
 
-it('waits for the native dismissal only on iOS, which alone reports it', async () => {
+test('waits for the native dismissal only on iOS, which alone reports it', async () => {
   const onHidden = jest.fn();
 
   await render(<BottomSheet title="Lure" isVisible onClose={jest.fn()} onHidden={onHidden} />);
@@ -25,7 +25,7 @@ it('waits for the native dismissal only on iOS, which alone reports it', async (
   expect(getNativeModal()?.props.onDismiss).toBe(Platform.OS === 'ios' ? onHidden : undefined);
 });
 
-it.each([
+test.each([
   ['Android back', 'onRequestClose'],
   ['the VoiceOver escape gesture', 'onAccessibilityEscape'],
 ])('calls onClose on %s', async (_description, handlerName) => {

@@ -4,7 +4,7 @@ import { buildCatchInput } from '../../test/builders';
 import { openTestAccount } from '../../test/testAccount';
 import { getCatchDistinction } from './catchDistinction';
 
-it.each<[string, Partial<CatchInput>[], string]>([
+test.each<[string, Partial<CatchInput>[], string]>([
   ['no other weighed fish', [{}], 'none'],
   ['a lighter fish', [{ weightLb: 3 }], 'personalBest'],
   ['an equal fish', [{ weightLb: 5 }], 'none'],

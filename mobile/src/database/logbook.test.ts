@@ -21,7 +21,7 @@ function listIdsByTrip({ trips }) {
 }
 
 describe('trips', () => {
-  it('groups by lake and gap, newest first', async () => {
+  test('groups by lake and gap, newest first', async () => {
     const morning = buildCatch('2025-07-18T06:00');
     const otherLake = buildCatch('2025-07-18T08:00', { lakeId: LAKES[1].id });
     const midday = buildCatch('2025-07-18T11:00');
@@ -32,7 +32,7 @@ describe('trips', () => {
     expect(listIdsByTrip(logbook)).toEqual([[evening.id], [midday.id, morning.id], [otherLake.id]]);
   });
 
-  it('keeps matches in one trip when other catches bridge their gap', async () => {
+  test('keeps matches in one trip when other catches bridge their gap', async () => {
     const catches = [
       buildCatch('2025-07-18T06:00', { species: 'spotted' }),
       buildCatch('2025-07-18T11:00'),
@@ -44,7 +44,7 @@ describe('trips', () => {
     expect(listIdsByTrip(logbook)).toEqual([[catches[2].id, catches[0].id]]);
   });
 
-  it('marks the trip that the page cuts off', async () => {
+  test('marks the trip that the page cuts off', async () => {
     const catches = ['18T06:00', '18T07:00', '20T06:00'].map((time) =>
       buildCatch(`2025-07-${time}`),
     );
@@ -71,7 +71,7 @@ describe('filters', () => {
   });
   const catches = [target, buildCatch('2025-04-13T07:00')];
 
-  it.each([
+  test.each([
     'Wheeler',
     'smallie',
     'small',
@@ -92,14 +92,14 @@ describe('filters', () => {
     expect(listIdsByTrip(await readLogbook(catches, { searchWords }))).toEqual([[target.id]]);
   });
 
-  it.each([{ hasMedia: true }, { minWeightLb: 4 }])(
+  test.each([{ hasMedia: true }, { minWeightLb: 4 }])(
     'finds a catch by the chip %j',
     async (filter) => {
       expect(listIdsByTrip(await readLogbook(catches, filter))).toEqual([[target.id]]);
     },
   );
 
-  it('requires every word to match', async () => {
+  test('requires every word to match', async () => {
     const searchWords = parseSearch('wheeler spinnerbait', LAKES, IMPORT_CATALOG.lures);
 
     expect(await readLogbook(catches, { searchWords })).toMatchObject({
@@ -110,7 +110,7 @@ describe('filters', () => {
 });
 
 describe('best five', () => {
-  it('covers the weighed bass of the latest season only', async () => {
+  test('covers the weighed bass of the latest season only', async () => {
     const { bestFive } = await readLogbook([
       buildCatch('2024-04-13T07:00', { weightLb: 9 }),
       buildCatch('2025-03-01T07:00', { weightLb: 8, season: 'pre_spawn' }),
@@ -126,7 +126,7 @@ describe('best five', () => {
     });
   });
 
-  it('is absent without a weighed bass', async () => {
+  test('is absent without a weighed bass', async () => {
     expect((await readLogbook([buildCatch('2025-04-13T09:00')])).bestFive).toBeUndefined();
   });
 });

@@ -24,7 +24,7 @@ async function listTripIds({ database }, catchId) {
 }
 
 describe('getTrip', () => {
-  it('keeps a night trip together across midnight', async () => {
+  test('keeps a night trip together across midnight', async () => {
     const catches = ['18T20:00', '18T23:50', '19T05:49'].map((time) => buildCatch(time));
 
     expect(await listTripIds(await openAccount(catches), catches[1].id)).toEqual(
@@ -32,25 +32,25 @@ describe('getTrip', () => {
     );
   });
 
-  it('ends a trip at a gap of exactly 6 hours', async () => {
+  test('ends a trip at a gap of exactly 6 hours', async () => {
     const catches = ['18T06:00', '18T12:00', '18T18:00'].map((time) => buildCatch(time));
 
     expect(await listTripIds(await openAccount(catches), catches[1].id)).toEqual([catches[1].id]);
   });
 
-  it('excludes another lake’s catches', async () => {
+  test('excludes another lake’s catches', async () => {
     const catches = [buildCatch('18T06:00'), buildCatch('18T07:00', { lakeId: OTHER_LAKE.id })];
 
     expect(await listTripIds(await openAccount(catches), catches[0].id)).toEqual([catches[0].id]);
   });
 
-  it('groups catches that have no lake', async () => {
+  test('groups catches that have no lake', async () => {
     const catches = ['18T06:00', '18T07:00'].map((time) => buildCatch(time, { lakeId: undefined }));
 
     expect(await listTripIds(await openAccount(catches), catches[0].id)).toHaveLength(2);
   });
 
-  it('finds the rest of a trip after its identifying catch is deleted', async () => {
+  test('finds the rest of a trip after its identifying catch is deleted', async () => {
     const catches = [buildCatch('18T06:00'), buildCatch('18T07:00')];
     const account = await openAccount(catches);
 
@@ -59,7 +59,7 @@ describe('getTrip', () => {
     expect(await listTripIds(account, catches[0].id)).toEqual([catches[1].id]);
   });
 
-  it('takes the day’s plan that existed during the trip', async () => {
+  test('takes the day’s plan that existed during the trip', async () => {
     const record = buildCatch('18T09:00');
     const [morningPlan, eveningPlan] = ['05:00', '19:00'].map((time) =>
       buildPlan({ lakeId: LAKE.id, date: '2025-07-18', createdAt: `2025-07-18T${time}:00-05:00` }),
@@ -75,7 +75,7 @@ describe('findTripCull', () => {
     buildCatch('18T07:00', { weightLb }),
   );
 
-  it('names the bass that a sixth replaces', async () => {
+  test('names the bass that a sixth replaces', async () => {
     const sixth = buildCatch('18T09:00', { weightLb: 2.6 });
     const { database } = await openAccount([...fiveBass, sixth]);
 
@@ -86,7 +86,7 @@ describe('findTripCull', () => {
     });
   });
 
-  it('ignores the bass of an earlier trip', async () => {
+  test('ignores the bass of an earlier trip', async () => {
     const nextDay = buildCatch('19T09:00', { weightLb: 2.6 });
     const { database } = await openAccount([...fiveBass, nextDay]);
 
@@ -103,7 +103,7 @@ describe('countTrips', () => {
     buildCatch('20T06:00'),
   ];
 
-  it.each([
+  test.each([
     ['every trip without a filter', {}, 3],
     ['one lake’s trips', { lakeId: LAKE.id }, 2],
     ['a trip once although its matches are 10 hours apart', { lureId: 'ned_rig' }, 1],

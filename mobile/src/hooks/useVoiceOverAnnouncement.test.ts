@@ -7,7 +7,7 @@ const announceMessage = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityW
 
 beforeEach(() => announceMessage.mockClear());
 
-it('announces each new message once', async () => {
+test('announces each new message once', async () => {
   const { rerender } = await renderHook(useVoiceOverAnnouncement, { initialProps: 'Too heavy' });
 
   await rerender('Too heavy');
@@ -16,13 +16,13 @@ it('announces each new message once', async () => {
   expect(announceMessage.mock.calls.map(([message]) => message)).toEqual(['Too heavy', 'Too long']);
 });
 
-it('announces nothing without a message', async () => {
+test('announces nothing without a message', async () => {
   await renderHook(() => useVoiceOverAnnouncement(undefined));
 
   expect(announceMessage).not.toHaveBeenCalled();
 });
 
-it('leaves the announcement to the live region on Android', async () => {
+test('leaves the announcement to the live region on Android', async () => {
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
 
   await renderHook(() => useVoiceOverAnnouncement('Too heavy'));

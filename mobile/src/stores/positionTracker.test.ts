@@ -25,7 +25,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('waitForPosition', () => {
-  it('takes the first precise fix and skips a coarse one before it', async () => {
+  test('takes the first precise fix and skips a coarse one before it', async () => {
     const { tracker, location } = createTracker();
     const position = tracker.waitForPosition(REQUESTED_AT_MS);
     await jest.advanceTimersByTimeAsync(3000);
@@ -34,7 +34,7 @@ describe('waitForPosition', () => {
     expect(await position).toMatchObject({ positionSource: 'gps', positionAccuracyM: 4 });
   });
 
-  it.each([
+  test.each([
     ['a minute old', buildFix(-MINUTE_MS), 'last_known'],
     ['an hour old', buildFix(-HOUR_MS), 'stale_last_known'],
     ['coarse', buildFix(0, { accuracyM: 1400 }), 'stale_last_known'],
@@ -46,7 +46,7 @@ describe('waitForPosition', () => {
     expect(await position).toMatchObject({ positionSource: expectedSource });
   });
 
-  it('does not fall back before the timeout', async () => {
+  test('does not fall back before the timeout', async () => {
     const { tracker, location } = createTracker();
     const onPosition = jest.fn();
     location.lastKnownFix = buildFix(-MINUTE_MS);
@@ -55,7 +55,7 @@ describe('waitForPosition', () => {
     expect(onPosition).not.toHaveBeenCalled();
   });
 
-  it('ends without a position when the location service fails', async () => {
+  test('ends without a position when the location service fails', async () => {
     const { tracker, location } = createTracker();
     jest.spyOn(location, 'getLastKnownFix').mockRejectedValue(new Error('provider disabled'));
     jest.spyOn(location, 'watchPosition').mockRejectedValue(new Error('provider disabled'));
@@ -64,7 +64,7 @@ describe('waitForPosition', () => {
     expect(await position).toBeUndefined();
   });
 
-  it('ignores a late fix that arrives before a suspended timer fires', async () => {
+  test('ignores a late fix that arrives before a suspended timer fires', async () => {
     const { tracker, location } = createTracker();
     const position = tracker.waitForPosition(REQUESTED_AT_MS);
     await jest.advanceTimersByTimeAsync(1000);
@@ -73,7 +73,7 @@ describe('waitForPosition', () => {
     expect(await position).toBeUndefined();
   });
 
-  it('waits only for the rest of a timeout that began before a restart', async () => {
+  test('waits only for the rest of a timeout that began before a restart', async () => {
     const { tracker, clock } = createTracker();
     const onPosition = jest.fn();
     clock.advanceTimeMs(10_000);
@@ -84,7 +84,7 @@ describe('waitForPosition', () => {
 });
 
 describe('the warm fix', () => {
-  it('expires when updates stop', async () => {
+  test('expires when updates stop', async () => {
     const { tracker, location } = createTracker();
     tracker.retainWatch();
     await jest.advanceTimersByTimeAsync(0);
@@ -93,7 +93,7 @@ describe('the warm fix', () => {
     expect(tracker.getCurrentPosition(REQUESTED_AT_MS + MINUTE_MS)).toBeUndefined();
   });
 
-  it('uses one watch, which stops with its last user', async () => {
+  test('uses one watch, which stops with its last user', async () => {
     const { tracker, location } = createTracker();
     const watcherCounts = [];
     for (const releaseWatch of [tracker.retainWatch(), tracker.retainWatch()]) {
@@ -104,7 +104,7 @@ describe('the warm fix', () => {
     expect(watcherCounts).toEqual([1, 0]);
   });
 
-  it('stops the GPS in the background', async () => {
+  test('stops the GPS in the background', async () => {
     const { tracker, location, lifecycle } = createTracker();
     tracker.retainWatch();
     await jest.advanceTimersByTimeAsync(0);
@@ -113,7 +113,7 @@ describe('the warm fix', () => {
     expect(location.watchers.size).toBe(0);
   });
 
-  it('starts when the angler returns from granting permission in Settings', async () => {
+  test('starts when the angler returns from granting permission in Settings', async () => {
     const { tracker, location, lifecycle } = createTracker();
     location.permission = 'denied';
     tracker.retainWatch();

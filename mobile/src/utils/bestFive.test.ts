@@ -7,23 +7,23 @@ function buildFish(weightLb, species = 'largemouth', id = `${species}-${weightLb
 const FIVE_BASS = [2.1, 2.45, 3, 3.2, 4.05].map((weightLb) => buildFish(weightLb));
 
 describe('selectBestFive', () => {
-  it('keeps the five heaviest, heaviest first', () => {
+  test('keeps the five heaviest, heaviest first', () => {
     const bestFive = selectBestFive([...FIVE_BASS, buildFish(2.6, 'spotted')]);
 
     expect(bestFive.map(({ weightLb }) => weightLb)).toEqual([4.05, 3.2, 3, 2.6, 2.45]);
   });
 
-  it('excludes other species', () => {
+  test('excludes other species', () => {
     expect(selectBestFive([buildFish(9, 'Walleye')])).toEqual([]);
   });
 
-  it('excludes unweighed bass', () => {
+  test('excludes unweighed bass', () => {
     expect(selectBestFive([buildFish(undefined), buildFish(0)])).toEqual([]);
   });
 });
 
 describe('findCull', () => {
-  it('replaces the lightest of five with a heavier sixth', () => {
+  test('replaces the lightest of five with a heavier sixth', () => {
     const cull = findCull([...FIVE_BASS, buildFish(2.6, 'largemouth', 'added')], 'added');
 
     expect(formatCull(cull, 'imperial')).toBe(
@@ -31,19 +31,19 @@ describe('findCull', () => {
     );
   });
 
-  it('words weights of whole ounces in pounds and ounces', () => {
+  test('words weights of whole ounces in pounds and ounces', () => {
     expect(formatCull({ replacedWeightLb: 2.125, gainLb: 0.4375, totalLb: 15.5 }, 'imperial')).toBe(
       'Replaces your 2 lb 2 oz. Best five up 7 oz to 15 lb 8 oz.',
     );
   });
 
-  it('finds none for the fifth bass', () => {
+  test('finds none for the fifth bass', () => {
     const tripCatches = [...FIVE_BASS.slice(1), buildFish(6, 'largemouth', 'added')];
 
     expect(findCull(tripCatches, 'added')).toBeUndefined();
   });
 
-  it.each([
+  test.each([
     ['a lighter bass', 2, 'largemouth'],
     ['a tie', 2.1, 'largemouth'],
     ['an unweighed bass', undefined, 'largemouth'],

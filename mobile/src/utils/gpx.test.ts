@@ -8,7 +8,7 @@ function exportGpx(...overridesList) {
   );
 }
 
-it('writes a catch as a GPX 1.1 waypoint', () => {
+test('writes a catch as a GPX 1.1 waypoint', () => {
   const gpx = exportGpx({ caughtAt: '2024-04-13T11:42:00.250Z', weightLb: 4.5, depthFt: 6 });
 
   expect(gpx).toBe(`<?xml version="1.0" encoding="UTF-8"?>
@@ -23,18 +23,18 @@ it('writes a catch as a GPX 1.1 waypoint', () => {
 `);
 });
 
-it('escapes markup and drops characters that XML forbids', () => {
+test('escapes markup and drops characters that XML forbids', () => {
   expect(exportGpx({ color: 'Black & <blue>\x07' })).toContain('Black &amp; &lt;blue&gt;</desc>');
 });
 
-it.each([
+test.each([
   ['only a lake', { positionSource: 'lake_center' }],
   ['no position yet', { lat: undefined, lng: undefined }],
 ])('omits a catch with %s', (_name, overrides) => {
   expect(exportGpx(overrides)).not.toContain('<wpt');
 });
 
-it('gives equal catches names that differ within 10 characters', () => {
+test('gives equal catches names that differ within 10 characters', () => {
   const names = exportGpx({}, {}).match(/(?<=<name>).{10}/g);
 
   expect(new Set(names).size).toBe(2);

@@ -8,7 +8,7 @@ function buildValidResult(value: number | undefined) {
 }
 
 describe('parseWeightLb', () => {
-  it.each([
+  test.each([
     ['4 lb 8 oz', 4.5],
     ['0 lb 14 oz', 0.875],
     ['4lbs. 8oz.', 4.5],
@@ -30,7 +30,7 @@ describe('parseWeightLb', () => {
     expect(parseWeightLb(text, 'lb')).toEqual(buildValidResult(expected));
   });
 
-  it.each(['big', '4 8', '4.5.1', '4 lb 16 oz', '8 oz 4 lb', '4 in', '41/2', '1/0', '1e1', '.'])(
+  test.each(['big', '4 8', '4.5.1', '4 lb 16 oz', '8 oz 4 lb', '4 in', '41/2', '1/0', '1e1', '.'])(
     'refuses "%s" with an example',
     (text) => {
       expect(parseWeightLb(text, 'lb')).toMatchObject({
@@ -39,7 +39,7 @@ describe('parseWeightLb', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['31.5', 'Enter a weight up to 25 lb.'],
     ['25 lb 1 oz', 'Enter a weight up to 25 lb.'],
     ['-1', 'Enter a weight up to 25 lb.'],
@@ -48,11 +48,11 @@ describe('parseWeightLb', () => {
     expect(parseWeightLb(text, 'lb')).toMatchObject({ reason: 'range', message: expectedMessage });
   });
 
-  it('asks for a unit when there is no default', () => {
+  test('asks for a unit when there is no default', () => {
     expect(parseWeightLb('4.5')).toMatchObject({ reason: 'missing_unit' });
   });
 
-  it('reads back every displayed weight in pounds and ounces', () => {
+  test('reads back every displayed weight in pounds and ounces', () => {
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 400 }), (ounces) => {
         const text = formatWeight(ounces / 16, 'imperial');
@@ -61,7 +61,7 @@ describe('parseWeightLb', () => {
     );
   });
 
-  it('displays every typed metric weight unchanged, with either decimal separator', () => {
+  test('displays every typed metric weight unchanged, with either decimal separator', () => {
     const separators = fc.constantFrom('.', ',');
     fc.assert(
       fc.property(fc.integer({ min: 1, max: 1133 }), separators, (hundredths, separator) => {
@@ -73,7 +73,7 @@ describe('parseWeightLb', () => {
     );
   });
 
-  it('gives a weight within the limits or a message for any text', () => {
+  test('gives a weight within the limits or a message for any text', () => {
     const tokens = fc.constantFrom('0', '4', '25', '.', ',', '/', '-', ' ', 'lb', 'oz', 'kg', '½');
     const texts = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: tokens }));
     fc.assert(
@@ -89,7 +89,7 @@ describe('parseWeightLb', () => {
 });
 
 describe('parseLengthIn', () => {
-  it.each([
+  test.each([
     ['18 ½ in', 18.5],
     ['18-1/2”', 18.5],
     ['18⅜', 18.375],
@@ -99,17 +99,17 @@ describe('parseLengthIn', () => {
     expect(parseLengthIn(text, 'in')).toEqual(buildValidResult(expected));
   });
 
-  it('names the limit', () => {
+  test('names the limit', () => {
     expect(parseLengthIn('36', 'in')).toMatchObject({ message: 'Enter a length up to 35 in.' });
   });
 });
 
-it('parseDepthFt reads feet and inches', () => {
+test('parseDepthFt reads feet and inches', () => {
   expect(parseDepthFt('10 ft 6 in', 'm')).toEqual(buildValidResult(10.5));
 });
 
 describe('parseWaterTempC', () => {
-  it.each([
+  test.each([
     ['68°F', 20],
     ['20 ℃', 20],
     ['20°', 20],
@@ -118,7 +118,7 @@ describe('parseWaterTempC', () => {
     expect(parseWaterTempC(text, '°C')).toEqual(buildValidResult(expected));
   });
 
-  it('names both limits', () => {
+  test('names both limits', () => {
     expect(parseWaterTempC('18', '°F')).toMatchObject({
       message: 'Enter a water temperature from 29 to 113 °F.',
     });

@@ -1,7 +1,7 @@
 import { formatAge, formatDay, formatDuration } from './relativeTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
 
-it.each([
+test.each([
   ['2027-03-16T04:00:00Z', 'Today'],
   ['2027-03-15T04:00:00Z', 'Yesterday'],
   ['2027-03-16T15:00:00Z', 'Tomorrow'],
@@ -11,7 +11,7 @@ it.each([
   expect(formatDay(instant, 'America/Chicago', Date.parse('2027-03-15T15:00:00Z'))).toBe(expected);
 });
 
-it.each([
+test.each([
   [-MINUTE_MS, 'just now'],
   [5 * MINUTE_MS, '5 min ago'],
   [30 * HOUR_MS, '30 h ago'],
@@ -20,7 +20,7 @@ it.each([
   expect(formatAge(0, ageMs)).toBe(expected);
 });
 
-it.each([
+test.each([
   [45 * MINUTE_MS, '45 min'],
   [HOUR_MS - 1, '1 h'],
   [200 * MINUTE_MS, '3 h 20 min'],

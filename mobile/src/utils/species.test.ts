@@ -1,6 +1,6 @@
 import { getSpeciesLabel, isBass, normalizeSpecies } from './species';
 
-it.each([
+test.each([
   ['Largemouth Bass', 'largemouth'],
   ['large-mouth', 'largemouth'],
   ['Smallie', 'smallmouth'],
@@ -10,10 +10,10 @@ it.each([
   expect(normalizeSpecies(text)).toBe(expected);
 });
 
-it.each(['crappie', 'constructor', ''])('isBass rejects "%s"', (species) => {
+test.each(['crappie', 'constructor', ''])('isBass rejects "%s"', (species) => {
   expect(isBass(species)).toBe(false);
 });
 
-it('getSpeciesLabel capitalizes the angler’s own text', () => {
+test('getSpeciesLabel capitalizes the angler’s own text', () => {
   expect(getSpeciesLabel('chain pickerel')).toBe('Chain pickerel');
 });

@@ -15,18 +15,18 @@ const CHICAGO = 'America/Chicago';
 describe('a catch at 23:50 in Chicago', () => {
   const caughtAt = '2024-07-19T04:50:00Z';
 
-  it('keeps its own date when it is already the next day in New York', () => {
+  test('keeps its own date when it is already the next day in New York', () => {
     expect(getLocalDate(caughtAt, 'America/New_York')).toBe('2024-07-19');
     expect(getLocalDate(caughtAt, CHICAGO)).toBe('2024-07-18');
   });
 
-  it('keeps its own time', () => {
+  test('keeps its own time', () => {
     expect(formatTime(caughtAt, CHICAGO)).toBe('11:50 PM');
   });
 });
 
 describe('getWallTime', () => {
-  it.each([
+  test.each([
     ['2024-03-10T07:59:00Z', CHICAGO, { hour: 1, minute: 59 }],
     ['2024-03-10T08:00:00Z', CHICAGO, { hour: 3, minute: 0 }],
     ['2024-03-10T06:00:00Z', CHICAGO, { day: 10, hour: 0 }],
@@ -38,17 +38,17 @@ describe('getWallTime', () => {
 });
 
 describe('convertWallTimeToMs', () => {
-  it('takes the first occurrence of a repeated time', () => {
+  test('takes the first occurrence of a repeated time', () => {
     const wallTime = { year: 2024, month: 11, day: 3, hour: 1, minute: 30, second: 0 };
     expect(toIsoString(convertWallTimeToMs(wallTime, CHICAGO))).toBe('2024-11-03T06:30:00.000Z');
   });
 
-  it('moves a skipped time forward', () => {
+  test('moves a skipped time forward', () => {
     const wallTime = { year: 2024, month: 3, day: 10, hour: 2, minute: 30, second: 0 };
     expect(formatTime(convertWallTimeToMs(wallTime, CHICAGO), CHICAGO)).toBe('3:30 AM');
   });
 
-  it('round-trips any wall time that exists', () => {
+  test('round-trips any wall time that exists', () => {
     const timeZones = fc.constantFrom(CHICAGO, 'Europe/Madrid', 'Australia/Lord_Howe');
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 2e12 }), timeZones, (timeMs, timeZone) => {
@@ -59,13 +59,13 @@ describe('convertWallTimeToMs', () => {
   });
 });
 
-it.each([
+test.each([
   [CHICAGO, true],
   ['America/Bassville', false],
 ])('isValidTimeZone(%s) is %s', (timeZone, expected) => {
   expect(isValidTimeZone(timeZone)).toBe(expected);
 });
 
-it('reads a zone that the device lacks in the device’s own zone', () => {
+test('reads a zone that the device lacks in the device’s own zone', () => {
   expect(getWallTime(0, 'America/Bassville')).toEqual(getWallTime(0, getDeviceTimeZone()));
 });

@@ -13,7 +13,7 @@ import {
 } from './units';
 
 describe('formatWeight', () => {
-  it.each([
+  test.each([
     [4.5, '4 lb 8 oz'],
     [0.875, '14 oz'],
     [4.99, '5 lb'],
@@ -22,7 +22,7 @@ describe('formatWeight', () => {
     expect(formatWeight(weightLb, 'imperial')).toBe(expected);
   });
 
-  it('never shows 16 oz', () => {
+  test('never shows 16 oz', () => {
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 25_000 }), (thousandths) => {
         expect(formatWeight(thousandths / 1000, 'imperial')).not.toContain('16 oz');
@@ -32,7 +32,7 @@ describe('formatWeight', () => {
   });
 });
 
-it.each([
+test.each([
   ['5 lb 12 oz', '2.61 kg', formatWeight, 5.75],
   ['15.30 lb', '6.94 kg', formatDecimalWeight, 15.3],
   ['21.25 in', '54 cm', formatLength, 21.25],
@@ -50,7 +50,7 @@ it.each([
   },
 );
 
-it.each([
+test.each([
   [820_000, '820 KB'],
   [12_000_000, '12 MB'],
   [12_000_001, '12.1 MB'],

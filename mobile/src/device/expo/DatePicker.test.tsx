@@ -30,11 +30,11 @@ async function openPicker(onChange = jest.fn()) {
   return (DateTimePickerAndroid.open as jest.Mock).mock.lastCall[0];
 }
 
-it('edits the value in the given time zone', async () => {
+test('edits the value in the given time zone', async () => {
   expect(await openPicker()).toMatchObject({ value: VALUE, timeZoneName: 'America/Chicago' });
 });
 
-it('reports the chosen instant', async () => {
+test('reports the chosen instant', async () => {
   const onChange = jest.fn();
   const chosenDate = new Date('2024-07-19T03:00:00Z');
   const nativeProps = await openPicker(onChange);

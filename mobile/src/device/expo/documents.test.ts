@@ -24,13 +24,13 @@ function getSharedFile() {
 }
 
 describe('pickCsvDocument', () => {
-  it('resolves to undefined when the picker is cancelled', async () => {
+  test('resolves to undefined when the picker is cancelled', async () => {
     getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await documents.pickCsvDocument()).toBeUndefined();
   });
 
-  it('measures a file whose provider reports no size', async () => {
+  test('measures a file whose provider reports no size', async () => {
     stubPickedFile('Date,Notes');
 
     expect(await documents.pickCsvDocument()).toMatchObject({
@@ -39,7 +39,7 @@ describe('pickCsvDocument', () => {
     });
   });
 
-  it('reads the text of the picked file', async () => {
+  test('reads the text of the picked file', async () => {
     stubPickedFile('18 ½ in');
 
     const document = await documents.pickCsvDocument();
@@ -49,7 +49,7 @@ describe('pickCsvDocument', () => {
 });
 
 describe('shareDocument', () => {
-  it('shares a file with the given name, type and text', async () => {
+  test('shares a file with the given name, type and text', async () => {
     await documents.shareDocument(CSV_DOCUMENT);
 
     expect(shareAsync).toHaveBeenLastCalledWith(
@@ -59,7 +59,7 @@ describe('shareDocument', () => {
     expect(await getSharedFile().text()).toBe('Date,Notes');
   });
 
-  it('deletes the previous export', async () => {
+  test('deletes the previous export', async () => {
     await documents.shareDocument(CSV_DOCUMENT);
     const previousFile = getSharedFile();
 

@@ -15,42 +15,42 @@ function createCachedFile(bytes = BYTES) {
 
 afterEach(() => files.deleteDirectory('media'));
 
-it('keeps a copy after the cached original is deleted', async () => {
+test('keeps a copy after the cached original is deleted', async () => {
   const cachedFile = createCachedFile();
   await files.copyFile(cachedFile.uri, RELATIVE_PATH);
   cachedFile.delete();
   expect(await files.readBytes(RELATIVE_PATH, 0, 5)).toEqual(BYTES);
 });
 
-it('reads a range from its offset', async () => {
+test('reads a range from its offset', async () => {
   await files.copyFile(createCachedFile().uri, RELATIVE_PATH);
   expect(await files.readBytes(RELATIVE_PATH, 2, 2)).toEqual(new Uint8Array([3, 4]));
 });
 
-it('reports a size of 0 for an empty file', async () => {
+test('reports a size of 0 for an empty file', async () => {
   await files.copyFile(createCachedFile(new Uint8Array()).uri, RELATIVE_PATH);
   expect(await files.getSizeBytes(RELATIVE_PATH)).toBe(0);
 });
 
-it('reports no size for a missing file', async () => {
+test('reports no size for a missing file', async () => {
   expect(await files.getSizeBytes('media/missing.jpg')).toBeUndefined();
 });
 
-it('resolves a path against the current document directory', async () => {
+test('resolves a path against the current document directory', async () => {
   expect(await files.getUri(RELATIVE_PATH)).toBe(`${Paths.document.uri}${RELATIVE_PATH}`);
 });
 
-it('ignores the deletion of a missing file', async () => {
+test('ignores the deletion of a missing file', async () => {
   await expect(files.deleteFile('media/missing.jpg')).resolves.toBeUndefined();
 });
 
-it('deletes a directory with its files', async () => {
+test('deletes a directory with its files', async () => {
   await files.copyFile(createCachedFile().uri, RELATIVE_PATH);
   await files.deleteDirectory('media/user');
   expect(await files.getSizeBytes(RELATIVE_PATH)).toBeUndefined();
 });
 
-it('rejects a copy that is shorter than its source', async () => {
+test('rejects a copy that is shorter than its source', async () => {
   jest
     .spyOn(File.prototype, 'copy')
     .mockImplementationOnce(async (destination) => destination.create());
@@ -59,7 +59,7 @@ it('rejects a copy that is shorter than its source', async () => {
   );
 });
 
-it.each([
+test.each([
   ['exports/catches.csv', false],
   ['ImagePicker/original.heic', false],
   ['tileset/overview.mbtiles', true],

@@ -24,13 +24,13 @@ beforeEach(() => {
   nativeLocation.watchPositionAsync.mockResolvedValue(subscription);
 });
 
-it.each(['granted', 'denied'])('reports a prompt that ends as %s', async (status) => {
+test.each(['granted', 'denied'])('reports a prompt that ends as %s', async (status) => {
   nativeLocation.getForegroundPermissionsAsync.mockResolvedValue({ canAskAgain: true });
   nativeLocation.requestForegroundPermissionsAsync.mockResolvedValue({ status });
   expect(await location.requestPermission()).toBe(status);
 });
 
-it('makes no request once permission is granted', async () => {
+test('makes no request once permission is granted', async () => {
   nativeLocation.getForegroundPermissionsAsync.mockResolvedValue({
     status: 'granted',
     granted: true,
@@ -40,35 +40,35 @@ it('makes no request once permission is granted', async () => {
   expect(nativeLocation.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
-it('reports denied while location services are off', async () => {
+test('reports denied while location services are off', async () => {
   nativeLocation.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
   nativeLocation.hasServicesEnabledAsync.mockResolvedValue(false);
   expect(await location.getPermission()).toBe('denied');
 });
 
-it('has no last known fix on a phone that never had one', async () => {
+test('has no last known fix on a phone that never had one', async () => {
   nativeLocation.getLastKnownPositionAsync.mockResolvedValue(null);
   expect(await location.getLastKnownFix()).toBeUndefined();
 });
 
-it.each([null, -1, 0])('treats an accuracy of %s as unknown', async (accuracy) => {
+test.each([null, -1, 0])('treats an accuracy of %s as unknown', async (accuracy) => {
   nativeLocation.getLastKnownPositionAsync.mockResolvedValue(buildPosition(accuracy));
   expect(await location.getLastKnownFix()).toMatchObject({ accuracyM: undefined });
 });
 
-it('converts each watched position to a fix', async () => {
+test('converts each watched position to a fix', async () => {
   const onFix = jest.fn();
   await location.watchPosition(onFix);
   nativeLocation.watchPositionAsync.mock.lastCall[1](buildPosition(4));
   expect(onFix).toHaveBeenCalledWith({ lat: 34.42, lng: -86.2, accuracyM: 4, timestampMs: 1000 });
 });
 
-it('asks for updates even when the boat is not moving', async () => {
+test('asks for updates even when the boat is not moving', async () => {
   await location.watchPosition(jest.fn());
   expect(nativeLocation.watchPositionAsync.mock.lastCall[0]).toMatchObject({ distanceInterval: 0 });
 });
 
-it('stops the native watch on unsubscribe', async () => {
+test('stops the native watch on unsubscribe', async () => {
   const unsubscribe = await location.watchPosition(jest.fn());
   unsubscribe();
   expect(subscription.remove).toHaveBeenCalledTimes(1);

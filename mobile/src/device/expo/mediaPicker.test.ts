@@ -44,36 +44,36 @@ beforeEach(() => {
 });
 
 describe('a photo', () => {
-  it('is a new JPEG, never the original that holds EXIF data', async () => {
+  test('is a new JPEG, never the original that holds EXIF data', async () => {
     expect(await mediaPicker.pickPhoto()).toMatchObject({
       media: { uri: ENCODED_URI, extension: 'jpg', sizeBytes: 2048 },
     });
     expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
   });
 
-  it('is scaled down from 48 megapixels', async () => {
+  test('is scaled down from 48 megapixels', async () => {
     await mediaPicker.pickPhoto();
     expect(context.resize).toHaveBeenCalledWith({ width: 3072, height: 2304 });
   });
 
-  it('is cancelled when the picker is dismissed', async () => {
+  test('is cancelled when the picker is dismissed', async () => {
     nativePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
     expect(await mediaPicker.pickPhoto()).toEqual({ status: 'cancelled' });
   });
 
-  it('is denied without camera permission', async () => {
+  test('is denied without camera permission', async () => {
     nativePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
     expect(await mediaPicker.takePhoto()).toEqual({ status: 'denied' });
   });
 
-  it('is recovered after Android killed the process', async () => {
+  test('is recovered after Android killed the process', async () => {
     nativePicker.getPendingResultAsync.mockResolvedValue({ assets: [IMAGE_ASSET] });
     expect(await mediaPicker.getPendingResult()).toMatchObject({ media: { uri: ENCODED_URI } });
   });
 });
 
 describe('EXIF data', () => {
-  it.each([
+  test.each([
     ['unsigned, from iOS', 33.9, 70.6],
     ['signed, from Android', -33.9, -70.6],
   ])('gives a southwestern position when degrees are %s', async (_name, lat, lng) => {
@@ -81,28 +81,28 @@ describe('EXIF data', () => {
     expect(await pickCapture(exif)).toEqual({ position: { lat: -33.9, lng: -70.6 } });
   });
 
-  it('gives no position when Android has zeroed it', async () => {
+  test('gives no position when Android has zeroed it', async () => {
     expect(await pickCapture({ GPSLatitude: 0, GPSLongitude: 0 })).toEqual({});
   });
 
-  it('gives only a wall time without a UTC offset', async () => {
+  test('gives only a wall time without a UTC offset', async () => {
     expect(await pickCapture({ DateTimeOriginal: '2024:04:13 06:42:10' })).toEqual({
       wallTime: { year: 2024, month: 4, day: 13, hour: 6, minute: 42, second: 10 },
     });
   });
 
-  it('gives an instant with a UTC offset', async () => {
+  test('gives an instant with a UTC offset', async () => {
     const exif = { DateTimeOriginal: '2024:04:13 06:42:10', OffsetTimeOriginal: '-04:00' };
     expect(await pickCapture(exif)).toMatchObject({ timeMs: Date.parse('2024-04-13T10:42:10Z') });
   });
 
-  it('gives no time when the camera’s clock was never set', async () => {
+  test('gives no time when the camera’s clock was never set', async () => {
     expect(await pickCapture({ DateTimeOriginal: '0000:00:00 00:00:00' })).toEqual({});
   });
 });
 
 describe('action-camera media', () => {
-  it('keeps a library video untranscoded, with its container’s extension', async () => {
+  test('keeps a library video untranscoded, with its container’s extension', async () => {
     const asset = { uri: 'file:///cache/clip.mov', type: 'video', mimeType: 'video/quicktime' };
     nativePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [asset] });
     expect(await mediaPicker.pickActionCameraMedia('library')).toMatchObject({
@@ -110,7 +110,7 @@ describe('action-camera media', () => {
     });
   });
 
-  it('lets the document picker copy a file only on iOS', async () => {
+  test('lets the document picker copy a file only on iOS', async () => {
     (getDocumentAsync as jest.Mock).mockResolvedValue({ assets: null });
     await mediaPicker.pickActionCameraMedia('files');
     expect(getDocumentAsync).toHaveBeenCalledWith(
@@ -118,7 +118,7 @@ describe('action-camera media', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['video/mp4', { media: { kind: 'video', uri: 'file:///cache/item' } }],
     ['image/jpeg', { media: { kind: 'image', uri: ENCODED_URI } }],
     ['video/x-msvideo', { status: 'unsupported' }],

@@ -37,33 +37,33 @@ async function attachClip({ account, device }: TestAccount) {
   });
 }
 
-it('shows a stored 4.99 lb as 5 lb', async () => {
+test('shows a stored 4.99 lb as 5 lb', async () => {
   await openSyncedCatch({ weightLb: 4.99 });
   expect(screen.getByText('5 lb')).toBeOnTheScreen();
 });
 
-it('shows an unweighed fish without a weight', async () => {
+test('shows an unweighed fish without a weight', async () => {
   await openSyncedCatch();
   expect(screen.getByText('Not weighed')).toBeOnTheScreen();
 });
 
-it('shows the date and time in the catch’s own zone', async () => {
+test('shows the date and time in the catch’s own zone', async () => {
   await openSyncedCatch({ caughtAt: '2024-07-19T04:50:00Z', timeZone: 'America/Chicago' });
   expect(screen.getByText('Jul 18, 2024 · 11:50 PM')).toBeOnTheScreen();
 });
 
-it('links to the weather source', async () => {
+test('links to the weather source', async () => {
   const attribution = { text: 'Weather data by Open-Meteo', url: 'https://example.com' };
   await openSyncedCatch({ weather: buildWeather({ attribution }) });
   expect(screen.getByRole('link', { name: attribution.text })).toBeOnTheScreen();
 });
 
-it('prefers the angler’s water temperature to the estimate', async () => {
+test('prefers the angler’s water temperature to the estimate', async () => {
   await openSyncedCatch({ weather: buildWeather(), waterTempC: 20 });
   expect(screen.getByText('Measured')).toBeOnTheScreen();
 });
 
-it('stores the confirmation of an old last known position', async () => {
+test('stores the confirmation of an old last known position', async () => {
   const { account } = await openSyncedCatch({ positionSource: 'stale_last_known' });
   await pressButton('It’s right');
   await waitFor(() => expect(screen.queryByText('It’s right')).not.toBeOnTheScreen());
@@ -72,7 +72,7 @@ it('stores the confirmation of an old last known position', async () => {
   ]);
 });
 
-it('asks for the pin of a catch that never got a position', async () => {
+test('asks for the pin of a catch that never got a position', async () => {
   const app = await openTestAccount();
   await saveCatch(app.account, {
     catch: { ...CATCH, lat: undefined, lng: undefined, positionRequestedAtMs: 0 },
@@ -81,12 +81,12 @@ it('asks for the pin of a catch that never got a position', async () => {
   expect(await screen.findByText('Needs a pin')).toBeOnTheScreen();
 });
 
-it('shows no map for a catch imported with only a lake', async () => {
+test('shows no map for a catch imported with only a lake', async () => {
   await openSyncedCatch({ positionSource: 'lake_center' });
   expect(screen.queryByLabelText('Catch map')).not.toBeOnTheScreen();
 });
 
-it('adds a photo and changes no other field', async () => {
+test('adds a photo and changes no other field', async () => {
   const details = { weightLb: 4.987, season: 'fall', timeZone: 'America/Denver' } as const;
   const { account, device } = await openSyncedCatch(details);
   queuePickedMedia(device);
@@ -98,7 +98,7 @@ it('adds a photo and changes no other field', async () => {
   ]);
 });
 
-it('names a refused clip with the reason', async () => {
+test('names a refused clip with the reason', async () => {
   const app = await openSyncedCatch();
   app.server.setRoute('POST /media/uploads', () => createErrorResponse(402, 'pro_required'));
   await attachClip(app);
@@ -106,14 +106,14 @@ it('names a refused clip with the reason', async () => {
   expect(screen.getByText('Action-camera uploads need Pro.')).toBeOnTheScreen();
 });
 
-it('says that a clip waits for Wi-Fi on cellular', async () => {
+test('says that a clip waits for Wi-Fi on cellular', async () => {
   const app = await openSyncedCatch();
   await act(() => app.device.connectivity.setState({ isCellular: true }));
   await attachClip(app);
   expect(await screen.findByText(/^Waiting for Wi-Fi/)).toBeOnTheScreen();
 });
 
-it('streams another device’s clip, also for a free angler', async () => {
+test('streams another device’s clip, also for a free angler', async () => {
   const key = '7c0e7a52-0a55-4f0e-9d55-3f2a6c1b9e10.mp4';
   await openSyncedCatch({ mediaKeys: [key] });
   await pressButton('Play clip 1');
@@ -124,7 +124,7 @@ it('streams another device’s clip, also for a free angler', async () => {
   );
 });
 
-it('says so when the catch is deleted on another device', async () => {
+test('says so when the catch is deleted on another device', async () => {
   const { account, server } = await openSyncedCatch();
   server.queuedPages.push({ catches: [{ ...CATCH, updatedAt: TEST_TIME, deletedAt: TEST_TIME }] });
   await act(() => account.sync.syncNow());

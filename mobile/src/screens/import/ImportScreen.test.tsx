@@ -18,7 +18,7 @@ async function pickFile(text, documentOverrides, accountOptions) {
   return app;
 }
 
-it('refuses an oversized file without reading it', async () => {
+test('refuses an oversized file without reading it', async () => {
   const readText = jest.fn();
 
   await pickFile('', { sizeBytes: 25_000_000, readText });
@@ -27,13 +27,13 @@ it('refuses an oversized file without reading it', async () => {
   expect(readText).not.toHaveBeenCalled();
 });
 
-it('names the fix for a file that the phone cannot decode', async () => {
+test('names the fix for a file that the phone cannot decode', async () => {
   await pickFile('', { readText: () => Promise.reject(new Error('invalid UTF-8')) });
 
   expect(await screen.findByText(/choose Save As, then “CSV UTF-8”/)).toBeOnTheScreen();
 });
 
-it('waits until every question is answered', async () => {
+test('waits until every question is answered', async () => {
   await pickFile('Date,Weight\n04/05/2024,2');
 
   await pressControl('radio', 'May 4, 2024');
@@ -41,14 +41,14 @@ it('waits until every question is answered', async () => {
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
-it('opens on the problems when no row is new', async () => {
+test('opens on the problems when no row is new', async () => {
   await pickFile('Date,Lbs\n2024-04-13,31');
 
   expect(await screen.findByText('Weight “31”: Enter a weight up to 25 lb.')).toBeOnTheScreen();
   expect(screen.getByText('Line 2')).toBeOnTheScreen();
 });
 
-it('saves no lake when the angler turns that off', async () => {
+test('saves no lake when the angler turns that off', async () => {
   const { account } = await pickFile(readSampleCsv('clean.csv'), {}, { isPro: true });
 
   await pressControl('switch', 'Save 1 new lake');
@@ -58,7 +58,7 @@ it('saves no lake when the angler turns that off', async () => {
   expect(account.snapshot.getState().lakes).toHaveLength(1);
 });
 
-it('returns to the preview when the catches cannot be stored', async () => {
+test('returns to the preview when the catches cannot be stored', async () => {
   const { account } = await pickFile(readSampleCsv('clean.csv'));
   jest.spyOn(account.database, 'runTransaction').mockRejectedValue(new Error('disk is full'));
 

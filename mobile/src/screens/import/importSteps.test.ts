@@ -46,7 +46,7 @@ function listLakeNames(account) {
 }
 
 describe('import', () => {
-  it('adds nothing when repeated', async () => {
+  test('adds nothing when repeated', async () => {
     const account = await openAccount();
     await importText(account, CLEAN_CSV);
 
@@ -55,7 +55,7 @@ describe('import', () => {
     expect(await listCatchHistory(account.database)).toHaveLength(3);
   });
 
-  it('leaves no catch or lake when interrupted', async () => {
+  test('leaves no catch or lake when interrupted', async () => {
     const account = await openAccount();
     const onProgress = () => {
       throw new Error('database or disk is full');
@@ -67,7 +67,7 @@ describe('import', () => {
     expect(listLakeNames(account)).toEqual([]);
   });
 
-  it('keeps the prefill, even for a newer catch on the same lure', async () => {
+  test('keeps the prefill, even for a newer catch on the same lure', async () => {
     const account = await openAccount();
     const prefill = { lureId: 'buzzbait', color: 'White', technique: 'Buzzing' };
     await saveCatch(account, {
@@ -79,7 +79,7 @@ describe('import', () => {
     expect(await getCatchPrefill(account.database)).toEqual(prefill);
   });
 
-  it('restores an export, with its lake, in an empty account', async () => {
+  test('restores an export, with its lake, in an empty account', async () => {
     const lake = buildLakeInput();
     const record = buildCatchInput({ lakeId: lake.id, weightLb: 4.5, notes: '=PB' });
     const source = await openAccount({ lakes: [lake], catches: [record] });
@@ -97,7 +97,7 @@ describe('import', () => {
 });
 
 describe('lakes in the file', () => {
-  it.each([
+  test.each([
     ['all for Pro', true, [], ['Lake Champlain', 'Lake Fork']],
     ['the most fished one for a free angler without a lake', false, [], ['Lake Fork']],
     ['none for a free angler with a lake', false, [buildLakeInput()], ['Lake Guntersville']],
@@ -109,7 +109,7 @@ describe('lakes in the file', () => {
     expect(listLakeNames(account)).toEqual(expectedNames);
   });
 
-  it('asks once per unknown lake of the rows without coordinates', async () => {
+  test('asks once per unknown lake of the rows without coordinates', async () => {
     const account = await openAccount({ lakes: [buildLakeInput()] });
     const text =
       'Date,Lake\n2024-04-13,Guntersville\n2024-04-14,Fork\n2024-04-15,Lake Fork\n2024-04-16,';
@@ -122,7 +122,7 @@ describe('lakes in the file', () => {
 });
 
 describe('undo', () => {
-  it('removes only what the stored manifest lists', async () => {
+  test('removes only what the stored manifest lists', async () => {
     const ownCatch = buildCatchInput();
     const account = await openAccount({ catches: [ownCatch] });
     await importText(account, CLEAN_CSV);
@@ -133,7 +133,7 @@ describe('undo', () => {
     expect(listLakeNames(account)).toEqual([]);
   });
 
-  it('keeps a new lake that has gained another catch', async () => {
+  test('keeps a new lake that has gained another catch', async () => {
     const account = await openAccount();
     const manifest = await importText(account, CLEAN_CSV);
     await saveCatch(account, { catch: buildCatchInput({ lakeId: manifest.lakeIds[0] }) });
@@ -143,7 +143,7 @@ describe('undo', () => {
     expect(listLakeNames(account)).toEqual(['Pine Lake']);
   });
 
-  it('allows the same file to be imported again', async () => {
+  test('allows the same file to be imported again', async () => {
     const account = await openAccount();
     await undoImport(account, await importText(account, CLEAN_CSV));
 

@@ -19,12 +19,12 @@ async function leaveDraftOpenOvernight() {
   return app;
 }
 
-it('states the age of a stale draft', async () => {
+test('states the age of a stale draft', async () => {
   await leaveDraftOpenOvernight();
   expect(screen.getByText('Started 24 h ago')).toBeOnTheScreen();
 });
 
-it('saves a stale draft with its own time and position', async () => {
+test('saves a stale draft with its own time and position', async () => {
   const { account } = await leaveDraftOpenOvernight();
   await saveOpenDraft();
   expect(await listSavedCatches(account)).toMatchObject([
@@ -32,7 +32,7 @@ it('saves a stale draft with its own time and position', async () => {
   ]);
 });
 
-it('moves a stale draft to the current time and position on request', async () => {
+test('moves a stale draft to the current time and position on request', async () => {
   const { account, device } = await leaveDraftOpenOvernight();
   await pressButton('Use now');
   await screen.findByText('GPS ±13 ft');
@@ -42,7 +42,7 @@ it('moves a stale draft to the current time and position on request', async () =
   ]);
 });
 
-it('does not flag an earlier time that the angler chose', async () => {
+test('does not flag an earlier time that the angler chose', async () => {
   await launchOnLake();
   await pressButton('Log catch');
   await pressButton('More');

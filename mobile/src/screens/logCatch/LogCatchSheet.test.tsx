@@ -13,7 +13,7 @@ import { TEST_TIME } from '../../../test/standIns/createTestSystem';
 const EARLIER_TIME = toIsoString(Date.parse(TEST_TIME) - HOUR_MS);
 const TACKLE = { lureId: 'ned_rig', color: 'Black and blue', technique: 'Dragging' };
 
-it('logs a catch with the last tackle in two taps', async () => {
+test('logs a catch with the last tackle in two taps', async () => {
   const { account } = await launchOnLake();
   await act(() =>
     saveCatch(account, { catch: buildCatchInput({ ...TACKLE, caughtAt: EARLIER_TIME }) }),
@@ -24,7 +24,7 @@ it('logs a catch with the last tackle in two taps', async () => {
   expect(saved).toMatchObject({ ...TACKLE, caughtAt: TEST_TIME, species: 'largemouth' });
 });
 
-it('attaches the lake, time zone and season', async () => {
+test('attaches the lake, time zone and season', async () => {
   const { account } = await launchOnLake();
   await pressButton('Log catch');
   await saveOpenDraft();
@@ -33,7 +33,7 @@ it('attaches the lake, time zone and season', async () => {
   ]);
 });
 
-it('keeps the time and position of the moment the sheet opened', async () => {
+test('keeps the time and position of the moment the sheet opened', async () => {
   const { account, device } = await launchOnLake();
   await pressButton('Log catch');
   await screen.findByText('GPS ±13 ft');
@@ -45,7 +45,7 @@ it('keeps the time and position of the moment the sheet opened', async () => {
   ]);
 });
 
-it('brings back the color and technique of a recent lure', async () => {
+test('brings back the color and technique of a recent lure', async () => {
   await launchOnLake({ catches: [buildCatchInput(TACKLE)] });
   await pressButton('Log catch');
   await pressButton('Lure: Choose');
@@ -56,7 +56,7 @@ it('brings back the color and technique of a recent lure', async () => {
   ).toBeOnTheScreen();
 });
 
-it('offers the lures of the day’s plan with their color and technique', async () => {
+test('offers the lures of the day’s plan with their color and technique', async () => {
   const plan = buildPlan({ lakeId: TEST_LAKE.id });
   const { lureId, color, technique } = plan.primary;
   const { account } = await launchOnLake({ plans: [plan] });
@@ -68,7 +68,7 @@ it('offers the lures of the day’s plan with their color and technique', async 
   expect(await listSavedCatches(account)).toMatchObject([{ lureId, color, technique }]);
 });
 
-it('shows the limit for an impossible weight and saves nothing', async () => {
+test('shows the limit for an impossible weight and saves nothing', async () => {
   const { account } = await launchOnLake();
   await pressButton('Log catch');
   await fireEvent.changeText(await screen.findByLabelText('Weight'), '31.5');
@@ -77,7 +77,7 @@ it('shows the limit for an impossible weight and saves nothing', async () => {
   expect(await listSavedCatches(account)).toEqual([]);
 });
 
-it('clears the weight’s error once the ounces are corrected', async () => {
+test('clears the weight’s error once the ounces are corrected', async () => {
   await launchOnLake();
   await pressButton('Log catch');
   await fireEvent.changeText(await screen.findByLabelText('Weight'), '4');
@@ -88,7 +88,7 @@ it('clears the weight’s error once the ounces are corrected', async () => {
   expect(screen.queryByText('Enter fewer than 16 ounces.')).not.toBeOnTheScreen();
 });
 
-it('saves the fields under More', async () => {
+test('saves the fields under More', async () => {
   const { account } = await launchOnLake();
   await pressButton('Log catch');
   await pressButton('More');
@@ -102,7 +102,7 @@ it('saves the fields under More', async () => {
   ]);
 });
 
-it('names the culled fish in the toast', async () => {
+test('names the culled fish in the toast', async () => {
   const catches = [2.1, 2.45, 3, 3.2, 4.05].map((weightLb) =>
     buildCatchInput({ weightLb, lakeId: TEST_LAKE.id, caughtAt: EARLIER_TIME }),
   );
@@ -113,7 +113,7 @@ it('names the culled fish in the toast', async () => {
   expect(screen.getByText(/2\.10.*15\.30/)).toBeOnTheScreen();
 });
 
-it('keeps the draft after a full disk, so that a second save succeeds', async () => {
+test('keeps the draft after a full disk, so that a second save succeeds', async () => {
   const { account } = await launchOnLake();
   await pressButton('Log catch');
   const transactionSpy = jest
@@ -127,7 +127,7 @@ it('keeps the draft after a full disk, so that a second save succeeds', async ()
   expect(await listSavedCatches(account)).toMatchObject([{ weightLb: 7 }]);
 });
 
-it('runs one of two simultaneous saves', async () => {
+test('runs one of two simultaneous saves', async () => {
   const { account } = await launchOnLake();
   await pressButton('Log catch');
   await screen.findByLabelText('Weight');
@@ -135,7 +135,7 @@ it('runs one of two simultaneous saves', async () => {
   expect(results).toEqual([expect.anything(), undefined]);
 });
 
-it('asks before closing a draft with typed text', async () => {
+test('asks before closing a draft with typed text', async () => {
   await launchOnLake();
   await pressButton('Log catch');
   await fireEvent.changeText(await screen.findByLabelText('Weight'), '7');
@@ -143,7 +143,7 @@ it('asks before closing a draft with typed text', async () => {
   expect(await screen.findByText('Discard this catch?')).toBeOnTheScreen();
 });
 
-it('closes an untouched draft without asking', async () => {
+test('closes an untouched draft without asking', async () => {
   await launchOnLake();
   await pressButton('Log catch');
   await pressButton('More');
@@ -152,7 +152,7 @@ it('closes an untouched draft without asking', async () => {
 });
 
 describe('Quick log', () => {
-  it('saves once for a double tap', async () => {
+  test('saves once for a double tap', async () => {
     const { account } = await launchOnLake();
     await pressButton('Quick log');
     await pressButton('Quick log');
@@ -160,7 +160,7 @@ describe('Quick log', () => {
     expect(await listSavedCatches(account)).toMatchObject([BOAT_POSITION]);
   });
 
-  it('removes the catch on Undo', async () => {
+  test('removes the catch on Undo', async () => {
     const { account } = await launchOnLake();
     await pressButton('Quick log');
     await pressButton('Undo');
@@ -168,7 +168,7 @@ describe('Quick log', () => {
     expect(await listSavedCatches(account)).toEqual([]);
   });
 
-  it('opens the catch as a draft when the save fails', async () => {
+  test('opens the catch as a draft when the save fails', async () => {
     const { account } = await launchOnLake();
     jest.spyOn(account.database, 'runTransaction').mockRejectedValue(new Error('disk is full'));
     await pressButton('Quick log');

@@ -26,7 +26,7 @@ async function openDraft() {
   return app;
 }
 
-it('saves without a photo when the camera is denied', async () => {
+test('saves without a photo when the camera is denied', async () => {
   const { account, device } = await openDraft();
   device.mediaPicker.queuedResults.push({ status: 'denied' });
   await pressButton('Take photo');
@@ -35,7 +35,7 @@ it('saves without a photo when the camera is denied', async () => {
   expect(await listSavedCatches(account)).toMatchObject([{ media: [] }]);
 });
 
-it('restores the draft and its photo after the process is killed with the camera open', async () => {
+test('restores the draft and its photo after the process is killed with the camera open', async () => {
   const app = await openDraft();
   await fireEvent.changeText(screen.getByLabelText('Weight'), '6.5');
   app.device.mediaPicker.queuedResults.push(new Promise(() => undefined));
@@ -54,7 +54,7 @@ it('restores the draft and its photo after the process is killed with the camera
 });
 
 describe('a photo with its own time and position', () => {
-  it('changes neither unless the angler accepts', async () => {
+  test('changes neither unless the angler accepts', async () => {
     const { account, device } = await openDraft();
     queuePickedMedia(device, { capture: CAPTURE });
     await pressButton('Pick photo');
@@ -65,7 +65,7 @@ describe('a photo with its own time and position', () => {
     ]);
   });
 
-  it('is read in the time zone where it was taken', async () => {
+  test('is read in the time zone where it was taken', async () => {
     const { account, device } = await openDraft();
     queuePickedMedia(device, { capture: CAPTURE });
     await pressButton('Pick photo');
@@ -77,7 +77,7 @@ describe('a photo with its own time and position', () => {
   });
 });
 
-it.each([
+test.each([
   [{ sizeBytes: 12_000_001 }, 'Photos can be up to 12 MB. That one is 12.1 MB.'],
   [{ ...CLIP, sizeBytes: 640_000_000 }, 'Clips can be up to 500 MB. That one is 640 MB.'],
   [{ ...CLIP, sizeBytes: 0 }, /couldn’t be opened/],
@@ -89,7 +89,7 @@ it.each([
   expect(device.files.storedFiles.size).toBe(0);
 });
 
-it('names the limit for a fifth item', async () => {
+test('names the limit for a fifth item', async () => {
   const { account, device } = await openDraft();
   for (let itemCount = 0; itemCount < 4; itemCount += 1) {
     queuePickedMedia(device, CLIP);
@@ -99,7 +99,7 @@ it('names the limit for a fifth item', async () => {
   expect(await screen.findByText(/up to 4 photos and clips/)).toBeOnTheScreen();
 });
 
-it('reports a photo that does not fit on the disk', async () => {
+test('reports a photo that does not fit on the disk', async () => {
   const { device } = await openDraft();
   jest.spyOn(device.files, 'copyFile').mockRejectedValue(new Error('no space left on device'));
   queuePickedMedia(device);

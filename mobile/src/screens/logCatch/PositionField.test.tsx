@@ -45,36 +45,36 @@ describe('a catch saved before its fix', () => {
     return app;
   }
 
-  it('is stored at once', async () => {
+  test('is stored at once', async () => {
     await expectSavedCatch(await saveWithoutFix(), { lat: undefined, lakeId: TEST_LAKE.id });
   });
 
-  it('takes the fix when it arrives', async () => {
+  test('takes the fix when it arrives', async () => {
     const app = await saveWithoutFix();
     await advanceTime(app, 5000);
     await act(() => app.device.location.emitFix(buildFix(5000)));
     await expectSavedCatch(app, { ...BOAT_POSITION, positionSource: 'gps' });
   });
 
-  it('leaves the active lake when the fix is far from it', async () => {
+  test('leaves the active lake when the fix is far from it', async () => {
     const app = await saveWithoutFix();
     await act(() => app.device.location.emitFix(buildFix(0, { lat: 26.95, lng: -80.83 })));
     await expectSavedCatch(app, { lakeId: undefined, timeZone: 'America/New_York' });
   });
 
-  it('asks for a pin when no position is known after 15 s', async () => {
+  test('asks for a pin when no position is known after 15 s', async () => {
     await advanceTime(await saveWithoutFix(), GPS_TIMEOUT_MS);
     expect(await screen.findByText('Your catch needs a pin')).toBeOnTheScreen();
   });
 
-  it('takes an old last known position after 15 s and asks to check it', async () => {
+  test('takes an old last known position after 15 s and asks to check it', async () => {
     const app = await saveWithoutFix(buildFix(-HOUR_MS));
     await advanceTime(app, GPS_TIMEOUT_MS);
     await screen.findByText('Check your catch’s pin');
     await expectSavedCatch(app, { ...BOAT_POSITION, positionSource: 'stale_last_known' });
   });
 
-  it('takes the last known position after a restart', async () => {
+  test('takes the last known position after a restart', async () => {
     const app = await saveWithoutFix(buildFix(-MINUTE_MS));
     await screen.unmount();
     app.device.clock.advanceTimeMs(HOUR_MS);
@@ -83,7 +83,7 @@ describe('a catch saved before its fix', () => {
     await expectSavedCatch(restartedApp, { ...BOAT_POSITION, positionSource: 'last_known' });
   });
 
-  it('takes no fix from a restart an hour later', async () => {
+  test('takes no fix from a restart an hour later', async () => {
     const app = await saveWithoutFix();
     await screen.unmount();
     app.device.clock.advanceTimeMs(HOUR_MS);
@@ -95,7 +95,7 @@ describe('a catch saved before its fix', () => {
   });
 });
 
-it('keeps a dropped pin when a fix arrives after it', async () => {
+test('keeps a dropped pin when a fix arrives after it', async () => {
   const app = await launchOnLake({ hasFix: false });
   await pressButton('Log catch');
   await dropPin();
@@ -104,7 +104,7 @@ it('keeps a dropped pin when a fix arrives after it', async () => {
   await expectSavedCatch(app, { ...PIN, positionSource: 'manual' });
 });
 
-it('drops the GPS accuracy of a nudged pin', async () => {
+test('drops the GPS accuracy of a nudged pin', async () => {
   const app = await launchOnLake();
   await pressButton('Log catch');
   await dropPin();
@@ -112,7 +112,7 @@ it('drops the GPS accuracy of a nudged pin', async () => {
   await expectSavedCatch(app, { ...PIN, positionAccuracyM: undefined });
 });
 
-it('restores the GPS position after a stray tap on the map', async () => {
+test('restores the GPS position after a stray tap on the map', async () => {
   const app = await launchOnLake();
   await pressButton('Log catch');
   await dropPin();
@@ -121,7 +121,7 @@ it('restores the GPS position after a stray tap on the map', async () => {
   await expectSavedCatch(app, { ...BOAT_POSITION, positionSource: 'gps' });
 });
 
-it('lets the angler confirm an old last known position in the sheet', async () => {
+test('lets the angler confirm an old last known position in the sheet', async () => {
   const app = await launchOnLake({ hasFix: false });
   app.device.location.lastKnownFix = buildFix(-HOUR_MS);
   await pressButton('Log catch');
@@ -132,7 +132,7 @@ it('lets the angler confirm an old last known position in the sheet', async () =
   await expectSavedCatch(app, { ...BOAT_POSITION, positionSource: 'manual' });
 });
 
-it.each(['Log catch', 'Quick log'])(
+test.each(['Log catch', 'Quick log'])(
   '%s shows the pin picker and saves its pin when location is denied',
   async (buttonName) => {
     const app = await launchOnLake({ hasFix: false });
@@ -144,7 +144,7 @@ it.each(['Log catch', 'Quick log'])(
   },
 );
 
-it('Quick log saves before the first permission prompt is answered', async () => {
+test('Quick log saves before the first permission prompt is answered', async () => {
   const app = await launchOnLake({ hasFix: false });
   app.device.location.permission = 'undetermined';
   const permissionSpy = jest

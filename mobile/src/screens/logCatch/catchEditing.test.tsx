@@ -24,14 +24,14 @@ describe('an edit during which another device changes the catch', () => {
     return listSavedCatches(account);
   }
 
-  it('keeps the other device’s changes to other fields', async () => {
+  test('keeps the other device’s changes to other fields', async () => {
     const remoteChanges = { notes: 'Under the dock', lureId: 'ned_rig', lat: 34.5 };
     expect(await saveWeightAfterPull(remoteChanges)).toMatchObject([
       { ...remoteChanges, weightLb: 3 },
     ]);
   });
 
-  it('wins for a field that both changed', async () => {
+  test('wins for a field that both changed', async () => {
     expect(await saveWeightAfterPull({ weightLb: 5 })).toMatchObject([{ weightLb: 3 }]);
   });
 });
@@ -46,12 +46,12 @@ describe('an edit of the sixth bass of a trip', () => {
     await saveOpenDraft();
   }
 
-  it.each([undefined, 1.9])('reports a cull when its weight rises from %s', async (weightLb) => {
+  test.each([undefined, 1.9])('reports a cull when its weight rises from %s', async (weightLb) => {
     await correctWeight(weightLb, '2.6');
     expect(screen.getByText(/Replaces your 2\.10 lb/)).toBeOnTheScreen();
   });
 
-  it('reports no cull when it was already in the best five', async () => {
+  test('reports no cull when it was already in the best five', async () => {
     await correctWeight(2.55, '2.6');
     expect(screen.queryByText(/Replaces your/)).not.toBeOnTheScreen();
   });

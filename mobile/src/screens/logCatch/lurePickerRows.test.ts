@@ -17,7 +17,7 @@ function listLabels(
   return rows.map((row) => (row.type === 'heading' ? row.title : row.lure.id));
 }
 
-it('lists recent lures, then confidence baits, then the rest, each once', () => {
+test('lists recent lures, then confidence baits, then the rest, each once', () => {
   expect(listLabels('', ['spinnerbait'], ['ned_rig', 'spinnerbait'])).toEqual([
     'Recent',
     'spinnerbait',
@@ -28,15 +28,15 @@ it('lists recent lures, then confidence baits, then the rest, each once', () => 
   ]);
 });
 
-it('omits a recent lure that the catalog lacks', () => {
+test('omits a recent lure that the catalog lacks', () => {
   expect(listLabels('', ['retired_lure'], [])).not.toContain('Recent');
 });
 
-it('lists only the matches of a search', () => {
+test('lists only the matches of a search', () => {
   expect(listLabels('ned', ['spinnerbait'], [])).toEqual(['ned_rig']);
 });
 
-it('lists the plan’s lures once each, in the plan’s order', () => {
+test('lists the plan’s lures once each, in the plan’s order', () => {
   expect(listLabels('', [], [], ['spinnerbait', 'ned_rig', 'spinnerbait'])).toEqual([
     'In your plan',
     'spinnerbait',

@@ -35,13 +35,13 @@ function renderLogbook(options, stackProps) {
 }
 
 describe('Logbook', () => {
-  it('invites a first catch when there are no records', async () => {
+  test('invites a first catch when there are no records', async () => {
     await renderLogbook({ catches: [] });
 
     expect(await screen.findByText('No catches yet')).toBeOnTheScreen();
   });
 
-  it('says "No matches" for a search that finds nothing', async () => {
+  test('says "No matches" for a search that finds nothing', async () => {
     await renderLogbook();
 
     await fireEvent.changeText(await screen.findByLabelText('Search catches'), 'muskie');
@@ -49,7 +49,7 @@ describe('Logbook', () => {
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
   });
 
-  it('narrows the trips with a chip', async () => {
+  test('narrows the trips with a chip', async () => {
     await renderLogbook();
 
     await pressControl('radio', 'Spotted');
@@ -57,7 +57,7 @@ describe('Logbook', () => {
     expect(await screen.findByText('1 bass · 2 lb · Lake Guntersville')).toBeOnTheScreen();
   });
 
-  it('shows another lake without making it the active one', async () => {
+  test('shows another lake without making it the active one', async () => {
     const { account } = await renderLogbook();
 
     await pressButton('Logbook lake: All waters');
@@ -67,7 +67,7 @@ describe('Logbook', () => {
     expect(account.snapshot.getState().preferences.activeLakeId).toBe(lakeId);
   });
 
-  it('shows a catch that is saved while it is open', async () => {
+  test('shows a catch that is saved while it is open', async () => {
     const { account } = await renderLogbook();
 
     await act(() => saveCatch(account, { catch: buildCatchInput({ lakeId, weightLb: 6 }) }));
@@ -79,7 +79,7 @@ describe('Logbook', () => {
     ).toBeOnTheScreen();
   });
 
-  it('recovers from a failed read with Retry', async () => {
+  test('recovers from a failed read with Retry', async () => {
     const { account } = await renderLogbook();
     await screen.findByLabelText('Search catches');
     jest.spyOn(account.database, 'getRows').mockRejectedValueOnce(new Error('disk I/O error'));
@@ -90,7 +90,7 @@ describe('Logbook', () => {
     expect(await screen.findByText(/^1 bass/)).toBeOnTheScreen();
   });
 
-  it('shares no GPX file when no catch has a pin', async () => {
+  test('shares no GPX file when no catch has a pin', async () => {
     const { device } = await renderLogbook({
       catches: [buildCatchInput({ positionSource: 'lake_center' })],
     });
@@ -104,7 +104,7 @@ describe('Logbook', () => {
 });
 
 describe('Trip', () => {
-  it('sets the day’s plan beside what caught fish', async () => {
+  test('sets the day’s plan beside what caught fish', async () => {
     await renderLogbook({ plans: [buildPlan({ lakeId })] });
 
     await pressButton(/^Trip: Today/);
@@ -114,7 +114,7 @@ describe('Trip', () => {
     );
   });
 
-  it('gives the range of the trip’s weather', async () => {
+  test('gives the range of the trip’s weather', async () => {
     await renderLogbook();
 
     await pressButton(/^Trip: Today/);
@@ -122,7 +122,7 @@ describe('Trip', () => {
     expect(await screen.findByText('50–68°')).toBeOnTheScreen();
   });
 
-  it('has no map when no catch has a pin', async () => {
+  test('has no map when no catch has a pin', async () => {
     await renderLogbook({ catches: [buildCatchInput({ positionSource: 'lake_center' })] });
 
     await pressButton(/^Trip: Today/);
@@ -140,7 +140,7 @@ describe('CatchList', () => {
     );
   }
 
-  it('lists only the catches that match its filter', async () => {
+  test('lists only the catches that match its filter', async () => {
     await renderCatchList({ lureId: 'ned_rig' });
 
     const rows = await screen.findAllByRole('button', { name: /Apr 10, 2026/ });
@@ -148,7 +148,7 @@ describe('CatchList', () => {
     expect(rows).toEqual([screen.getByRole('button', { name: /^Spotted, 2 lb, Ned rig/ })]);
   });
 
-  it('shows nothing rather than everything without a match', async () => {
+  test('shows nothing rather than everything without a match', async () => {
     await renderCatchList({ season: 'winter' });
 
     expect(await screen.findByText('No matches')).toBeOnTheScreen();

@@ -23,7 +23,7 @@ async function openDraftWithPhoto() {
   return app;
 }
 
-it('keeps one file when a second photo replaces the first', async () => {
+test('keeps one file when a second photo replaces the first', async () => {
   const { account, device } = await openDraftWithPhoto();
   const [firstPath] = device.files.storedFiles.keys();
   queuePickedMedia(device);
@@ -33,7 +33,7 @@ it('keeps one file when a second photo replaces the first', async () => {
   expect(draftPaths).toEqual([expect.not.stringContaining(firstPath!)]);
 });
 
-it('replaces the photo of a catch that holds the maximum number of items', async () => {
+test('replaces the photo of a catch that holds the maximum number of items', async () => {
   const { account, device } = await openDraftWithPhoto();
   for (const source of ['clipFiles', 'clipFiles', 'clipFiles', 'camera'] as const) {
     queuePickedMedia(device);
@@ -43,13 +43,13 @@ it('replaces the photo of a catch that holds the maximum number of items', async
   expect(getOpenDraft(account)?.addedMedia).toHaveLength(MAX_MEDIA_COUNT);
 });
 
-it('deletes the files of a discarded draft', async () => {
+test('deletes the files of a discarded draft', async () => {
   const { account, device } = await openDraftWithPhoto();
   discardDraft(account);
   expect(device.files.storedFiles.size).toBe(0);
 });
 
-it('keeps a removed photo when the edit is discarded', async () => {
+test('keeps a removed photo when the edit is discarded', async () => {
   const { account, device } = await openDraftWithPhoto();
   await saveDraft(account);
   const [record] = await listSavedCatches(account);
@@ -60,7 +60,7 @@ it('keeps a removed photo when the edit is discarded', async () => {
   expect(device.files.storedFiles.size).toBe(1);
 });
 
-it('drops a clip that arrives after its pick was cancelled', async () => {
+test('drops a clip that arrives after its pick was cancelled', async () => {
   const { account, device } = await openDraftWithPhoto();
   queuePickedMedia(device, { kind: 'video', extension: 'mp4' });
   const pick = pickDraftMedia(account, 'clipLibrary');
@@ -70,7 +70,7 @@ it('drops a clip that arrives after its pick was cancelled', async () => {
   expect(device.files.storedFiles.size).toBe(1);
 });
 
-it('persists the draft before the camera opens', async () => {
+test('persists the draft before the camera opens', async () => {
   const { account, device } = await openDraftWithPhoto();
   const events: string[] = [];
   jest.spyOn(account.storage, 'setItem').mockImplementation(async () => {
@@ -85,7 +85,7 @@ it('persists the draft before the camera opens', async () => {
   expect(events[0]).toBe('persisted');
 });
 
-it('does not restore a draft that was saved just before the process died', async () => {
+test('does not restore a draft that was saved just before the process died', async () => {
   const app = await openDraftWithPhoto();
   jest.spyOn(app.account.storage, 'removeItem').mockResolvedValue();
   await saveDraft(app.account);

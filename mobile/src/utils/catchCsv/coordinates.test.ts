@@ -1,6 +1,6 @@
 import { parseCoordinate, parseCoordinatePair } from './coordinates';
 
-it.each([
+test.each([
   '-86.2003',
   '-86,2003',
   '−86.2003',
@@ -16,14 +16,14 @@ it.each([
   expect(parseCoordinate(cell, 'lng')).toBeCloseTo(-86.2003, 6);
 });
 
-it.each(['181', '86.2 N', '86 61.0', '86.5 12', 'about 86', '-86.200.300'])(
+test.each(['181', '86.2 N', '86 61.0', '86.5 12', 'about 86', '-86.200.300'])(
   'rejects the longitude %s',
   (cell) => {
     expect(parseCoordinate(cell, 'lng')).toBeUndefined();
   },
 );
 
-it.each([
+test.each([
   '34.5, -86.25',
   '34.5,-86.25',
   '34.5 -86.25',
@@ -36,6 +36,6 @@ it.each([
   expect(parseCoordinatePair(cell)).toEqual({ lat: 34.5, lng: -86.25 });
 });
 
-it('does not take one number with a decimal comma for a pair', () => {
+test('does not take one number with a decimal comma for a pair', () => {
   expect(parseCoordinatePair('34,42')).toBeUndefined();
 });

@@ -62,7 +62,7 @@ const storedCatch = fc.record({
   notes: createOptional(typedText.filter(Boolean)),
 });
 
-it('restores every field of any catches, in either units', async () => {
+test('restores every field of any catches, in either units', async () => {
   const catchLists = fc.uniqueArray(storedCatch, {
     minLength: 1,
     maxLength: 3,
@@ -76,13 +76,13 @@ it('restores every field of any catches, in either units', async () => {
   );
 });
 
-it('restores a time in the hour that repeats when clocks go back', async () => {
+test('restores a time in the hour that repeats when clocks go back', async () => {
   const caughtAt = '2024-11-03T07:30:00.000Z';
 
   expect(await importCsv(exportCsv([buildCatchInput({ caughtAt })]))).toMatchObject([{ caughtAt }]);
 });
 
-it('prefers a time that was edited in the file to the exported instant', async () => {
+test('prefers a time that was edited in the file to the exported instant', async () => {
   const text = exportCsv([buildCatchInput({ caughtAt: '2024-04-13T11:42:00.000Z' })]);
 
   const [record] = await importCsv(text.replace('06:42:00', '07:00'));
@@ -90,19 +90,19 @@ it('prefers a time that was edited in the file to the exported instant', async (
   expect(record.caughtAt).toBe('2024-04-13T12:00:00.000Z');
 });
 
-it.each(['=1+1', '+1', '-1', '@home', '=1\n+1'])('keeps %j from being a formula', (notes) => {
+test.each(['=1+1', '+1', '-1', '@home', '=1\n+1'])('keeps %j from being a formula', (notes) => {
   expect(exportRow({ notes }).Notes).toBe(`'${notes}`);
 });
 
-it('leaves a negative number a number', () => {
+test('leaves a negative number a number', () => {
   expect(exportRow({ lng: -86.2 }).Longitude).toBe('-86.2');
 });
 
-it('writes measurements in the angler’s units', () => {
+test('writes measurements in the angler’s units', () => {
   expect(Number(exportRow({ weightLb: 5.511557 }, 'metric')['Weight (kg)'])).toBe(2.5);
 });
 
-it('writes the weather', () => {
+test('writes the weather', () => {
   expect(exportRow({ weather: buildWeather() })).toMatchObject({
     Sky: 'Overcast',
     'Air Temp (°F)': '63',
@@ -111,7 +111,7 @@ it('writes the weather', () => {
   });
 });
 
-it('gives no coordinates to a catch that has only a lake', () => {
+test('gives no coordinates to a catch that has only a lake', () => {
   expect(exportRow({ positionSource: 'lake_center' })).toMatchObject({
     Latitude: '',
     Longitude: '',

@@ -5,7 +5,7 @@ function parseRow(header, row, answers) {
 }
 
 describe('values', () => {
-  it.each([
+  test.each([
     ['Weight (lb)', '4 1/2', { weightLb: 4.5 }],
     ['Weight (lb)', '4,5', { weightLb: 4.5 }],
     ['Weight (lb)', '4.5E+00', { weightLb: 4.5 }],
@@ -37,13 +37,13 @@ describe('values', () => {
     expect(await parseRow(header, row)).toMatchObject({ catches: [expected], errors: [] });
   });
 
-  it('applies the answered unit to cells without one', async () => {
+  test('applies the answered unit to cells without one', async () => {
     const { catches } = await parseRow('Weight', '72', { weight: 'oz' });
 
     expect(catches).toMatchObject([{ weightLb: 4.5 }]);
   });
 
-  it('makes one catch per fish of a quantity, and weighs only the first', async () => {
+  test('makes one catch per fish of a quantity, and weighs only the first', async () => {
     const { catches } = await parseRow('Weight;Quantity', '4 lb;3');
 
     expect(catches.map(({ weightLb }) => weightLb)).toEqual([4, undefined, undefined]);
@@ -51,7 +51,7 @@ describe('values', () => {
 });
 
 describe('bad rows', () => {
-  it.each([
+  test.each([
     ['Weight (lb)', '31.5', 'Weight “31.5”: Enter a weight up to 25 lb.'],
     ['Weight (lb)', '#DIV/0!', 'Weight “#DIV/0!”: Enter a weight like'],
     ['Weight (cm)', '4', 'Weight “4”: Enter a weight like'],
@@ -70,19 +70,19 @@ describe('bad rows', () => {
     });
   });
 
-  it('reports an unquoted decimal comma that shifts a row into an empty last column', async () => {
+  test('reports an unquoted decimal comma that shifts a row into an empty last column', async () => {
     const { errors } = await parseCsv('Date,Weight (kg),Notes\n2024-04-13,2,\n2024-04-13,2,5,');
 
     expect(errors).toEqual([{ line: 3, message: expect.stringContaining('more values') }]);
   });
 
-  it('keeps the rows around a bad one', async () => {
+  test('keeps the rows around a bad one', async () => {
     const { catches } = await parseCsv('Date,Lbs\n2024-04-13,4\nyesterday,4\n2024-04-14,3');
 
     expect(catches.map(({ line }) => line)).toEqual([2, 4]);
   });
 
-  it('refuses quantities that add up to over 100,000 catches', async () => {
+  test('refuses quantities that add up to over 100,000 catches', async () => {
     const text = `Date,Quantity\n${'2024-04-13,200\n'.repeat(501)}`;
 
     await expect(parseCsv(text)).rejects.toThrow('more than 100,000');

@@ -11,7 +11,7 @@ async function getCaughtAt(...cells) {
   return additions[0].record.caughtAt;
 }
 
-it.each([
+test.each([
   '2024-04-13',
   '2024/4/13',
   '20240413',
@@ -29,7 +29,7 @@ it.each([
   expect(await getCaughtAt(date, '06:42')).toBe('2024-04-13T11:42:00.000Z');
 });
 
-it.each([
+test.each([
   ['6:42', '11:42:00'],
   ['06:42:10', '11:42:10'],
   ['6:42 AM', '11:42:00'],
@@ -50,7 +50,7 @@ it.each([
   expect(await getCaughtAt('2024-04-13', time)).toBe(`2024-04-13T${expectedTime}.000Z`);
 });
 
-it.each([
+test.each([
   '2024-04-13 06:42',
   '2024-04-13T06:42:00',
   '2024-04-13T11:42:00.000Z',
@@ -63,20 +63,20 @@ it.each([
   expect(await getCaughtAt(dateTime, '')).toBe('2024-04-13T11:42:00.000Z');
 });
 
-it.each(['America/New York', 'america/new_york', 'EDT', 'UTC-4', '-04:00'])(
+test.each(['America/New York', 'america/new_york', 'EDT', 'UTC-4', '-04:00'])(
   'prefers the zone %s to that of the position',
   async (zone) => {
     expect(await getCaughtAt('2024-04-13', '07:42', zone)).toBe('2024-04-13T11:42:00.000Z');
   },
 );
 
-it('takes the zone from the header', async () => {
+test('takes the zone from the header', async () => {
   expect(await getCaughtAt('2024-04-13', '11:42', '', 'Time (UTC)')).toBe(
     '2024-04-13T11:42:00.000Z',
   );
 });
 
-it('sets a row without a time to local noon, and flags it', async () => {
+test('sets a row without a time to local noon, and flags it', async () => {
   const { additions } = await previewTime('2024-04-13', '');
 
   expect(additions).toMatchObject([
@@ -84,7 +84,7 @@ it('sets a row without a time to local noon, and flags it', async () => {
   ]);
 });
 
-it.each([
+test.each([
   ['', '06:42', '', 'The date is missing.'],
   ['2024-02-30', '06:42', '', 'Date “2024-02-30”: Enter a date like 2024-04-13.'],
   ['Apr 13', '06:42', '', 'Date “Apr 13”: Enter a date like 2024-04-13.'],

@@ -73,11 +73,11 @@ function saveSample({
   return prefix + Papa.unparse(rows, config);
 }
 
-it.each(SAMPLE_NAMES)('reads the expected catches from %s', async (sampleName) => {
+test.each(SAMPLE_NAMES)('reads the expected catches from %s', async (sampleName) => {
   expect(await listRecords(readSampleCsv(sampleName))).toMatchObject(EXPECTED_CATCHES);
 });
 
-it('reads the same catches however a spreadsheet saves a sample', async () => {
+test('reads the same catches however a spreadsheet saves a sample', async () => {
   await fc.assert(
     fc.asyncProperty(saveOptions, async (options) => {
       expect(await listRecords(saveSample(options))).toMatchObject(EXPECTED_CATCHES);
@@ -85,7 +85,7 @@ it('reads the same catches however a spreadsheet saves a sample', async () => {
   );
 });
 
-it('throws nothing but InvalidFileError for arbitrary text', async () => {
+test('throws nothing but InvalidFileError for arbitrary text', async () => {
   const header = fc.constantFrom('', 'Date,Time,Weight,Lat,Lon\n');
   await fc.assert(
     fc.asyncProperty(header, fc.string({ unit: 'binary' }), async (headerText, body) => {
@@ -99,7 +99,7 @@ it('throws nothing but InvalidFileError for arbitrary text', async () => {
   );
 });
 
-it('turns a row with any one cell corrupted into a valid catch or one error', async () => {
+test('turns a row with any one cell corrupted into a valid catch or one error', async () => {
   const [header, cells] = Papa.parse(readSampleCsv('clean.csv')).data;
   const corruptCell = fc.oneof(
     fc.string({ unit: 'binary' }),

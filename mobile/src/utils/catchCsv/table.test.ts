@@ -1,7 +1,7 @@
 import { assertImportableSize, readTable } from './table';
 
 describe('columns', () => {
-  it.each([
+  test.each([
     ['Weight (lb)', 'weight', 'lb'],
     ['WEIGHT [KG]', 'weight', 'kg'],
     ['weight_lbs', 'weight', 'lb'],
@@ -19,11 +19,11 @@ describe('columns', () => {
     expect({ index, unit }).toEqual({ index: 1, unit: expectedUnit });
   });
 
-  it('does not take a numbering column for the species', () => {
+  test('does not take a numbering column for the species', () => {
     expect(readTable('Fish #,Date,Lure\n1,2024-04-13,Jig').columns.species).toBeUndefined();
   });
 
-  it('takes units from a row under the header', () => {
+  test('takes units from a row under the header', () => {
     const { columns, rows } = readTable('Date,Weight,Length\n,kg,(cm)\n2024-04-13,2,40');
 
     expect(columns).toMatchObject({ weight: { unit: 'kg' }, length: { unit: 'cm' } });
@@ -32,13 +32,13 @@ describe('columns', () => {
 });
 
 describe('rows', () => {
-  it('numbers rows by their line, past titles, blank lines and multiline cells', () => {
+  test('numbers rows by their line, past titles, blank lines and multiline cells', () => {
     const { rows } = readTable('My log\n\nDate,Notes\n2024-04-13,"a\nb"\n\n2024-04-14,c');
 
     expect(rows.map(({ line }) => line)).toEqual([4, 7]);
   });
 
-  it.each([
+  test.each([
     ['a totals row', 'Total,4,'],
     ['a repeated header', 'Date,Weight,Checked'],
     ['a row that fills only an unknown column', ',,yes'],
@@ -46,13 +46,13 @@ describe('rows', () => {
     expect(readTable(`Date,Weight,Checked\n2024-04-13,4,\n${rowText}`).rows).toHaveLength(1);
   });
 
-  it('honors a quote after a delimiter and a space', () => {
+  test('honors a quote after a delimiter and a space', () => {
     const { rows } = readTable('Date, Notes\n2024-04-13, "Dock light, north side"');
 
     expect(rows[0].cells).toEqual(['2024-04-13', 'Dock light, north side']);
   });
 
-  it('accepts 100,000 rows', () => {
+  test('accepts 100,000 rows', () => {
     expect(readTable(`Date,Weight\n${'2024-04-13,4\n'.repeat(100_000)}`).rows).toHaveLength(
       100_000,
     );
@@ -60,7 +60,7 @@ describe('rows', () => {
 });
 
 describe('refusals', () => {
-  it.each([
+  test.each([
     ['an empty file', ' \n', 'empty'],
     ['a header without rows', 'Date,Weight\n', 'no catches'],
     ['a file without a date column', 'Species,Weight\nSpotted,2', 'Add one with Date'],
@@ -71,7 +71,7 @@ describe('refusals', () => {
     expect(() => readTable(text)).toThrow(expectedMessage);
   });
 
-  it('refuses a file over 20 MB', () => {
+  test('refuses a file over 20 MB', () => {
     expect(() => assertImportableSize(20_000_001)).toThrow('20.1 MB, and the limit is 20 MB');
   });
 });

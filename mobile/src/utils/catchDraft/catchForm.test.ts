@@ -20,7 +20,7 @@ function buildValues(overrides: Partial<CatchFormValues>) {
 }
 
 describe('convertFormValues', () => {
-  it.each([
+  test.each([
     ['4', '8', 4.5],
     ['0', '14', 0.875],
     ['', '20', 1.25],
@@ -33,12 +33,12 @@ describe('convertFormValues', () => {
     expect(convertFormValues(buildValues({ weight, ounces }), 'imperial').weightLb).toBe(expected);
   });
 
-  it('shows a weight typed as 2,5 kg as 2.5 in the next edit', () => {
+  test('shows a weight typed as 2,5 kg as 2.5 in the next edit', () => {
     const saved = convertFormValues(buildValues({ weight: '2,5' }), 'metric');
     expect(createFormValues(saved, 'metric').weight).toBe('2.5');
   });
 
-  it('keeps every untouched measurement exact in either unit system', () => {
+  test('keeps every untouched measurement exact in either unit system', () => {
     const measurement = fc.double({ min: 0.01, max: 11, noNaN: true });
     const measurements = fc.record({
       weightLb: measurement,
@@ -55,19 +55,19 @@ describe('convertFormValues', () => {
     );
   });
 
-  it('keeps the largest allowed measurements in metric units', () => {
+  test('keeps the largest allowed measurements in metric units', () => {
     const original = { ...DETAILS, weightLb: 25, lengthIn: 35, depthFt: 500, waterTempC: 45 };
     const values = createFormValues(original, 'metric');
     expect(convertFormValues(values, 'metric', original)).toMatchObject(original);
   });
 
-  it('removes a measurement whose text is cleared', () => {
+  test('removes a measurement whose text is cleared', () => {
     const original = { ...DETAILS, lengthIn: 18 };
     expect(convertFormValues(buildValues({}), 'imperial', original).lengthIn).toBeUndefined();
   });
 });
 
-it.each([
+test.each([
   [{ weight: '31.5' }, 'Enter a weight up to 25 lb.'],
   [{ weight: '25', ounces: '1' }, 'Enter a weight up to 25 lb.'],
   [{ weight: '4', ounces: '16' }, 'Enter fewer than 16 ounces.'],

@@ -12,7 +12,7 @@ async function listAdditions(text, context) {
 }
 
 describe('duplicates', () => {
-  it.each(['clean.csv', 'spreadsheet-metric.csv', 'anglers-log.csv'])(
+  test.each(['clean.csv', 'spreadsheet-metric.csv', 'anglers-log.csv'])(
     'finds every catch of clean.csv again in %s',
     async (sampleName) => {
       const storedCatches = await listAdditions(readSampleCsv('clean.csv'));
@@ -26,14 +26,14 @@ describe('duplicates', () => {
     },
   );
 
-  it('recognizes an imported catch that was edited since', async () => {
+  test('recognizes an imported catch that was edited since', async () => {
     const [imported] = await listAdditions(`${HEADER}\n${ROW}`);
     const storedCatches = [{ ...imported, weightLb: 5 }];
 
     expect(await listAdditions(`${HEADER}\n${ROW}`, { storedCatches })).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['lacks the weight', { weightLb: undefined }, 0],
     ['has another weight', { weightLb: 2 }, 1],
   ])(
@@ -47,20 +47,20 @@ describe('duplicates', () => {
     },
   );
 
-  it('requires every detail to match for a row without a time', async () => {
+  test('requires every detail to match for a row without a time', async () => {
     const storedCatches = [buildCatchInput({ caughtAt: '2024-04-13T17:00:00Z' })];
     const text = `${HEADER}\n${ROW.replace('06:42', '')}`;
 
     expect(await listAdditions(text, { storedCatches })).toHaveLength(1);
   });
 
-  it('treats identical rows as separate fish', async () => {
+  test('treats identical rows as separate fish', async () => {
     const additions = await listAdditions(`${HEADER}\n${ROW}\n${ROW}`);
 
     expect(new Set(additions.map(({ id }) => id)).size).toBe(2);
   });
 
-  it('matches one catch logged in the app to one of two identical rows', async () => {
+  test('matches one catch logged in the app to one of two identical rows', async () => {
     const storedCatches = [
       buildCatchInput({ caughtAt: '2024-04-13T11:42:31.500Z', weightLb: 4.5 }),
     ];
@@ -72,13 +72,13 @@ describe('duplicates', () => {
 describe('lakes', () => {
   const lakes = [GUNTERSVILLE, CHAMPLAIN];
 
-  it('takes the nearby lake for a row that names none', async () => {
+  test('takes the nearby lake for a row that names none', async () => {
     expect(await listAdditions(`${HEADER}\n${ROW}`, { lakes })).toMatchObject([
       { lakeId: GUNTERSVILLE.id },
     ]);
   });
 
-  it('puts a row without coordinates at the center and in the zone of the lake it names', async () => {
+  test('puts a row without coordinates at the center and in the zone of the lake it names', async () => {
     const additions = await listAdditions(`${HEADER}\n2024-04-13,06:42,champlain,,,,`, { lakes });
 
     expect(additions).toMatchObject([
@@ -91,7 +91,7 @@ describe('lakes', () => {
     ]);
   });
 
-  it('takes the picked lake for an unknown name', async () => {
+  test('takes the picked lake for an unknown name', async () => {
     const lakeAnswers = new Map([['Home', CHAMPLAIN.id]]);
 
     const additions = await listAdditions(`${HEADER}\n2024-04-13,06:42,Home,,,,`, {
@@ -102,7 +102,7 @@ describe('lakes', () => {
     expect(additions).toMatchObject([{ lakeId: CHAMPLAIN.id }]);
   });
 
-  it('reports a row whose lake was skipped', async () => {
+  test('reports a row whose lake was skipped', async () => {
     const lakeAnswers = new Map([
       ['Home', ''],
       ['', CHAMPLAIN.id],
@@ -119,7 +119,7 @@ describe('lakes', () => {
   });
 });
 
-it('derives the season from the local date', async () => {
+test('derives the season from the local date', async () => {
   const additions = await listAdditions(`${HEADER}\n2024-03-15,23:50,,,,34.42,-86.2`);
 
   expect(additions).toMatchObject([{ season: 'pre_spawn' }]);
