@@ -56,12 +56,23 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
   {
+    // Its packages are installed only by `npm run build-tiles`.
+    files: ['dev/tiles/**'],
+    rules: { 'import/no-unresolved': 'off' },
+  },
+  {
+    // Playwright requires a destructuring pattern, even in a fixture without dependencies.
+    files: ['e2e/support/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     // tsc already reports what these slow rules find.
     rules: {
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
     },
   },
   {

@@ -102,7 +102,7 @@ async function main(): Promise<void> {
     throw new Error(USAGE);
   }
   // npm runs a script in the project's root, and passes the caller's directory as INIT_CWD.
-  const filePath = path.resolve(String(process.env.INIT_CWD ?? '.'), fileName);
+  const filePath = path.resolve(process.env.INIT_CWD ?? '.', fileName);
   const output = await parseFile(filePath, values).catch((error: unknown): Output => {
     if (error instanceof InvalidFileError) {
       return { catches: [], errors: [{ line: 1, message: error.message }] };
