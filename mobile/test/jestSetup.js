@@ -18,3 +18,6 @@ jest.mock('expo-video', () => ({
   useVideoPlayer: jest.fn(() => ({ play: jest.fn(), addListener: () => ({ remove: jest.fn() }) })),
   VideoView: () => null,
 }));
+
+// The default of 1 s is shorter than a screen's first render on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });

@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -11,9 +11,6 @@ import { buildLakeInput } from './builders';
 import { buildFix } from './catchLoggingFixtures';
 import { createAppWrapper } from './renderWithAccount';
 import { openTestAccount, type TestAccount, type TestAccountOptions } from './testAccount';
-
-// On a busy machine, rendering the whole form can take longer than the default of one second.
-configure({ asyncUtilTimeout: 10_000 });
 
 export const TEST_LAKE = buildLakeInput();
 
