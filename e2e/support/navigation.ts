@@ -1,7 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { Plan } from '@/types/api';
-
 import { getSignInCode, type ServerAccount } from './ServerAccount';
 
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
