@@ -10,13 +10,12 @@ import { ServerAccount } from '../support/ServerAccount';
 
 /** Open water on Lake Guntersville, with the season of each catch made there. */
 const GUNTERSVILLE_SPOTS: { lat: number; lng: number; seasons: Season[] }[] = [
-  { lat: 34.515, lng: -86.16, seasons: ['fall'] },
-  { lat: 34.47, lng: -86.19, seasons: ['summer', 'summer', 'fall', 'winter', 'summer', 'fall'] },
-  { lat: 34.43, lng: -86.225, seasons: ['post_spawn'] },
-  { lat: 34.39, lng: -86.22, seasons: ['spawn'] },
+  { lat: 34.57, lng: -86.06, seasons: ['fall'] },
+  { lat: 34.52, lng: -86.165, seasons: ['summer', 'summer', 'fall', 'winter', 'summer', 'fall'] },
+  { lat: 34.44, lng: -86.22, seasons: ['post_spawn'] },
+  { lat: 34.35, lng: -86.22, seasons: ['spawn'] },
   { lat: 34.415, lng: -86.32, seasons: ['pre_spawn', 'spawn', 'spawn', 'post_spawn'] },
-  { lat: 34.37, lng: -86.29, seasons: ['pre_spawn'] },
-  { lat: 34.33, lng: -86.35, seasons: ['summer'] },
+  { lat: 34.33, lng: -86.35, seasons: ['pre_spawn'] },
 ];
 
 test('map with pins of every season', async ({ page, context, account }) => {

@@ -16,9 +16,9 @@ test('storage error', async ({ page }) => {
 test('render error', async ({ page, account }) => {
   await account.addLake();
   await signIn(page, account.email);
-  // The Plan tab formats the lake's date with this method while it renders.
   await page.getByText(/Water about/).waitFor();
   await page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- The Plan tab calls this method while it renders.
     Date.prototype.toISOString = () => {
       throw new RangeError('Invalid time value');
     };

@@ -55,9 +55,10 @@ function waitForRender(page: Page): Promise<void> {
 }
 
 async function applyVariant(page: Page, devTools: CDPSession, variant: Variant): Promise<void> {
+  // The viewport comes first, because the safe area's frame is measured when its insets change.
+  await page.setViewportSize(variant.phone.viewport);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.phone.insets });
   await setFontScale(page, variant.fontScale);
-  await page.setViewportSize(variant.phone.viewport);
   await page.emulateMedia({ colorScheme: variant.colorScheme });
   await waitForRender(page);
 }

@@ -29,7 +29,7 @@ export function InsightsFilters({ lakeId, onLakeChange }: InsightsFiltersProps):
         <OptionFilterChip
           name="Lake"
           anyLabel={ALL_WATERS_LABEL}
-          icon="water"
+          icon={isNarrow ? undefined : 'water'}
           options={listLakeOptions(lakes)}
           value={lakeId}
           onChange={onLakeChange}

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { WeightText } from '@/components/catches/WeightText';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
+import { useUnits } from '@/hooks/usePreferences';
 import { useUploadProgress } from '@/hooks/useSyncStatus';
 import type { UnsyncedItem } from '@/types/records';
 import { getMediaLabel } from '@/utils/mediaLabel';
@@ -48,6 +50,7 @@ export function UnsyncedItemRow({
   onPress: () => void;
 }): ReactElement {
   const nowMs = useCurrentTimeMs();
+  const units = useUnits();
   const uploadFraction = useUploadProgress(item.id);
   const { icon, title } = describeSubject(item);
   const state = describeState(item, uploadFraction);
@@ -71,6 +74,9 @@ export function UnsyncedItemRow({
         </AppText>
         {uploadFraction !== undefined && <ProgressBar fraction={uploadFraction} />}
       </View>
+      {item.type === 'catch' && item.catch.weightLb !== undefined && (
+        <WeightText weightLb={item.catch.weightLb} units={units} variant="subheading" />
+      )}
       {!isDeletion(item) && <Icon name="chevron-forward" size={18} />}
     </Pressable>
   );
