@@ -34,6 +34,8 @@ test('insights loading and failed', async ({ page, account }) => {
 
 test('full insights', async ({ page }) => {
   await signIn(page, 'pro@example.com');
+  await openTab(page, 'Map');
+  await getButton(page, 'Sync status: Synced').waitFor();
   await openTab(page, 'Insights');
   await page.getByRole('heading', { name: 'By lure' }).waitFor();
   await captureScreen(page, 'insights');

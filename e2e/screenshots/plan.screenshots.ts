@@ -65,7 +65,11 @@ test('plan for a free angler', async ({ page, context, account }) => {
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 
   await generatePlanWithoutWeather(page);
-  await captureScreen(page, 'plan-failed');
+  await captureScreen(
+    page,
+    'plan-failed',
+    createScrollStep(page.getByRole('radiogroup', { name: 'Day to plan' })),
+  );
   await generatePlan(page);
   await captureScreen(page, 'plan-notice');
   await captureRegion(page, 'plan-locked', 'Day progression');
