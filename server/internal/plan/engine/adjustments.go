@@ -124,7 +124,8 @@ func (p *planner) buildNoBitesAdjustment(current conditions, primary, pivot patt
 }
 
 func (p *planner) buildAdjustment(trigger api.AdjustmentTrigger, changed conditions, chosen pattern, reason string) api.Adjustment {
-	return api.Adjustment{Trigger: trigger, Card: p.buildCard(changed, chosen, reason), Target: p.buildTarget(changed, chosen.location)}
+	target := p.buildTarget(chosen.location, selectSide(chosen.location.spot, changed).formatAdvice())
+	return api.Adjustment{Trigger: trigger, Card: p.buildCard(changed, chosen, reason), Target: target}
 }
 
 // shiftClarity moves clarity by stepCount toward muddy, and stops at either end of the scale.

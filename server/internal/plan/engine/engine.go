@@ -57,8 +57,7 @@ func BuildPlan(data *catalog.Catalog, input Input) api.Plan {
 	plan.Primary = new(planner.buildCard(current, primary, planner.explainPrimary(current, primary.lure)))
 	plan.Pivot = new(planner.buildPivotCard(current, primary, pivot))
 	plan.SwitchAdvice = new(describeSwitch(current, primary, pivot))
-	for _, location := range targets {
-		target := planner.buildTarget(current, location)
+	for _, target := range planner.buildTargets(current, targets) {
 		plan.TargetDetails = append(plan.TargetDetails, target)
 		plan.Targets = append(plan.Targets, formatTarget(target))
 	}

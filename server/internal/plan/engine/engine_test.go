@@ -112,6 +112,13 @@ func TestTargetsNameBank(t *testing.T) {
 	}
 }
 
+func TestSecondTargetOnSameBankOmitsReason(t *testing.T) {
+	plan := buildTestPlan(t, withDay(time.April, 10, 18), withWind(0))
+
+	assert.Contains(t, plan.TargetDetails[0].Detail, "The north banks warm first.")
+	assert.Contains(t, plan.TargetDetails[1].Detail, "Again, the north banks.")
+}
+
 func TestDeepTargetDoesNotFollowWarmingBank(t *testing.T) {
 	plan := buildTestPlan(t, withDay(time.January, 10, 7), withWind(0), withDepthType(api.DepthTypeDeep))
 
