@@ -64,3 +64,13 @@ test('a failing listener does not fail a committed transaction', async () => {
 
   await expect(writeValue('key')).resolves.toBeUndefined();
 });
+
+test('a listener starts after the previous one has finished', async () => {
+  const events = [];
+  listener.mockImplementation(() => database.getRows('SELECT 1').then(() => events.push('first')));
+  database.addChangeListener(() => events.push('second'));
+
+  await writeValue('key');
+
+  expect(events).toEqual(['first', 'second']);
+});

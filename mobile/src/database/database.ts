@@ -124,12 +124,17 @@ export class Database implements SqlReader {
     );
   }
 
-  /** A listener's failure is not propagated, because the transaction has committed. */
+  /** Runs them in turn, so that an earlier listener's reads never queue behind a later one's. */
   private async notifyListeners(changedTables: Set<TableName>): Promise<void> {
-    if (changedTables.size > 0) {
-      await Promise.allSettled(
-        [...this.listeners].map(async (listener) => listener(changedTables)),
-      );
+    if (changedTables.size === 0) {
+      return;
+    }
+    for (const listener of this.listeners) {
+      try {
+        await listener(changedTables);
+      } catch {
+        // The transaction has committed, so a listener's failure must not fail the write.
+      }
     }
   }
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import type { UnsyncedState } from '@/components/map/CatchPin';
-import { CATCH_RECORD_TABLES, getUnsyncedCatchStates } from '@/database/catchRecords';
+import { getUnsyncedCatchStates } from '@/database/catchRecords';
 import type { SqlReader } from '@/database/database';
 import { listPinCells } from '@/database/mapPins';
 import type { MapMarker } from '@/device/mapView';
@@ -18,8 +18,7 @@ interface Pins {
   unsyncedStates: Record<string, UnsyncedState>;
 }
 
-async function readPins(reader: SqlReader, filter: CatchFilter, grid: PinGrid): Promise<Pins> {
-  const clusters = clusterCells(await listPinCells(reader, filter, grid), grid.zoom);
+async function addUnsyncedStates(reader: SqlReader, clusters: PinCluster[]): Promise<Pins> {
   const catchIds = clusters
     .filter(({ catchCount }) => catchCount === 1)
     .map(({ catchId }) => catchId);
@@ -33,11 +32,21 @@ export function useCatchMarkers(
   onPress: (cluster: PinCluster) => void,
 ): MapMarker[] {
   const grid = viewport && getPinGrid(viewport);
+  const isFocused = useIsFocused();
+  const { data: clusters = [] } = useDatabaseQuery({
+    queryKey: ['pinClusters', filter, grid],
+    tables: ['catches'],
+    read: async (reader) =>
+      grid ? clusterCells(await listPinCells(reader, filter, grid), grid.zoom) : [],
+    enabled: isFocused,
+    keepsPreviousData: true,
+  });
+  // A separate query, so that a change to the outbox does not group the catches again.
   const { data: pins } = useDatabaseQuery({
-    queryKey: ['pins', filter, grid],
-    tables: CATCH_RECORD_TABLES,
-    read: async (reader) => grid && readPins(reader, filter, grid),
-    enabled: useIsFocused(),
+    queryKey: ['pins', clusters],
+    tables: ['outbox', 'media'],
+    read: (reader) => addUnsyncedStates(reader, clusters),
+    enabled: isFocused,
     keepsPreviousData: true,
   });
   if (!viewport || !pins) {
