@@ -8,7 +8,7 @@ import type { MapMarker } from '@/device/mapView';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { CatchFilter } from '@/types/catchFilter';
 import type { Viewport } from '@/types/geo';
-import { clusterCells, getPinGrid, type PinCluster, type PinGrid } from '@/utils/map/pinClusters';
+import { clusterCells, getPinGrid, type PinCluster } from '@/utils/map/pinClusters';
 
 import { createClusterMarker, listVisibleItems } from './dashboardMarkers';
 
