@@ -78,7 +78,9 @@ CREATE TABLE confidence_baits (
 );
 
 CREATE TABLE catches (
-    user_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    -- No foreign key: PostgreSQL would check it once per pushed row, while the push already holds
+    -- the user's row lock. The trigger delete_user_catches cascades a deletion instead.
+    user_id     uuid NOT NULL,
     id          uuid NOT NULL,
     revision    bigint NOT NULL,
     mutation_id text NOT NULL,
@@ -102,6 +104,15 @@ CREATE TABLE catches (
 -- The predicate is always true, and reserves the index for the pull, which repeats it. Otherwise,
 -- until an import is analyzed, the planner finds a catch by ID by scanning all of its user's entries.
 CREATE INDEX catches_revision_index ON catches (user_id, revision) WHERE revision > 0;
+
+CREATE FUNCTION delete_user_catches() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM catches WHERE user_id = OLD.id;
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER delete_user_catches AFTER DELETE ON users
+    FOR EACH ROW EXECUTE FUNCTION delete_user_catches();
 
 CREATE TABLE plans (
     user_id  uuid NOT NULL REFERENCES users ON DELETE CASCADE,

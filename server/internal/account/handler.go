@@ -34,7 +34,7 @@ func (h *Handler) GetUser(ctx context.Context, _ api.GetUserRequestObject) (api.
 	return api.GetUser200JSONResponse{CurrentUserJSONResponse: api.CurrentUserJSONResponse(user)}, nil
 }
 
-// DeleteUser implements DELETE /me. Foreign keys cascade the deletion to the user's other rows.
+// DeleteUser implements DELETE /me. The schema cascades the deletion to the user's other rows.
 func (h *Handler) DeleteUser(ctx context.Context, _ api.DeleteUserRequestObject) (api.DeleteUserResponseObject, error) {
 	err := database.WithUserLock(ctx, h.pool, requestctx.GetUserID(ctx), func(tx *database.UserTx) error {
 		if err := h.beforeDelete(ctx, tx); err != nil {

@@ -2,7 +2,6 @@ package datasync
 
 import (
 	"context"
-	"encoding/json"
 	"slices"
 	"time"
 
@@ -88,13 +87,6 @@ func (b *catchBatch) writeCatches(ctx context.Context, tx *database.UserTx, hook
 }
 
 func upsertCatches(ctx context.Context, tx *database.UserTx, changes []*change) ([]uuid.UUID, error) {
-	documents := make([][]byte, len(changes))
-	for i, c := range changes {
-		var err error
-		if documents[i], err = json.Marshal(c.catch); err != nil {
-			return nil, err
-		}
-	}
 	// pgx encodes [16]byte directly, but converts a uuid.UUID to text and back.
 	rows, err := tx.Query(ctx, upsertCatchesSQL,
 		tx.UserID,
@@ -103,7 +95,7 @@ func upsertCatches(ctx context.Context, tx *database.UserTx, changes []*change) 
 		buildColumn(changes, func(c *change) string { return c.version.mutationID }),
 		buildColumn(changes, func(c *change) time.Time { return c.version.updatedAt }),
 		buildColumn(changes, func(c *change) *time.Time { return c.catch.DeletedAt }),
-		documents,
+		buildColumn(changes, func(c *change) []byte { return c.catchDocument }),
 		buildColumn(changes, func(c *change) *[16]byte { return (*[16]byte)(c.catch.LakeID) }),
 		buildColumn(changes, func(c *change) float64 { return c.catch.Lat }),
 		buildColumn(changes, func(c *change) float64 { return c.catch.Lng }),

@@ -26,6 +26,8 @@ type change struct {
 	confidenceBait *api.ConfidenceBait
 	preference     *api.Preference
 
+	// catchDocument is catch as JSON, encoded before the user's row is locked.
+	catchDocument []byte
 	// key is the text form of the record's key column.
 	key     string
 	version version

@@ -6,6 +6,8 @@ import (
 
 	"github.com/go-json-experiment/json"
 	"github.com/go-json-experiment/json/jsontext"
+	jsonv1 "github.com/go-json-experiment/json/v1"
+	"github.com/sourcegraph/conc/iter"
 
 	"laydown/server/internal/api"
 	"laydown/server/internal/apierror"
@@ -76,7 +78,7 @@ func (*ignoredField) UnmarshalJSON([]byte) error { return nil }
 // body without an array of at most maxPushSize changes is an error.
 func decodeChanges(body []byte) ([]*change, error) {
 	var request struct {
-		Changes *changeList `json:"changes"`
+		Changes *elementList `json:"changes"`
 	}
 	if err := json.Unmarshal(body, &request, decodeOptions); err != nil {
 		return nil, apierror.New(api.ErrorCodeInvalidRequest, "%.300s", err)
@@ -84,13 +86,14 @@ func decodeChanges(body []byte) ([]*change, error) {
 	if request.Changes == nil {
 		return nil, apierror.New(api.ErrorCodeInvalidRequest, "changes is required")
 	}
-	return *request.Changes, nil
+	// Elements are independent, so they are decoded on all cores. iter.Map keeps their order.
+	return iter.Map(*request.Changes, func(element *jsontext.Value) *change { return decodeChange(*element) }), nil
 }
 
-type changeList []*change
+type elementList []jsontext.Value
 
 // UnmarshalJSONFrom implements json.UnmarshalerFrom.
-func (list *changeList) UnmarshalJSONFrom(decoder *jsontext.Decoder) error {
+func (list *elementList) UnmarshalJSONFrom(decoder *jsontext.Decoder) error {
 	if token, err := decoder.ReadToken(); err != nil || token.Kind() != '[' {
 		return errors.New("changes must be an array")
 	}
@@ -102,7 +105,7 @@ func (list *changeList) UnmarshalJSONFrom(decoder *jsontext.Decoder) error {
 		if err != nil {
 			return err
 		}
-		*list = append(*list, decodeChange(element))
+		*list = append(*list, element.Clone())
 	}
 	_, err := decoder.ReadToken()
 	return err
@@ -119,6 +122,11 @@ func decodeChange(element []byte) *change {
 	decoded, err := input.toChange()
 	if err != nil {
 		return newRejectedChange(element, err)
+	}
+	if decoded.catch != nil {
+		if decoded.catchDocument, err = json.Marshal(decoded.catch, jsonv1.DefaultOptionsV1()); err != nil {
+			return newRejectedChange(element, err)
+		}
 	}
 	return decoded
 }
