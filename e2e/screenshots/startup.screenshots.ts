@@ -18,10 +18,13 @@ test('render error', async ({ page, account }) => {
   await signIn(page, account.email);
   await page.getByText(/Water about/).waitFor();
   await page.evaluate(() => {
-    // eslint-disable-next-line no-extend-native -- The Plan tab calls this method while it renders.
-    Date.prototype.toISOString = () => {
-      throw new RangeError('Invalid time value');
-    };
+    // Injected earlier, the fault could reach a background render and remove the tab bar.
+    document.addEventListener('pointerup', () => {
+      // eslint-disable-next-line no-extend-native -- The Plan tab calls this method while it renders.
+      Date.prototype.toISOString = () => {
+        throw new RangeError('Invalid time value');
+      };
+    });
   });
   await openTab(page, 'Plan');
   await getButton(page, 'Reload Laydown').waitFor();
