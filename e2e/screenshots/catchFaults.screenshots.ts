@@ -1,0 +1,45 @@
+import { captureScreen } from '../support/captureScreen';
+import { addClip, openLogCatch, saveCatch } from '../support/catches';
+import { failDatabase } from '../support/databaseFaults';
+import { getCatchPins } from '../support/map';
+import { getButton, getRegion, signInToMap } from '../support/navigation';
+import { test } from '../support/screenshotFixtures';
+import { createScrollStep } from '../support/scrolling';
+
+test('Log Catch after a failed save', async ({ page, account }) => {
+  await account.addLake();
+  await signInToMap(page, account);
+  await openLogCatch(page);
+  await page.getByText(/^GPS/).waitFor();
+  await failDatabase(page);
+  await getButton(page, 'Save catch').click();
+  await page.getByRole('dialog').getByRole('alert').waitFor();
+  await captureScreen(page, 'log-catch-save-failed');
+});
+
+test('Catch Detail after a failed read', async ({ page, account }) => {
+  const lake = await account.addLake();
+  await account.addCatches([{ lakeId: lake.id }]);
+  await signInToMap(page, account);
+  await getCatchPins(page).waitFor();
+  await failDatabase(page);
+  await getCatchPins(page).click();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'catch-detail-error');
+});
+
+test('Catch Detail during an upload', async ({ page, account }) => {
+  await account.grantPro();
+  await account.addLake();
+  await signInToMap(page, account);
+  await page.route('**/media/uploads/*/parts/*', () => undefined);
+  await openLogCatch(page);
+  await addClip(page);
+  await saveCatch(page);
+  await getCatchPins(page).click();
+  await captureScreen(
+    page,
+    'catch-detail-uploading',
+    createScrollStep(getRegion(page, 'Action camera'), 'end'),
+  );
+});
