@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomBar } from '@/components/BottomBar';
 import { IconButton } from '@/components/IconButton';
+import { LegalLinks } from '@/components/LegalLinks';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { BenefitList } from './BenefitList';
@@ -15,6 +16,7 @@ interface PaywallLayoutProps {
   headline: string;
   leadingBenefit?: Benefit;
   footer: ReactNode;
+  /** The prices, which are visible without scrolling. */
   children?: ReactNode;
 }
 
@@ -26,17 +28,16 @@ export function PaywallLayout({
 }: PaywallLayoutProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  // On a small phone or with large text, the benefits would push the prices out of view.
-  const showsBenefitsLast = useIsNarrow();
-  const benefitList = <BenefitList leadingBenefit={leadingBenefit} />;
+  // The bottom bar has no room for `children` on a small phone or with large text.
+  const isNarrow = useIsNarrow();
   return (
     <View className="flex-1 bg-surface">
       <ScrollView bounces={false}>
         <PaywallBanner headline={headline} />
         <View className="gap-3 p-4">
-          {!showsBenefitsLast && benefitList}
-          {children}
-          {showsBenefitsLast && benefitList}
+          {isNarrow && children}
+          <BenefitList leadingBenefit={leadingBenefit} />
+          <LegalLinks />
         </View>
       </ScrollView>
       <View style={{ top: insets.top + 8 }} className="absolute right-4">
@@ -48,7 +49,10 @@ export function PaywallLayout({
         />
       </View>
       <BottomBar>
-        <View className="flex-1 gap-2">{footer}</View>
+        <View className="flex-1 gap-2">
+          {!isNarrow && children}
+          {footer}
+        </View>
       </BottomBar>
     </View>
   );

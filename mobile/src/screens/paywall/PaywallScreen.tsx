@@ -5,7 +5,6 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ExpiredSignInNotice } from '@/components/ExpiredSignInNotice';
 import { InlineMessage } from '@/components/InlineMessage';
-import { LegalLinks } from '@/components/LegalLinks';
 import { RetryMessage } from '@/components/RetryMessage';
 import { Skeleton } from '@/components/Skeleton';
 import { useDevice } from '@/hooks/useDevice';
@@ -103,7 +102,6 @@ export function PaywallScreen({ route, navigation }: RootScreenProps<'Paywall'>)
           </AppText>
         </>
       )}
-      <LegalLinks />
     </PaywallLayout>
   );
 }
