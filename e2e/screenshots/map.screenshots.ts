@@ -4,9 +4,11 @@ import { captureScreen } from '../support/captureScreen';
 import { failDatabase } from '../support/databaseFaults';
 import { LAKE_GUNTERSVILLE, listServerLakes } from '../support/lakes';
 import { getCatchPins, getSyncPill } from '../support/map';
-import { getButton, openTab, signIn } from '../support/navigation';
+import { getButton, openTab, signIn, signInToMap } from '../support/navigation';
 import { CAPTURE_DATE, test } from '../support/screenshotFixtures';
 import { ServerAccount } from '../support/ServerAccount';
+
+const FRAMING_DELAY_MS = 1000;
 
 /** Open water on Lake Guntersville, with the season of each catch made there. */
 const GUNTERSVILLE_SPOTS: { lat: number; lng: number; seasons: Season[] }[] = [
@@ -49,6 +51,9 @@ test('map of the Pro demo account', async ({ page }) => {
     .first()
     .waitFor();
   await captureScreen(page, 'map-pro');
+  await getButton(page, 'Season key').click();
+  await captureScreen(page, 'map-key-toggled');
+  await getButton(page, 'Season key').click();
 
   await getButton(page, /^Season(?! key)/).click();
   await page.getByRole('radio', { name: 'Spawn', exact: true }).click();
@@ -67,6 +72,36 @@ test('map of the Pro demo account', async ({ page }) => {
   await captureScreen(page, 'map-all-waters');
   await openTab(page, 'Lakes');
   await captureScreen(page, 'lakes-pro');
+});
+
+test('map of a spot with catches', async ({ page, context, account }) => {
+  const monkeyBox = { lat: 26.93, lng: -81.02 };
+  const shellBar = { lat: 26.985, lng: -80.975 };
+  await context.setGeolocation({ latitude: monkeyBox.lat, longitude: monkeyBox.lng, accuracy: 4 });
+  await account.grantPro();
+  const { id: lakeId } = await account.addLake({
+    customSpots: [
+      { name: 'Monkey Box', ...monkeyBox },
+      { name: 'Shell bar', ...shellBar },
+      { name: 'Reed point', lat: 26.94, lng: -80.968 },
+    ],
+  });
+  await account.addCatches([
+    { lakeId, ...monkeyBox, season: 'spawn' },
+    { lakeId, ...monkeyBox, season: 'spawn' },
+    { lakeId, ...monkeyBox, season: 'pre_spawn' },
+    { lakeId, ...shellBar, season: 'summer' },
+  ]);
+  await signInToMap(page, account);
+  const wholeGroup = getButton(page, /^Group of 4 catches/);
+  await wholeGroup.waitFor();
+  // A variant with another layout frames the whole lake again.
+  await captureScreen(page, 'map-spots', async () => {
+    await page.waitForTimeout(FRAMING_DELAY_MS);
+    if (await wholeGroup.isVisible()) {
+      await wholeGroup.click();
+    }
+  });
 });
 
 test('map with a failed read', async ({ page, account }) => {

@@ -19,4 +19,10 @@ export const SHAPE_Z_INDEXES = {
   accuracy: 6,
 } as const;
 
-export const MARKER_Z_INDEXES = { stateName: 1, spot: 2, ownPosition: 3, catch: 4 } as const;
+export const MARKER_Z_INDEXES = {
+  stateName: 1,
+  ownPositionRing: 2,
+  spot: 3,
+  catch: 4,
+  ownPositionDot: 5,
+} as const;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -13,19 +13,30 @@ interface SpotMarkerOptions {
   onPress?: (spot: CustomSpot) => void;
 }
 
-/** A square flag. The padding above balances the name below, which keeps the flag centered. */
-function SpotPin({ name }: { name: string | undefined }): ReactElement {
+interface NamedPinProps {
+  name: string | undefined;
+  children: ReactNode;
+}
+
+export function SpotFlag(): ReactElement {
   return (
     <View
-      className={`min-h-12 min-w-12 max-w-40 items-center justify-center gap-0.5 ${name === undefined ? '' : 'pt-[22px]'}`}
+      style={SHADOWS.pin}
+      className="size-6 items-center justify-center rounded-lg border-2 border-on-action bg-navy"
     >
-      <View
-        style={SHADOWS.pin}
-        className="size-6 items-center justify-center rounded-lg border-2 border-on-action bg-navy"
-      >
-        <Icon name="flag" size={12} color="on-navy-highlight" />
-      </View>
-      {name !== undefined && (
+      <Icon name="flag" size={12} color="on-navy-highlight" />
+    </View>
+  );
+}
+
+/** The padding above balances the name below, which keeps `children` centered on the position. */
+export function NamedPin({ name, children }: NamedPinProps): ReactElement {
+  return (
+    <View
+      className={`min-h-12 min-w-12 max-w-40 items-center justify-center gap-0.5 ${name ? 'pt-[22px]' : ''}`}
+    >
+      {children}
+      {name ? (
         <View className="h-5 max-w-full justify-center rounded-full bg-surface px-2">
           <AppText
             variant="caption"
@@ -37,7 +48,7 @@ function SpotPin({ name }: { name: string | undefined }): ReactElement {
             {name}
           </AppText>
         </View>
-      )}
+      ) : null}
     </View>
   );
 }
@@ -53,7 +64,11 @@ export function createSpotMarkers(
       position: { lat: spot.lat, lng: spot.lng },
       label: `Spot: ${spot.name}`,
       zIndex: MARKER_Z_INDEXES.spot,
-      content: <SpotPin name={shownName} />,
+      content: (
+        <NamedPin name={shownName}>
+          <SpotFlag />
+        </NamedPin>
+      ),
       onPress: onPress && (() => onPress(spot)),
     };
   });

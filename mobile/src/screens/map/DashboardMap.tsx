@@ -12,47 +12,39 @@ import { useMapController } from '@/components/map/useMapController';
 import { COUNTRY_ZOOM, LAKE_ZOOM } from '@/constants/map';
 import { useLakes } from '@/hooks/useLakes';
 import { useWarmPosition } from '@/hooks/useWarmPosition';
-import type { Coordinates, Size } from '@/types/geo';
+import type { Coordinates } from '@/types/geo';
 import { DEFAULT_MAP_CENTER, getLakeCenter } from '@/utils/geo';
-import { isInPaddedView, type Padding } from '@/utils/map/mercator';
+import { isInPaddedView } from '@/utils/map/mercator';
 import { canSplitCluster, getExpansionCamera, type PinCluster } from '@/utils/map/pinClusters';
 
 import { ClusterSheet } from './ClusterSheet';
-import { createOwnPositionMarker, createVisibleSpotMarkers } from './dashboardMarkers';
-import { useCatchMarkers } from './useCatchMarkers';
+import { createDashboardMarkers } from './dashboardMarkers';
+import { getFramePadding } from './framePadding';
 import type { MapScope } from './useMapScope';
 import { useNewPinListener } from './useNewPinListener';
+import { usePins } from './usePins';
 import { useScopeFraming } from './useScopeFraming';
 
-/** Keeps a framed pin clear of the screen's edges. */
-const FRAME_MARGIN = 28;
-/** The shares of the open area that the sync pill above and the legend below partly cover. */
-const TOP_CONTROLS_FRACTION = 0.06;
-const BOTTOM_CONTROLS_FRACTION = 0.2;
 /** OpenStreetMap's attribution may collapse after five seconds; it remains under Map style. */
 const ATTRIBUTION_DURATION_MS = 6000;
 
 /** The controls arrive as elements, so that a camera change does not render them again. */
 interface DashboardMapProps {
   scope: MapScope;
+  isCompact: boolean;
   header: ReactNode;
-  topControls: ReactNode;
+  syncStatus: ReactNode;
+  styleButton: ReactNode;
   legend: ReactNode;
   footer: ReactNode;
 }
 
-function getFramePadding(mapSize: Size, openArea: LayoutRectangle): Padding {
-  return {
-    top: openArea.y + openArea.height * TOP_CONTROLS_FRACTION,
-    bottom: mapSize.height - openArea.y - openArea.height * (1 - BOTTOM_CONTROLS_FRACTION),
-    horizontal: FRAME_MARGIN,
-  };
-}
-
 export function DashboardMap({
   scope,
+  isCompact,
   header,
-  topControls,
+  syncStatus,
+  styleButton,
   legend,
   footer,
 }: DashboardMapProps): ReactElement {
@@ -74,7 +66,7 @@ export function DashboardMap({
   const [openArea, setOpenArea] = useState<LayoutRectangle>();
   const [showsAttribution, setShowsAttribution] = useState(true);
   const [listedCluster, setListedCluster] = useState<PinCluster>();
-  const padding = viewport && openArea && getFramePadding(viewport.size, openArea);
+  const padding = viewport && openArea && getFramePadding(viewport.size, openArea, isCompact);
 
   function centerOnPosition({ lat, lng }: Coordinates): void {
     moveCamera({ center: { lat, lng }, zoom: Math.max(camera.zoom, LAKE_ZOOM) });
@@ -106,7 +98,7 @@ export function DashboardMap({
     scope,
     padding,
     ownPosition: fix,
-    layoutKey: `${viewport?.size.width}/${openArea?.width}`,
+    layoutKey: `${viewport?.size.width}/${openArea?.width}/${isCompact}`,
   });
   // A catch that is saved out of sight would look lost.
   useNewPinListener((pin) => {
@@ -119,13 +111,17 @@ export function DashboardMap({
     }
   });
 
-  const catchMarkers = useCatchMarkers(scope.filter, viewport, handleClusterPress);
-  const spots = (scope.lake ? [scope.lake] : lakes).flatMap((lake) => lake.customSpots ?? []);
-  const markers = [
-    ...(viewport ? createVisibleSpotMarkers(spots, viewport, moveCamera) : []),
-    ...(fix ? [createOwnPositionMarker(fix)] : []),
-    ...catchMarkers,
-  ];
+  const pins = usePins(scope.filter, viewport);
+  const markers =
+    viewport &&
+    createDashboardMarkers({
+      viewport,
+      pins,
+      spots: (scope.lake ? [scope.lake] : lakes).flatMap((lake) => lake.customSpots ?? []),
+      ownPosition: fix,
+      onPinPress: handleClusterPress,
+      moveCamera,
+    });
 
   return (
     <>
@@ -152,19 +148,17 @@ export function DashboardMap({
           onLayout={handleOpenAreaLayout}
           className="flex-1 justify-between"
         >
-          <View pointerEvents="box-none" className="flex-row">
-            {topControls}
+          <View pointerEvents="box-none" className="flex-row items-start gap-2">
+            <View pointerEvents="box-none" className="flex-1">
+              {syncStatus}
+              <MapCaption center={camera.center} showsAttribution={showsAttribution} />
+            </View>
+            {styleButton}
           </View>
-          <View pointerEvents="box-none" className="gap-1.5">
-            <MapCaption center={camera.center} showsAttribution={showsAttribution} />
-            <View
-              pointerEvents="box-none"
-              className="flex-row flex-wrap-reverse items-center gap-2"
-            >
-              {legend}
-              <View className="ml-auto">
-                <LocateButton onLocate={centerOnPosition} />
-              </View>
+          <View pointerEvents="box-none" className="flex-row flex-wrap-reverse items-center gap-2">
+            {legend}
+            <View className="ml-auto">
+              <LocateButton onLocate={centerOnPosition} />
             </View>
           </View>
         </View>

@@ -36,6 +36,7 @@ export function MapScreen(): ReactElement {
       <FocusedStatusBar style="auto" />
       <DashboardMap
         scope={scope}
+        isCompact={isCompact}
         header={
           <>
             <View pointerEvents="box-none" className="flex-row items-center gap-2">
@@ -49,14 +50,8 @@ export function MapScreen(): ReactElement {
             <MapFilterRow scope={scope} />
           </>
         }
-        topControls={
-          <>
-            <SyncPill />
-            <View className="ml-auto">
-              <MapStyleButton />
-            </View>
-          </>
-        }
+        syncStatus={<SyncPill />}
+        styleButton={<MapStyleButton />}
         legend={<PinSummary scope={scope} isCompact={isCompact} />}
         footer={
           <>

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { SeasonDot } from '@/components/SeasonDot';
 import { SEASON_LABELS } from '@/constants/labels';
 import { SEASONS } from '@/constants/seasons';
-import { SHADOWS } from '@/constants/theme';
+import { SEASON_COLORS, SHADOWS } from '@/constants/theme';
 
 const COLUMN_COUNT = 3;
 const SEASON_COLUMNS = Array.from({ length: COLUMN_COUNT }, (_, columnIndex) =>
@@ -14,7 +14,7 @@ const SEASON_COLUMNS = Array.from({ length: COLUMN_COUNT }, (_, columnIndex) =>
 
 function SeasonGrid(): ReactElement {
   return (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row gap-1.5">
       {SEASON_COLUMNS.map((seasons) => (
         <View key={seasons.join()} className="gap-1">
           {seasons.map((season) => (
@@ -31,18 +31,22 @@ function SeasonGrid(): ReactElement {
   );
 }
 
-function SeasonStack(): ReactElement {
+function CollapsedLegend(): ReactElement {
   return (
-    <View className="flex-row items-center">
-      {SEASONS.slice(1, 4).map((season) => (
-        <View key={season} className="-mr-1.5 rounded-full border-2 border-surface">
-          <SeasonDot season={season} />
-        </View>
-      ))}
-      <AppText variant="label" className="ml-2.5 mr-1">
+    <>
+      <View className="flex-row gap-0.5 pt-1">
+        {SEASONS.slice(1, 4).map((season) => (
+          <View
+            key={season}
+            style={{ backgroundColor: SEASON_COLORS[season] }}
+            className="size-2 rounded-full"
+          />
+        ))}
+      </View>
+      <AppText variant="caption" weight="semibold" allowFontScaling={false}>
         Key
       </AppText>
-    </View>
+    </>
   );
 }
 
@@ -57,9 +61,9 @@ export function SeasonLegend({ isCompact }: { isCompact: boolean }): ReactElemen
       aria-expanded={isExpanded}
       onPress={() => setIsToggled(!isToggled)}
       style={SHADOWS.floating}
-      className={`min-h-12 justify-center border border-border bg-surface px-2.5 py-1.5 active:opacity-70 ${isExpanded ? 'rounded-control' : 'rounded-full'}`}
+      className={`min-h-12 justify-center border border-border bg-surface active:opacity-70 ${isExpanded ? 'rounded-control px-2 py-1.5' : 'w-12 items-center gap-0.5 rounded-full'}`}
     >
-      {isExpanded ? <SeasonGrid /> : <SeasonStack />}
+      {isExpanded ? <SeasonGrid /> : <CollapsedLegend />}
     </Pressable>
   );
 }

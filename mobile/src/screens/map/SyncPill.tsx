@@ -17,7 +17,8 @@ export function SyncPill(): ReactElement {
         role="button"
         aria-label={`Sync status: ${label}`}
         onPress={() => setIsSheetVisible(true)}
-        className="min-h-12 shrink active:opacity-70"
+        // The touch target extends under the caption that follows.
+        className="-mb-4 max-w-full self-start pb-5 active:opacity-70"
       >
         <View style={SHADOWS.floating} className="rounded-full">
           <Badge label={label} icon={icon} tone={tone} />

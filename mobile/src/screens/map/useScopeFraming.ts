@@ -7,10 +7,12 @@ import { getPinBounds } from '@/database/mapPins';
 import { useAccount } from '@/hooks/useAccount';
 import { useLakes } from '@/hooks/useLakes';
 import type { Bounds, Coordinates } from '@/types/geo';
+import type { LakeRecord } from '@/types/records';
 import { getLakeCenter } from '@/utils/geo';
 import { getBounds, mergeBounds, padBounds } from '@/utils/map/bounds';
 import { getLakeSearchBounds } from '@/utils/map/lakeBounds';
 import { fitCamera, type Padding } from '@/utils/map/mercator';
+import { fitPinCamera } from '@/utils/map/pinFraming';
 
 import type { MapScope } from './useMapScope';
 
@@ -27,6 +29,11 @@ interface ScopeFramingOptions {
   layoutKey: string;
 }
 
+function getLakesBounds(lakes: LakeRecord[]): Bounds | undefined {
+  const boundsList = lakes.map(getLakeCenter).map(getLakeSearchBounds);
+  return boundsList.length > 0 ? boundsList.reduce(mergeBounds) : undefined;
+}
+
 /** Frames the lake and its pins whenever the scope changes. Filters leave the camera alone. */
 export function useScopeFraming({
   controller,
@@ -40,30 +47,25 @@ export function useScopeFraming({
   const { lake, highlight } = scope;
   const lakeBounds = useLakeBounds(lake && getLakeCenter(lake));
 
-  const readScopeBounds = useEffectEvent(async (): Promise<Bounds[]> => {
+  const readPinBounds = useEffectEvent(() => {
     const searchBounds =
       lake && padBounds(getBounds([getLakeCenter(lake)]), MAX_PIN_DISTANCE_DEGREES);
-    const pinBounds = await getPinBounds(
-      database,
-      highlight?.filter ?? { lakeId: lake?.id },
-      searchBounds,
-    );
-    const waterBounds = lakeBounds
-      ? [lakeBounds]
-      : lakes.map(getLakeCenter).map(getLakeSearchBounds);
-    const scopeBounds = pinBounds ? [pinBounds, ...waterBounds] : waterBounds;
-    return scopeBounds.length === 0 && ownPosition
-      ? [getLakeSearchBounds(ownPosition)]
-      : scopeBounds;
+    return getPinBounds(database, highlight?.filter ?? { lakeId: lake?.id }, searchBounds);
   });
 
-  const frameBounds = useEffectEvent((boundsList: Bounds[]) => {
-    if (controller.viewport && boundsList.length > 0) {
-      const camera = fitCamera(boundsList.reduce(mergeBounds), controller.viewport.size, {
-        padding,
-        maxZoom: SPOT_ZOOM,
-      });
-      controller.moveCamera(camera, { isAnimated: false });
+  const frameScope = useEffectEvent((pinBounds: Bounds | undefined) => {
+    const { viewport, moveCamera } = controller;
+    if (!viewport) {
+      return;
+    }
+    const waterBounds = lakeBounds ?? getLakesBounds(lakes);
+    const emptyScopeBounds = waterBounds ?? (ownPosition && getLakeSearchBounds(ownPosition));
+    const options = { padding, maxZoom: SPOT_ZOOM };
+    const camera = pinBounds
+      ? fitPinCamera(pinBounds, viewport.size, { ...options, waterBounds })
+      : emptyScopeBounds && fitCamera(emptyScopeBounds, viewport.size, options);
+    if (camera) {
+      moveCamera(camera, { isAnimated: false });
     }
   });
 
@@ -74,8 +76,8 @@ export function useScopeFraming({
       return;
     }
     let isCurrent = true;
-    readScopeBounds().then(
-      (boundsList) => isCurrent && frameBounds(boundsList),
+    readPinBounds().then(
+      (pinBounds) => isCurrent && frameScope(pinBounds),
       // The pin count reads the same table, and the dashboard shows its error.
       () => undefined,
     );

@@ -13,6 +13,11 @@ export interface Padding {
   horizontal: number;
 }
 
+export interface FitOptions {
+  padding?: Padding;
+  maxZoom?: number;
+}
+
 const WORLD_SIZE_AT_ZOOM_0 = 256;
 const MAX_LATITUDE = 85.0511;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -101,7 +106,7 @@ export function isInPaddedView(
 export function fitCamera(
   bounds: Bounds,
   size: Size,
-  { padding = NO_PADDING, maxZoom = MAX_ZOOM }: { padding?: Padding; maxZoom?: number } = {},
+  { padding = NO_PADDING, maxZoom = MAX_ZOOM }: FitOptions = {},
 ): Camera {
   const northwest = projectPosition({ lat: bounds.north, lng: bounds.west });
   const southeast = projectPosition({ lat: bounds.south, lng: bounds.east });

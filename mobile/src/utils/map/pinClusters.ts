@@ -8,13 +8,13 @@ import type { Bounds, Camera, Coordinates, LngLat, Viewport } from '@/types/geo'
 import { mergeBounds } from './bounds';
 import {
   clampZoom,
-  fitCamera,
   getScreenDistance,
   getViewportBounds,
   getWorldSize,
   type Padding,
   padViewport,
 } from './mercator';
+import { fitPinCamera } from './pinFraming';
 
 /** Pins within this many points merge, so that 48 pt touch targets rarely overlap. */
 const CLUSTER_RADIUS = 48;
@@ -25,6 +25,8 @@ const BLOCK_CELL_COUNT = 4;
 const GRID_MARGIN = 128;
 /** A native map reports a requested zoom of 12 as, for example, 11.998. */
 const ZOOM_TOLERANCE = 0.05;
+/** Leaves room around an expanded cluster for the names of its spots. */
+const EXPANSION_ZOOM_MARGIN = 0.5;
 
 /** Square cells that are aligned to the world, so that a pan moves no catch to another cell. */
 export interface PinGrid {
@@ -107,6 +109,9 @@ export function canSplitCluster({ west, south, east, north }: Bounds, zoom: numb
 
 /** Returns a camera that frames `cluster` and is at least one cluster zoom closer. */
 export function getExpansionCamera(cluster: Bounds, viewport: Viewport, padding?: Padding): Camera {
-  const { center, zoom } = fitCamera(cluster, viewport.size, { padding });
-  return { center, zoom: Math.max(zoom, getClusterZoom(viewport.zoom) + 1) };
+  const { center, zoom } = fitPinCamera(cluster, viewport.size, { padding });
+  return {
+    center,
+    zoom: Math.max(zoom - EXPANSION_ZOOM_MARGIN, getClusterZoom(viewport.zoom) + 1),
+  };
 }
