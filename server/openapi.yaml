@@ -82,6 +82,9 @@ paths:
     delete:
       operationId: deleteUser
       summary: Erase the account with all its rows, objects and open uploads.
+      description: >-
+        Each of the account's tokens then gets 401 `account_deleted` until it would have expired,
+        also on a repeat of this request.
       responses:
         '204': { description: The account is erased. }
         default: { $ref: '#/components/responses/Error' }
@@ -355,9 +358,13 @@ components:
         remainingAttemptCount: { type: integer, description: Present with invalid_code. }
     ErrorCode:
       type: string
+      description: >-
+        Status 401 has two codes. On `account_deleted`, a client erases its copy of the account. On
+        `unauthorized`, it keeps that copy, since the token may only have expired.
       enum:
         - invalid_request
         - unauthorized
+        - account_deleted
         - not_found
         - rate_limited
         - body_too_large

@@ -40,6 +40,9 @@ func (h *Handler) DeleteUser(ctx context.Context, _ api.DeleteUserRequestObject)
 		if err := h.beforeDelete(ctx, tx); err != nil {
 			return err
 		}
+		if err := retainTokenHashes(ctx, tx); err != nil {
+			return err
+		}
 		// The notification makes each open WebSocket recheck its session and close.
 		tx.NextRevision()
 		_, err := tx.Exec(ctx, `
@@ -52,4 +55,14 @@ func (h *Handler) DeleteUser(ctx context.Context, _ api.DeleteUserRequestObject)
 		return nil, fmt.Errorf("delete account: %w", err)
 	}
 	return api.DeleteUser204Response{}, nil
+}
+
+// retainTokenHashes lets authentication tell the account's tokens from unknown ones after its
+// sessions are deleted.
+func retainTokenHashes(ctx context.Context, tx *database.UserTx) error {
+	_, err := tx.Exec(ctx, `
+		INSERT INTO deleted_account_tokens (token_hash, expires_at)
+		SELECT token_hash, expires_at FROM sessions WHERE user_id = $1`,
+		tx.UserID)
+	return err
 }

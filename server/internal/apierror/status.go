@@ -20,6 +20,7 @@ var statusByCode = map[api.ErrorCode]int{
 	api.ErrorCodeInvalidReceipt:     http.StatusBadRequest,
 	api.ErrorCodeReceiptExpired:     http.StatusBadRequest,
 	api.ErrorCodeUnauthorized:       http.StatusUnauthorized,
+	api.ErrorCodeAccountDeleted:     http.StatusUnauthorized,
 	api.ErrorCodeLakeLimit:          http.StatusPaymentRequired,
 	api.ErrorCodePlanLimit:          http.StatusPaymentRequired,
 	api.ErrorCodeProRequired:        http.StatusPaymentRequired,

@@ -11,7 +11,7 @@ import (
 
 const cleanupInterval = time.Hour
 
-// ConfigureJobs adds the periodic job that deletes expired codes and sessions. Queries enforce
+// ConfigureJobs adds the periodic job that deletes expired codes and tokens. Queries enforce
 // expiry themselves, so a late run affects only storage.
 func ConfigureJobs(config *river.Config, pool *pgxpool.Pool) {
 	river.AddWorker(config.Workers, &cleanupWorker{pool: pool})
@@ -39,6 +39,9 @@ func (w *cleanupWorker) Work(ctx context.Context, _ *river.Job[cleanupArgs]) err
 	}
 	if _, err := w.pool.Exec(ctx, `DELETE FROM sessions WHERE expires_at <= now()`); err != nil {
 		return fmt.Errorf("delete expired sessions: %w", err)
+	}
+	if _, err := w.pool.Exec(ctx, `DELETE FROM deleted_account_tokens WHERE expires_at <= now()`); err != nil {
+		return fmt.Errorf("delete expired tokens of deleted accounts: %w", err)
 	}
 	return nil
 }

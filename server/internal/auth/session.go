@@ -17,6 +17,7 @@ import (
 	"laydown/server/internal/account"
 	"laydown/server/internal/api"
 	"laydown/server/internal/apierror"
+	"laydown/server/internal/database"
 	"laydown/server/internal/requestctx"
 )
 
@@ -53,7 +54,7 @@ func (a *Authenticator) AuthenticateRequest(r *http.Request) (requestctx.Session
 		FROM sessions WHERE token_hash = $1 AND expires_at > now()`,
 		session.TokenHash, sessionLifetime-sessionRenewalInterval).Scan(&session.UserID, &needsRenewal)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return requestctx.Session{}, errInvalidToken
+		return requestctx.Session{}, a.classifyRefusedToken(r.Context(), session.TokenHash)
 	}
 	if err != nil {
 		return requestctx.Session{}, fmt.Errorf("read session: %w", err)
@@ -67,6 +68,22 @@ func (a *Authenticator) AuthenticateRequest(r *http.Request) (requestctx.Session
 		}
 	}
 	return session, nil
+}
+
+// classifyRefusedToken returns the error for a token that has no valid session. A phone erases its
+// data on account_deleted, so only a recorded deletion yields it, never a missing row.
+func (a *Authenticator) classifyRefusedToken(ctx context.Context, tokenHash []byte) error {
+	var isAccountDeleted bool
+	err := a.pool.QueryRow(ctx, `
+		SELECT EXISTS (SELECT FROM deleted_account_tokens WHERE token_hash = $1 AND expires_at > now())`,
+		tokenHash).Scan(&isAccountDeleted)
+	if err != nil {
+		return fmt.Errorf("read the tokens of deleted accounts: %w", err)
+	}
+	if isAccountDeleted {
+		return database.ErrUserNotFound
+	}
+	return errInvalidToken
 }
 
 // createSession issues a token for the account of email, creating the account if it is absent.

@@ -13,6 +13,8 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"laydown/server/dev/testdb"
+	"laydown/server/internal/api"
+	"laydown/server/internal/apierror"
 	"laydown/server/internal/database"
 	"laydown/server/migrations"
 )
@@ -27,6 +29,19 @@ func insertUser(t *testing.T, pool *pgxpool.Pool) uuid.UUID {
 	return queryValue[uuid.UUID](t, pool, `INSERT INTO users (email) VALUES ('angler@example.com') RETURNING id`)
 }
 
+// selectMigrations returns the up migrations from version 1 to lastVersion.
+func selectMigrations(t *testing.T, lastVersion int) fs.FS {
+	names, err := fs.Glob(migrations.Files, "*.up.sql")
+	require.NoError(t, err)
+	files := fstest.MapFS{}
+	for _, name := range names[:lastVersion] {
+		sql, err := migrations.Files.ReadFile(name)
+		require.NoError(t, err)
+		files[name] = &fstest.MapFile{Data: sql}
+	}
+	return files
+}
+
 func TestMigrateAppliesOnlyPendingMigrations(t *testing.T) {
 	pool := testdb.Connect(t, testdb.CreateEmpty(t))
 	files := fstest.MapFS{"1_create.up.sql": {Data: []byte(`CREATE TABLE counter AS SELECT 1 AS value`)}}
@@ -37,6 +52,21 @@ func TestMigrateAppliesOnlyPendingMigrations(t *testing.T) {
 	require.NoError(t, database.Migrate(t.Context(), pool, files))
 
 	require.Equal(t, 2, queryValue[int](t, pool, `SELECT value FROM counter`))
+}
+
+func TestMigrateKeepsDataOfVersion3(t *testing.T) {
+	pool := testdb.Connect(t, testdb.CreateEmpty(t))
+	require.NoError(t, database.Migrate(t.Context(), pool, selectMigrations(t, 3)))
+	userID := insertUser(t, pool)
+	_, err := pool.Exec(t.Context(), `INSERT INTO sessions VALUES ('hash', $1, now() + interval '1 day')`, userID)
+	require.NoError(t, err)
+	const sessionSQL = `SELECT (users, sessions)::text FROM users JOIN sessions ON user_id = id`
+	expectedSession := queryValue[string](t, pool, sessionSQL)
+
+	require.NoError(t, database.Migrate(t.Context(), pool, migrations.Files))
+
+	require.Equal(t, expectedSession, queryValue[string](t, pool, sessionSQL))
+	require.Zero(t, queryValue[int](t, pool, `SELECT count(*) FROM deleted_account_tokens`))
 }
 
 func TestInstancesCanMigrateConcurrently(t *testing.T) {
@@ -88,6 +118,17 @@ func TestConcurrentWritersAllocateDistinctRevisions(t *testing.T) {
 
 	require.NoError(t, group.Wait())
 	require.Equal(t, 20, queryValue[int](t, pool, `SELECT revision FROM users`))
+}
+
+func TestWriteAuthenticatedBeforeDeletionReportsDeletion(t *testing.T) {
+	pool := testdb.Open(t)
+	userID := insertUser(t, pool)
+	_, err := pool.Exec(t.Context(), `DELETE FROM users`)
+	require.NoError(t, err)
+
+	err = database.WithUserLock(t.Context(), pool, userID, func(*database.UserTx) error { return nil })
+
+	require.True(t, apierror.HasCode(err, api.ErrorCodeAccountDeleted), "got %v", err)
 }
 
 func TestFailedWriteRollsBack(t *testing.T) {

@@ -21,7 +21,7 @@ const (
 )
 
 // ErrUserNotFound means that the account was deleted. A job that gets it has nothing left to do.
-var ErrUserNotFound = apierror.New(api.ErrorCodeUnauthorized, "the account does not exist")
+var ErrUserNotFound = apierror.New(api.ErrorCodeAccountDeleted, "the account was deleted")
 
 // UserTx is a transaction that holds one user's row lock. Its fields were read under that lock.
 type UserTx struct {

@@ -92,20 +92,26 @@ func (s stream) relayChanges(conn *websocket.Conn, changes subscription) {
 		case <-pingTicker.C:
 			err = writeMessage(conn, websocket.PingMessage, nil)
 		case <-changes:
-			if s.isSessionRevoked() {
+			sessionErr := s.checkSession()
+			if apierror.HasCode(sessionErr, api.ErrorCodeUnauthorized) {
 				sendCloseFrame(conn, websocket.ClosePolicyViolation)
 				return
 			}
+			// A deleted account's device also gets the message, since its pull reports the deletion.
 			err = writeMessage(conn, websocket.TextMessage, []byte(changedMessage))
+			if apierror.HasCode(sessionErr, api.ErrorCodeAccountDeleted) {
+				sendCloseFrame(conn, websocket.ClosePolicyViolation)
+				return
+			}
 		}
 	}
 }
 
-func (s stream) isSessionRevoked() bool {
+func (s stream) checkSession() error {
 	ctx, cancel := context.WithTimeout(s.request.Context(), writeTimeout)
 	defer cancel()
 	_, err := s.authenticator.AuthenticateRequest(s.request.WithContext(ctx))
-	return apierror.HasCode(err, api.ErrorCodeUnauthorized)
+	return err
 }
 
 // discardMessages processes control frames until the connection fails or stops answering pings.

@@ -66,12 +66,13 @@ func TestSignedOutDeviceIsDisconnectedInsteadOfNotified(t *testing.T) {
 	stream.RequireClosed(websocket.ClosePolicyViolation)
 }
 
-func TestAccountDeletionClosesSockets(t *testing.T) {
+func TestAccountDeletionNotifiesDevicesBeforeClosingSockets(t *testing.T) {
 	client := testserver.Start(t).CreateFreeUser()
 	stream := client.OpenEvents()
 
 	client.SendJSON(http.MethodDelete, "/me", nil).RequireStatus(http.StatusNoContent)
 
+	stream.RequireChanged()
 	stream.RequireClosed(websocket.ClosePolicyViolation)
 }
 

@@ -1,0 +1,1 @@
+DROP TABLE deleted_account_tokens;
