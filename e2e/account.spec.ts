@@ -1,8 +1,10 @@
 import { addStoreSubscription } from './support/billing';
-import { openLogCatch, saveCatch } from './support/catches';
+import { openLogCatch, PHOTO_PATH, pickFile, saveCatch } from './support/catches';
 import { expect, test } from './support/fixtures';
 import { listServerLakes, saveLakeAtOwnPosition } from './support/lakes';
-import { getButton, getVisibleText, openTab, signIn } from './support/navigation';
+import { getButton, getVisibleText, openTab, signIn, signInToMap } from './support/navigation';
+
+const DELETION_NOTICE = 'Your account and its data were deleted.';
 
 test.beforeEach(async ({ account }) => {
   await account.addLake();
@@ -58,7 +60,34 @@ test.describe('Settings', () => {
     await getButton(page, 'Delete account and all data').click();
     await getButton(page, 'Delete everything').click();
 
-    await expect(page.getByText('Your account and data are deleted')).toBeVisible();
+    await expect(page.getByText(DELETION_NOTICE)).toBeVisible();
     expect(await account.getResponseStatus('/me')).toBe(401);
   });
+});
+
+test('deleting the account on another phone erases this one while it logs a catch', async ({
+  browser,
+  context,
+  page,
+  account,
+}) => {
+  const readStorage = async (): Promise<string> =>
+    JSON.stringify(await context.storageState({ indexedDB: true }));
+  const user = await account.getUser();
+  await signInToMap(page, account);
+  await openLogCatch(page);
+  await pickFile(page, 'Pick photo', PHOTO_PATH);
+  await expect.poll(readStorage).toContain(`media/${user.id}`);
+  const otherContext = await browser.newContext();
+  const otherPage = await otherContext.newPage();
+  await signIn(otherPage, account.email);
+
+  await getButton(otherPage, 'Settings').click();
+  await getButton(otherPage, 'Delete account and all data').click();
+  await getButton(otherPage, 'Delete everything').click();
+
+  await expect(page.getByText(DELETION_NOTICE)).toBeVisible();
+  await expect(getButton(page, 'Save catch')).toBeHidden();
+  await expect.poll(readStorage).not.toContain(user.id);
+  await otherContext.close();
 });

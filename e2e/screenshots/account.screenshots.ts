@@ -23,6 +23,14 @@ test('sign-in', async ({ page, context }) => {
   await captureScreen(page, 'sign-in-code-wrong');
 });
 
+test('account deleted on another phone', async ({ page, account }) => {
+  await account.addLake();
+  await signIn(page, account.email);
+  await account.deleteAccount();
+  await page.getByText('Your account and its data were deleted.').waitFor();
+  await captureScreen(page, 'sign-in-account-deleted');
+});
+
 test('paywall with store faults', async ({ page, account }) => {
   await account.addLake();
   await signIn(page, account.email);

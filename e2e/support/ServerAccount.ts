@@ -71,6 +71,10 @@ export class ServerAccount {
     return requestJson('GET', '/me', undefined, this.token);
   }
 
+  deleteAccount(): Promise<void> {
+    return requestJson('DELETE', '/me', undefined, this.token);
+  }
+
   async getResponseStatus(path: string): Promise<number> {
     const response = await fetch(`${API_URL}${path}`, {
       headers: { Authorization: `Bearer ${this.token}` },

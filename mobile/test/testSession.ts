@@ -38,6 +38,17 @@ export function getSignedInAccount(store: SessionStore): Account {
   return session.account;
 }
 
+/** Names every database, media file, credential and setting on the device. */
+export function listStoredNames(device: TestServices): string[] {
+  const stores = [
+    device.databases.databaseFiles,
+    device.files.storedFiles,
+    device.secureStorage.items,
+    device.settingsStorage.items,
+  ];
+  return stores.flatMap((store) => [...store.keys()]);
+}
+
 afterEach(async () => {
   await Promise.all([...runningStores].map(terminateApp));
   // WebAssembly memory is not garbage collected.

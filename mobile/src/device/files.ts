@@ -17,6 +17,6 @@ export interface FileStore {
   getUri: (relativePath: string) => Promise<string>;
   deleteFile: (relativePath: string) => Promise<void>;
   deleteDirectory: (relativePath: string) => Promise<void>;
-  /** Deletes the copies of picked and exported files in the cache directory. */
+  /** Deletes the copies of picked, exported and downloaded files in the cache directory. */
   deleteCachedCopies: () => Promise<void>;
 }

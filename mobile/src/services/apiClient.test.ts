@@ -84,3 +84,15 @@ test('a late 401 for a replaced token keeps the new token', async () => {
 
   expect(api.credentials.getState().token).toBe('new-token');
 });
+
+test('a late account_deleted for a replaced token reports no deletion', async () => {
+  const api = createApi(async () => {
+    api.credentials.setState({ token: 'new-token' });
+    return createErrorResponse(401, 'account_deleted');
+  });
+  api.onAccountDeleted = jest.fn();
+
+  await expect(fetchUser(api)).rejects.toThrow();
+
+  expect(api.onAccountDeleted).not.toHaveBeenCalled();
+});

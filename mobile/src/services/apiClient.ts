@@ -41,8 +41,10 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
 
 /** Sends requests with a timeout and turns every failure into an ApiError or ConnectionError. */
 export class ApiClient {
-  /** `token` becomes undefined when the server refuses it. */
+  /** `token` becomes undefined when the server answers `unauthorized`. */
   readonly credentials: StoreApi<{ token?: string }>;
+  /** Called for each response that reports the deletion of the current token's account. */
+  onAccountDeleted?: () => void;
 
   constructor(
     private readonly device: Pick<DeviceServices, 'apiUrl' | 'transport'>,
@@ -71,8 +73,12 @@ export class ApiClient {
       return result;
     }
     const error = toApiError(result.response.status, result.error);
-    if (error.code === 'unauthorized' && token === this.credentials.getState().token) {
+    const isCurrentToken = token === this.credentials.getState().token;
+    if (isCurrentToken && error.code === 'unauthorized') {
       this.credentials.setState({ token: undefined });
+    }
+    if (isCurrentToken && error.code === 'account_deleted') {
+      this.onAccountDeleted?.();
     }
     throw error;
   }

@@ -53,11 +53,18 @@ export function markErasurePending(device: DeviceServices, storageId: string): P
   return device.settingsStorage.setItem(PENDING_ERASURE_KEY, storageId);
 }
 
-export async function finishPendingErasure(device: DeviceServices): Promise<void> {
+/** Returns whether an erasure was pending. Another account's credentials stay. */
+export async function finishPendingErasure(device: DeviceServices): Promise<boolean> {
   const storageId = await device.settingsStorage.getItem(PENDING_ERASURE_KEY);
-  if (storageId !== null) {
-    await clearCredentials(device);
-    await eraseAccountFiles(device, storageId);
-    await device.settingsStorage.removeItem(PENDING_ERASURE_KEY);
+  if (storageId === null) {
+    return false;
   }
+  const credentials = await readCredentials(device);
+  if (credentials?.storageId === storageId) {
+    await device.settingsStorage.removeItem(getStorageIdKey(credentials.user.id));
+    await clearCredentials(device);
+  }
+  await eraseAccountFiles(device, storageId);
+  await device.settingsStorage.removeItem(PENDING_ERASURE_KEY);
+  return true;
 }

@@ -1,9 +1,6 @@
-import { saveCatch } from '@/stores/catchActions';
-
 import { buildCatchInput, buildLakeInput } from '../../test/builders';
 import { createErrorResponse, hangRequest, sendUnavailable } from '../../test/fakeServer';
 import { launchTestApp, openTestAccount } from '../../test/testAccount';
-import { pickPhoto } from '../../test/testMedia';
 import { getSignedInAccount, launchApp, terminateApp } from '../../test/testSession';
 
 function getStatus(sessionStore) {
@@ -108,60 +105,5 @@ describe('sign-out', () => {
     await sessionStore.getState().signOut();
 
     expect((await request).headers.get('Authorization')).toBe('Bearer test-token');
-  });
-});
-
-describe('account deletion', () => {
-  async function openAccountWithPhoto() {
-    const app = await openTestAccount();
-    await saveCatch(app.account, { catch: buildCatchInput(), addedMedia: [await pickPhoto(app)] });
-    return app;
-  }
-
-  function listStoredNames({ databases, files, secureStorage, settingsStorage }) {
-    const stores = [
-      databases.databaseFiles,
-      files.storedFiles,
-      secureStorage.items,
-      settingsStorage.items,
-    ];
-    return stores.flatMap((store) => [...store.keys()]);
-  }
-
-  test('erases the database, media and credentials', async () => {
-    const { device, sessionStore } = await openAccountWithPhoto();
-
-    await sessionStore.getState().deleteAccount();
-
-    expect(listStoredNames(device)).toEqual([]);
-  });
-
-  test('erases the cached originals of picked files', async () => {
-    const { device, sessionStore } = await openAccountWithPhoto();
-    expect(device.files.sourceFiles.size).toBe(1);
-
-    await sessionStore.getState().deleteAccount();
-
-    expect(device.files.sourceFiles.size).toBe(0);
-  });
-
-  test('erases nothing unless the server confirms', async () => {
-    const { device, server, sessionStore } = await openAccountWithPhoto();
-    const expectedNames = listStoredNames(device);
-    server.setRoute('DELETE /me', sendUnavailable);
-
-    await expect(sessionStore.getState().deleteAccount()).rejects.toThrow();
-
-    expect(listStoredNames(device)).toEqual(expectedNames);
-  });
-
-  test('is finished by the next launch if it was interrupted', async () => {
-    const app = await openAccountWithPhoto();
-    jest.spyOn(app.device.files, 'deleteDirectory').mockRejectedValueOnce(new Error('I/O error'));
-    await expect(app.sessionStore.getState().deleteAccount()).rejects.toThrow();
-
-    await relaunchSession(app);
-
-    expect(listStoredNames(app.device)).toEqual([]);
   });
 });

@@ -13,7 +13,14 @@ import { ApiClient } from '@/services/apiClient';
 import { hasErrorCode } from '@/services/errors';
 import type { Session } from '@/types/api';
 
-import { type Account, assignDatabaseOwner, closeAccount, openAccount } from './account';
+import {
+  type Account,
+  type AccountCredentials,
+  assignDatabaseOwner,
+  closeAccount,
+  openAccount,
+} from './account';
+import { discardDraft } from './catchDraft/catchDraftActions';
 import {
   clearCredentials,
   finishPendingErasure,
@@ -26,7 +33,7 @@ import { createQueryClient, invalidateQueriesOnChange } from './queryClient';
 
 export type SessionState =
   | { status: 'restoring' }
-  | { status: 'signedOut' }
+  | { status: 'signedOut'; wasAccountDeleted: boolean }
   /** `isRestored` is true at launch and false after a sign-in. */
   | { status: 'signedIn'; account: Account; isRestored: boolean }
   | { status: 'failed'; error: unknown };
@@ -49,19 +56,6 @@ export interface SessionStoreState {
 export interface SessionStore extends StoreApi<SessionStoreState> {
   /** Caches the signed-in account's queries, and is emptied when the account changes. */
   queryClient: QueryClient;
-}
-
-async function openSignedInAccount(device: DeviceServices, session: Session): Promise<Account> {
-  const credentials = { ...session, storageId: await getStorageId(device, session.user.id) };
-  const account = await openAccount(device, credentials);
-  try {
-    await account.sync.records.downloadStartupData();
-    await writeCredentials(device, credentials);
-    return account;
-  } catch (error) {
-    await closeAccount(account);
-    throw error;
-  }
 }
 
 /**
@@ -100,9 +94,32 @@ export function createSessionStore(device: DeviceServices): SessionStore {
     store.setState({ session: { status: 'signedIn', account, isRestored } });
   }
 
-  function setSignedOut(): void {
-    store.setState({ session: { status: 'signedOut' } });
+  function setSignedOut({ wasAccountDeleted }: { wasAccountDeleted: boolean }): void {
+    store.setState({ session: { status: 'signedOut', wasAccountDeleted } });
     queryClient.removeQueries();
+  }
+
+  /** Opens an account that is erased as soon as a response reports its deletion. */
+  async function openWatchedAccount(credentials: AccountCredentials): Promise<Account> {
+    const account = await openAccount(device, credentials);
+    account.api.onAccountDeleted = () => {
+      // After a failure, the next request or the next launch tries again.
+      mutex.runExclusive(() => eraseAccount(account.storageId)).catch(() => undefined);
+    };
+    return account;
+  }
+
+  async function openSignedInAccount(session: Session): Promise<Account> {
+    const credentials = { ...session, storageId: await getStorageId(device, session.user.id) };
+    const account = await openWatchedAccount(credentials);
+    try {
+      await account.sync.records.downloadStartupData();
+      await writeCredentials(device, credentials);
+      return account;
+    } catch (error) {
+      await closeAccount(account);
+      throw error;
+    }
   }
 
   async function restoreSession(): Promise<void> {
@@ -110,12 +127,12 @@ export function createSessionStore(device: DeviceServices): SessionStore {
       return;
     }
     try {
-      await finishPendingErasure(device);
+      const wasAccountDeleted = await finishPendingErasure(device);
       const credentials = await readCredentials(device);
       if (credentials) {
-        setSignedIn(await openAccount(device, credentials), true);
+        setSignedIn(await openWatchedAccount(credentials), true);
       } else {
-        setSignedOut();
+        setSignedOut({ wasAccountDeleted });
       }
     } catch (error) {
       store.setState({ session: { status: 'failed', error } });
@@ -136,11 +153,11 @@ export function createSessionStore(device: DeviceServices): SessionStore {
       if (account) {
         await renewToken(account, unfinishedSignIn.session);
       } else {
-        setSignedIn(await openSignedInAccount(device, unfinishedSignIn.session), false);
+        setSignedIn(await openSignedInAccount(unfinishedSignIn.session), false);
       }
       unfinishedSignIn = undefined;
     } catch (error) {
-      if (hasErrorCode(error, 'unauthorized')) {
+      if (hasErrorCode(error, 'unauthorized', 'account_deleted')) {
         unfinishedSignIn = undefined;
       }
       throw error;
@@ -153,7 +170,7 @@ export function createSessionStore(device: DeviceServices): SessionStore {
       return;
     }
     await clearCredentials(device);
-    setSignedOut();
+    setSignedOut({ wasAccountDeleted: false });
     await closeAccount(account);
     // Signing out works offline. The token is then forgotten here and expires on the server.
     revokeToken(account.api).catch(() => undefined);
@@ -165,9 +182,19 @@ export function createSessionStore(device: DeviceServices): SessionStore {
       return;
     }
     await deleteUser(account.api);
-    await markErasurePending(device, account.storageId);
-    setSignedOut();
-    await closeAccount(account);
+    await eraseAccount(account.storageId);
+  }
+
+  /** Erases this phone's copy of a deleted account, open or not. It can be repeated. */
+  async function eraseAccount(storageId: string): Promise<void> {
+    await markErasurePending(device, storageId);
+    const account = selectAccount(store.getState());
+    if (account?.storageId === storageId) {
+      // With the draft open, a picker that returns later would store its file.
+      discardDraft(account);
+      setSignedOut({ wasAccountDeleted: true });
+      await closeAccount(account);
+    }
     await finishPendingErasure(device);
   }
 

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { files } from './files';
 
@@ -12,6 +13,8 @@ function createCachedFile(bytes = BYTES) {
   file.write(bytes);
   return file;
 }
+
+const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
 
 afterEach(() => files.deleteDirectory('media'));
 
@@ -68,4 +71,10 @@ test.each([
   file.create({ overwrite: true, intermediates: true });
   await files.deleteCachedCopies();
   expect(file.exists).toBe(expected);
+});
+
+test('deleteCachedCopies clears the cache of downloaded photos', async () => {
+  clearDiskCache.mockClear();
+  await files.deleteCachedCopies();
+  expect(clearDiskCache).toHaveBeenCalled();
 });

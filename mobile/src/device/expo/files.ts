@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import type { FileStore } from '../files';
 
@@ -49,5 +50,6 @@ export const files: FileStore = {
     for (const directoryName of [EXPORT_DIRECTORY_NAME, ...PICKER_DIRECTORY_NAMES]) {
       deleteIfExists(new Directory(Paths.cache, directoryName));
     }
+    await Image.clearDiskCache();
   },
 };

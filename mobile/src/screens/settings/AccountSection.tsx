@@ -1,11 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 
 import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ListRow } from '@/components/ListRow';
-import { showToast } from '@/components/ToastHost';
 import { useSession } from '@/hooks/useSession';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { ConnectionError, hasErrorCode } from '@/services/errors';
@@ -32,14 +30,7 @@ export function AccountSection(): ReactElement {
   const { unsyncedCount } = useSyncStatus();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deletion'>();
   const signOut = useMutation({ mutationFn: () => session.signOut() });
-  const deletion = useMutation({
-    async mutationFn() {
-      await session.deleteAccount();
-      // Photos taken on other phones are cached there.
-      await Image.clearDiskCache();
-    },
-    onSuccess: () => showToast({ title: 'Your account and data are deleted' }),
-  });
+  const deletion = useMutation({ mutationFn: () => session.deleteAccount() });
 
   function closeSheet(): void {
     setOpenSheet(undefined);
@@ -69,7 +60,7 @@ export function AccountSection(): ReactElement {
       <ConfirmSheet
         isVisible={openSheet === 'deletion'}
         title="Delete everything?"
-        message="This erases your account and every catch, lake, plan, photo and clip, here and on our server. It can’t be undone, so export your catches first to keep a copy. Cancel any subscription in your app store."
+        message="This erases your account and every catch, lake, plan, photo and clip from our server and your signed-in phones. It can’t be undone, so export your catches first to keep a copy. Cancel any subscription in your app store."
         confirmLabel="Delete everything"
         cancelLabel="Keep my account"
         isLoading={deletion.isPending}

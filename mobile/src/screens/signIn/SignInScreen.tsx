@@ -11,6 +11,7 @@ import { LegalLinks } from '@/components/LegalLinks';
 import { RetryMessage } from '@/components/RetryMessage';
 import { TextField } from '@/components/TextField';
 
+import { DeletedAccountNotice } from './DeletedAccountNotice';
 import { describeSignInError, INVALID_EMAIL_MESSAGE } from './describeSignInError';
 import { SignInLayout } from './SignInLayout';
 import { useCodeRequest } from './useCodeRequest';
@@ -32,6 +33,7 @@ export function SignInScreen(): ReactElement {
       title="Let’s go fishing"
       introduction="Enter your email and we’ll send a six-digit code. No password needed."
     >
+      <DeletedAccountNotice />
       <Controller
         control={control}
         name="email"

@@ -9,6 +9,7 @@ const MESSAGES: Partial<Record<ErrorCode, string>> = {
   invalid_code: 'That code isn’t right. Send a new code.',
   code_expired: 'That code has expired. Send a new code.',
   too_many_attempts: 'Too many wrong codes. Send a new code, or try again tomorrow.',
+  account_deleted: 'This account was just deleted. Send a new code to start over.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
 };
 
