@@ -36,3 +36,17 @@ test('a go-to color chosen offline reaches the next plan', async ({ page, contex
 
   await expect(getRegion(page, 'Primary technique')).toContainText('Bluegill');
 });
+
+test('gear follows a switch to metric made without a connection', async ({ page, context }) => {
+  await context.setOffline(true);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').click();
+  await page.getByRole('radio', { name: 'Metric' }).click();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Lure Library').click();
+  await getField(page, 'Search lures and retrieves').fill('Spinnerbait');
+  await getButton(page, 'Spinnerbait').click();
+
+  await expect(page.getByText('2.13 m, medium-heavy')).toBeVisible();
+});

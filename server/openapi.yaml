@@ -713,7 +713,17 @@ components:
         colors: { type: array, items: { $ref: '#/components/schemas/LureColor' } }
         trailers: { type: array, items: { type: string } }
         gear: { $ref: '#/components/schemas/Gear' }
+        metricTackle: { $ref: '#/components/schemas/MetricTackle' }
         retrieves: { type: array, items: { $ref: '#/components/schemas/Retrieve' } }
+    MetricTackle:
+      type: object
+      description: >-
+        A lure's imperial `trailers` and `gear` in metric units. The server always sends it, but a
+        client's stored catalog may predate it.
+      required: [trailers, gear]
+      properties:
+        trailers: { type: array, items: { type: string } }
+        gear: { $ref: '#/components/schemas/Gear' }
     SeasonPeriod:
       type: object
       required: [season, phase]

@@ -1,6 +1,7 @@
 import { setStoreFault } from '../support/billing';
 import { captureScreen } from '../support/captureScreen';
 import { getButton, requestSignInCode, signIn } from '../support/navigation';
+import { openPlanTab } from '../support/plan';
 import { test } from '../support/screenshotFixtures';
 import { createEmail, getWrongSignInCode } from '../support/ServerAccount';
 
@@ -85,4 +86,15 @@ test('settings and paywall', async ({ page, context, account }) => {
   await getButton(page, 'Delete account and all data').click();
   await getButton(page, 'Delete everything').click();
   await captureScreen(page, 'settings-delete-offline');
+});
+
+test('lure gear in metric units', async ({ page, account }) => {
+  await account.addLake();
+  await account.setPreference('units', 'metric');
+  await openPlanTab(page, account);
+  await getButton(page, 'Lure Library').click();
+  await getButton(page, 'Swim jig').click();
+  await captureScreen(page, 'lure-gear-metric', () =>
+    page.getByText('Line', { exact: true }).scrollIntoViewIfNeeded(),
+  );
 });

@@ -36,8 +36,12 @@ export function buildLure({ id = 'spinnerbait', ...overrides }: Partial<Lure> = 
         lightLevels: ['bright', 'low'],
       },
     ],
-    trailers: ['Paddle tail'],
+    trailers: ['3.5 in paddle tail'],
     gear: { rod: '7 ft medium-heavy', reel: '6.3:1 baitcaster', line: '17 lb fluorocarbon' },
+    metricTackle: {
+      trailers: ['9 cm paddle tail'],
+      gear: { rod: '2.13 m medium-heavy', reel: '6.3:1 baitcaster', line: '7.5 kg fluorocarbon' },
+    },
     retrieves: [
       {
         id: `${id}_steady`,

@@ -4,6 +4,7 @@ import { saveCatch } from '@/stores/catchActions';
 import { importCatches } from '@/stores/catchImport';
 
 import { buildCatchInput, buildWeather } from '../../test/builders';
+import { buildCatalog, buildLure } from '../../test/catalogBuilders';
 import { createErrorResponse, sendUnavailable } from '../../test/fakeServer';
 import { TEST_TIME } from '../../test/standIns/createTestSystem';
 import { openTestAccount, restartApp } from '../../test/testAccount';
@@ -172,4 +173,16 @@ test('a 304 keeps the stored catalog', async () => {
   await account.sync.syncNow();
 
   expect(account.snapshot.getState().catalog.lures).toHaveLength(3);
+});
+
+test('a changed catalog replaces the stored one', async () => {
+  const storedCatalog = buildCatalog({ lures: [buildLure({ metricTackle: undefined })] });
+  const app = await openTestAccount({ catalog: storedCatalog });
+  const expectedCatalog = buildCatalog();
+  app.server.setRoute('GET /catalog', () => Response.json(expectedCatalog));
+
+  const { account } = await restartApp(app);
+  await account.sync.syncNow();
+
+  expect(account.snapshot.getState().catalog).toEqual(expectedCatalog);
 });

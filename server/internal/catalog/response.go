@@ -4,6 +4,7 @@ import (
 	"slices"
 
 	"laydown/server/internal/api"
+	"laydown/server/internal/metric"
 )
 
 // colorUse is one cell of a lure's color table.
@@ -59,6 +60,7 @@ func (c *Catalog) buildLureResponse(lure *Lure) api.Lure {
 	if lure.Trailers != (Trailers{}) {
 		response.Trailers = appendUnique([]string{lure.Trailers.WarmWater}, lure.Trailers.ColdWater)
 	}
+	response.MetricTackle = buildMetricTackle(response.Trailers, response.Gear)
 	for _, technique := range lure.Techniques {
 		response.Techniques = append(response.Techniques, technique.Name)
 	}
@@ -66,6 +68,17 @@ func (c *Catalog) buildLureResponse(lure *Lure) api.Lure {
 		response.Retrieves = append(response.Retrieves, retrieve.Retrieve)
 	}
 	return response
+}
+
+func buildMetricTackle(trailers []string, gear api.Gear) *api.MetricTackle {
+	metricTrailers := make([]string, len(trailers))
+	for i, trailer := range trailers {
+		metricTrailers[i] = metric.ConvertTackle(trailer)
+	}
+	return &api.MetricTackle{
+		Trailers: metricTrailers,
+		Gear:     api.Gear{Rod: metric.ConvertTackle(gear.Rod), Reel: gear.Reel, Line: metric.ConvertTackle(gear.Line)},
+	}
 }
 
 // buildColors groups a lure's color table by color name.

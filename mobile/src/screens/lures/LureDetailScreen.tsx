@@ -14,7 +14,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { formatCount } from '@/utils/counts';
 
 import { ConfidenceCard } from './ConfidenceCard';
-import { CATEGORY_LABELS, formatLureDepth } from './lureLabels';
+import { CATEGORY_LABELS, formatLureDepth, selectTackle } from './lureLabels';
 import { LureOverviewCard } from './LureOverviewCard';
 import { useConfidenceMark } from './useConfidenceMark';
 
@@ -38,6 +38,7 @@ export function LureDetailScreen({
       </View>
     );
   }
+  const { trailers, gear } = selectTackle(lure, units);
   return (
     <View className="flex-1 bg-background">
       <ScreenHeader
@@ -64,10 +65,7 @@ export function LureDetailScreen({
           ))}
         </SectionCard>
         <SectionCard icon="hook" title="Gear" subtitle="A good all-around setup">
-          <TackleTable
-            rows={[{ label: 'Trailers', value: lure.trailers.join('\n') }]}
-            gear={lure.gear}
-          />
+          <TackleTable rows={[{ label: 'Trailers', value: trailers.join('\n') }]} gear={gear} />
         </SectionCard>
       </ScreenScrollView>
     </View>

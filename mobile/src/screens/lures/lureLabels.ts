@@ -21,6 +21,11 @@ export function formatLureDepth({ minDepthFt, maxDepthFt }: Lure, units: Units):
   return maxDepthFt === 0 ? 'Surface' : formatDepthRange(minDepthFt, maxDepthFt, units);
 }
 
+/** A stored catalog without `metricTackle` stays imperial until the next sync replaces it. */
+export function selectTackle(lure: Lure, units: Units): Pick<Lure, 'trailers' | 'gear'> {
+  return units === 'metric' ? (lure.metricTackle ?? lure) : lure;
+}
+
 /** Example: `For stained or muddy water in low light`. */
 export function describeColorUse({ clarities, lightLevels }: LureColor): string {
   const clarityNames = clarities.map((clarity) => CLARITY_LABELS[clarity].toLowerCase());

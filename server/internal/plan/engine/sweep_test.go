@@ -2,6 +2,7 @@ package engine
 
 import (
 	"slices"
+	"strconv"
 	"strings"
 	"testing"
 	"time"
@@ -16,7 +17,7 @@ import (
 func (c sweepCard) isOneOf(lureIDs ...string) bool { return slices.Contains(lureIDs, c.LureID) }
 func (c sweepCard) isOnSpinningReel() bool         { return strings.HasPrefix(c.Gear.Reel, "Spinning") }
 func (c sweepCard) isOnBraid() bool                { return strings.Contains(c.Gear.Line, "braid") }
-func (c sweepCard) getLineTestLb() float64         { return parseQuantity(strings.Fields(c.Gear.Line)[0]) }
+func (c sweepCard) getLineTestLb() float64         { return mustParseLeadingNumber(c.Gear.Line) }
 
 func (c sweepCard) hasTrebleHooks() bool {
 	return c.lure.Category == api.LureCategoryCrankbait || c.lure.Category == api.LureCategoryMetal ||
@@ -25,7 +26,15 @@ func (c sweepCard) hasTrebleHooks() bool {
 
 func (c sweepCard) getMaxDepthFt() float64 {
 	_, maxDepth, _ := strings.Cut(*c.Depth, "–")
-	return parseQuantity(maxDepth)
+	return mustParseLeadingNumber(maxDepth)
+}
+
+func mustParseLeadingNumber(text string) float64 {
+	number, err := strconv.ParseFloat(strings.Fields(text)[0], 64)
+	if err != nil {
+		panic(err)
+	}
+	return number
 }
 
 // mistakes holds the errors that an angler would notice on a card.

@@ -3,28 +3,15 @@ package engine
 import (
 	"fmt"
 	"math"
-	"math/big"
-	"regexp"
-	"strings"
 
 	"laydown/server/internal/api"
 	"laydown/server/internal/catalog"
+	"laydown/server/internal/metric"
 )
 
 const (
-	metersPerFoot      = 0.3048
-	centimetersPerInch = 2.54
-	gramsPerOunce      = 28.35
-	kilogramsPerPound  = 0.4536
-	mphPerMs           = 2.23694
-	kmhPerMs           = 3.6
-
-	minWholeTackleMeasure = 15
-)
-
-var (
-	rodLengthPattern = regexp.MustCompile(`(\d+) ft(?: (\d+) in)?`)
-	measurePattern   = regexp.MustCompile(`((?:\d+ )?\d[\d./]*) (oz|in|lb)\b`)
+	mphPerMs = 2.23694
+	kmhPerMs = 3.6
 )
 
 // unitFormatter writes measures in the angler's units.
@@ -38,8 +25,8 @@ func (f unitFormatter) formatDepth(depthFt catalog.DepthRange) string {
 	if !f.isMetric() {
 		return fmt.Sprintf("%g–%g ft", depthFt.Min, depthFt.Max)
 	}
-	minM := roundToHalf(depthFt.Min * metersPerFoot)
-	return fmt.Sprintf("%g–%g m", minM, max(minM+0.5, roundToHalf(depthFt.Max*metersPerFoot)))
+	minM := metric.ConvertDepth(depthFt.Min)
+	return fmt.Sprintf("%g–%g m", minM, max(minM+0.5, metric.ConvertDepth(depthFt.Max)))
 }
 
 func (f unitFormatter) formatTemp(tempC float64) string {
@@ -56,50 +43,9 @@ func (f unitFormatter) formatWindSpeed(speedMs float64) string {
 	return fmt.Sprintf("%.0f mph", speedMs*mphPerMs)
 }
 
-// convertTackle converts the imperial measures in a catalog size, trailer, rod or line.
 func (f unitFormatter) convertTackle(text string) string {
 	if !f.isMetric() {
 		return text
 	}
-	text = rodLengthPattern.ReplaceAllStringFunc(text, convertRodLength)
-	return measurePattern.ReplaceAllStringFunc(text, convertMeasure)
+	return metric.ConvertTackle(text)
 }
-
-func convertRodLength(text string) string {
-	groups := rodLengthPattern.FindStringSubmatch(text)
-	return fmt.Sprintf("%.2f m", parseQuantity(groups[1])*metersPerFoot+parseQuantity(groups[2])*centimetersPerInch/100)
-}
-
-func convertMeasure(text string) string {
-	groups := measurePattern.FindStringSubmatch(text)
-	switch quantity := parseQuantity(groups[1]); groups[2] {
-	case "oz":
-		return fmt.Sprintf("%g g", roundTackleMeasure(quantity*gramsPerOunce))
-	case "in":
-		return fmt.Sprintf("%g cm", roundTackleMeasure(quantity*centimetersPerInch))
-	default:
-		return fmt.Sprintf("%g kg", roundTackleMeasure(quantity*kilogramsPerPound))
-	}
-}
-
-// parseQuantity sums the decimals and fractions in text, such as "1 1/2". Empty text is 0.
-func parseQuantity(text string) float64 {
-	sum := 0.0
-	for term := range strings.FieldsSeq(text) {
-		if fraction, ok := new(big.Rat).SetString(term); ok {
-			value, _ := fraction.Float64()
-			sum += value
-		}
-	}
-	return sum
-}
-
-// roundTackleMeasure keeps halves only in small values, as tackle labels do: 10.5 g, but 21 g.
-func roundTackleMeasure(value float64) float64 {
-	if value >= minWholeTackleMeasure {
-		return math.Round(value)
-	}
-	return roundToHalf(value)
-}
-
-func roundToHalf(value float64) float64 { return math.Round(value*2) / 2 }
