@@ -2,6 +2,7 @@ import {
   addClip,
   downloadMedia,
   EXIF_PHOTO_PATH,
+  logCatch,
   openLogCatch,
   PHOTO_PATH,
   pickFile,
@@ -13,8 +14,11 @@ import { LAKE_CENTER } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { getCatchPins } from './support/map';
 import { getButton, getField, getVisibleText, signInToMap } from './support/navigation';
+import { rejectNextPush } from './support/network';
 
 let lakeId: string;
+
+test.use({ permissions: ['geolocation', 'camera'] });
 
 test.beforeEach(async ({ account }) => {
   lakeId = (await account.addLake()).id;
@@ -86,6 +90,36 @@ test.describe('without location permission', () => {
     const { lng } = await waitForServerCatch(account, { positionSource: 'manual' });
     expect(lng).toBeLessThan(LAKE_CENTER.lng);
   });
+});
+
+test.describe('without camera permission', () => {
+  test.use({ permissions: ['geolocation'] });
+
+  test('a catch saves without a photo', async ({ page, account }) => {
+    await signInToMap(page, account);
+    await openLogCatch(page);
+
+    await getButton(page, 'Take photo').click();
+    await expect(page.getByText('No camera access')).toBeVisible();
+    await saveCatch(page);
+
+    expect(await waitForServerCatch(account, { lakeId })).not.toHaveProperty('photoKey');
+  });
+});
+
+test('Retry on Catch Detail syncs a rejected catch', async ({ page, account }) => {
+  await signInToMap(page, account);
+  await rejectNextPush(page);
+  await logCatch(page, { pounds: 4, ounces: 8 });
+  await getCatchPins(page, 'sync failed').click();
+  await expect(page.getByText('This catch didn’t sync')).toBeVisible();
+  expect(await account.listCatches()).toEqual([]);
+
+  await getButton(page, 'Retry').click();
+
+  await expect(getVisibleText(page, 'Synced')).toBeVisible();
+  await expect(page.getByText('This catch didn’t sync')).toBeHidden();
+  expect(await account.listCatches()).toMatchObject([{ weightLb: 4.5 }]);
 });
 
 test('Quick log saves in one tap and offers to add details', async ({ page, account }) => {

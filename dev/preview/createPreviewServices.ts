@@ -1,8 +1,8 @@
-import { connectivity } from '@/device/expo/connectivity';
 import { clock, lifecycle } from '@/device/expo/system';
 import type { DeviceServices } from '@/device/deviceServices';
 
 import { createFakeBilling } from '../common/createFakeBilling';
+import { connectivity } from './standIns/connectivity';
 import { createBrowserDatabases } from './standIns/databases';
 import { DatePicker } from './standIns/DatePicker';
 import { documents } from './standIns/documents';

@@ -1,4 +1,3 @@
-import type { Catch } from '@/types/api';
 import { HOUR_MS, toIsoString } from '@/utils/time';
 
 import { captureScreen } from '../support/captureScreen';
@@ -10,29 +9,20 @@ import {
   pickFile,
   saveCatch,
 } from '../support/catches';
+import { signInToLogbook } from '../support/logbook';
 import { getCatchPins } from '../support/map';
-import { getButton, getField, getVisibleText, signInToMap } from '../support/navigation';
-import { advanceClock, CAPTURE_DATE, CAPTURE_TIME_MS, test } from '../support/screenshotFixtures';
+import { getButton, getField, getToast, getVisibleText, signInToMap } from '../support/navigation';
+import { SPOT_GEOLOCATION, TACKLE, TROPHY } from '../support/sampleCatches';
+import {
+  advanceClock,
+  CAPTURE_DATE,
+  CAPTURE_TIME_MS,
+  suspendLongTimeouts,
+  test,
+} from '../support/screenshotFixtures';
 import { createScrollStep } from '../support/scrolling';
 
-/** Off the east shore of Lake Okeechobee. */
-const SPOT = { lat: 26.985, lng: -80.623 };
-const TACKLE = { lureId: 'bladed_jig', color: 'Fire craw', technique: 'Ripping grass' };
-const TROPHY: Partial<Catch> = {
-  ...SPOT,
-  ...TACKLE,
-  caughtAt: '2026-03-13T13:32:00Z',
-  season: 'pre_spawn',
-  weightLb: 5.75,
-  lengthIn: 21.5,
-  positionSource: 'gps',
-  positionAccuracyM: 4,
-  depthFt: 5,
-  structureTag: 'grass',
-  notes: 'Hit on the second rip out of the outside hydrilla edge.',
-};
-
-test.use({ geolocation: { latitude: SPOT.lat, longitude: SPOT.lng, accuracy: 4 } });
+test.use({ geolocation: SPOT_GEOLOCATION });
 
 test('Log Catch', async ({ page, account }) => {
   const lake = await account.addLake();
@@ -57,6 +47,9 @@ test('Log Catch', async ({ page, account }) => {
   await getButton(page, /^Color:/).click();
   await captureScreen(page, 'log-catch-colors');
   await page.getByRole('radio', { name: TACKLE.color }).click();
+  await getButton(page, /^Technique:/).click();
+  await captureScreen(page, 'log-catch-techniques');
+  await page.getByRole('radio', { name: TACKLE.technique }).click();
 
   await pickFile(page, 'Pick photo', EXIF_PHOTO_PATH);
   await captureScreen(
@@ -115,6 +108,31 @@ test('a catch without a GPS fix', async ({ page, context, account }) => {
   await getButton(page, /^Largemouth/).click();
   await getButton(page, 'Drop pin').waitFor();
   await captureScreen(page, 'catch-detail-needs-pin');
+});
+
+test('Catch Detail while waiting for GPS', async ({ page, context, account }) => {
+  await context.setGeolocation(null);
+  await account.addLake();
+  await signInToMap(page, account);
+  await suspendLongTimeouts(page);
+  await openLogCatch(page);
+  await saveCatch(page);
+  await getButton(page, 'Logbook').click();
+  await getButton(page, /^Largemouth/).click();
+  await page.getByText('Finding GPS for the pin…').waitFor();
+  await getToast(page).waitFor({ state: 'hidden' });
+  await captureScreen(page, 'catch-detail-locating');
+});
+
+test('Catch Detail of an imported catch', async ({ page, account }) => {
+  const lake = await account.addLake();
+  await account.addCatches([
+    { lakeId: lake.id, species: 'smallmouth', lengthIn: 18.5, positionSource: 'lake_center' },
+  ]);
+  await signInToLogbook(page, account);
+  await getButton(page, /^Smallmouth/).click();
+  await page.getByText('Imported without a spot.').waitFor();
+  await captureScreen(page, 'catch-detail-imported');
 });
 
 test('Catch Detail', async ({ page, account }) => {

@@ -5,7 +5,7 @@ import { expect, type FileChooser, type Page } from '@playwright/test';
 import type { Catch } from '@/types/api';
 
 import { API_URL } from './environment';
-import { getButton } from './navigation';
+import { getButton, getField, getToast } from './navigation';
 import type { ServerAccount } from './ServerAccount';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures');
@@ -38,7 +38,20 @@ export async function addClip(page: Page, file: ChosenFile = CLIP_PATH): Promise
 
 export async function saveCatch(page: Page): Promise<void> {
   await getButton(page, 'Save catch').click();
+  await getToast(page).waitFor();
   await expect(getButton(page, 'Save catch')).toBeHidden();
+}
+
+/** Logs a catch from the Map, at the browser's position. */
+export async function logCatch(
+  page: Page,
+  weight: { pounds: number; ounces: number },
+): Promise<void> {
+  await openLogCatch(page);
+  await page.getByText(/^GPS/).waitFor();
+  await getField(page, 'Weight').fill(String(weight.pounds));
+  await getField(page, 'Ounces').fill(String(weight.ounces));
+  await saveCatch(page);
 }
 
 /** Waits until the account's only catch on the server matches `expected`, and returns it. */

@@ -32,6 +32,15 @@ export const LAKE_ST_CLAIR: Partial<Lake> = {
   timeZone: 'America/Detroit',
 };
 
+/** Too small for the bundled tileset, which has no water near it. */
+export const FARM_POND: Partial<Lake> = {
+  name: 'Farm pond',
+  centerLat: 38.35,
+  centerLng: -101.3,
+  region: 'midwest',
+  timeZone: 'America/Chicago',
+};
+
 const SHORT_SUBSCRIPTION_MS = 5000;
 
 /** Adds `lakes` as a Pro user and waits for the subscription to expire. The last one is active. */

@@ -22,6 +22,10 @@ export function getVisibleText(page: Page, text: string | RegExp): Locator {
     .filter({ visible: true });
 }
 
+export function getToast(page: Page): Locator {
+  return page.getByRole('status');
+}
+
 export async function openTab(
   page: Page,
   name: 'Map' | 'Lakes' | 'Plan' | 'Insights',

@@ -16,6 +16,9 @@ export const CAPTURE_TIME_MS = convertWallTimeToMs(
 );
 export const CAPTURE_DATE = getLocalDate(CAPTURE_TIME_MS, LAKE_TIME_ZONE);
 
+/** Covers the toast that confirms a save. */
+const MAX_SHORT_TIMEOUT_MS = 4000;
+
 /** Runs in the page. page.clock would also replace the animation frames that a capture waits on. */
 function offsetClock(offsetMs: number): void {
   const getTimeMs = Date.now.bind(Date);
@@ -26,6 +29,17 @@ function offsetClock(offsetMs: number): void {
 export async function advanceClock(page: Page, durationMs: number): Promise<void> {
   await page.evaluate(offsetClock, durationMs);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+/** From now on a long `setTimeout` never fires, so a long toast or a GPS wait outlasts a capture. */
+export function suspendLongTimeouts(page: Page): Promise<void> {
+  return page.evaluate((maxDelayMs) => {
+    const startTimeout = window.setTimeout.bind(window);
+    Object.assign(window, {
+      setTimeout: (handler: TimerHandler, delayMs = 0, ...args: unknown[]) =>
+        delayMs > maxDelayMs ? 0 : startTimeout(handler, delayMs, ...args),
+    });
+  }, MAX_SHORT_TIMEOUT_MS);
 }
 
 export const test = baseTest.extend({

@@ -48,7 +48,10 @@ async function pickFile(mimeTypes: string[]): Promise<PickResult> {
 
 /** The browser's file chooser stands in for the camera, the library and Files. */
 export const mediaPicker: MediaPicker = {
-  takePhoto: () => pickFile(['image/*']),
+  async takePhoto() {
+    const { state } = await navigator.permissions.query({ name: 'camera' });
+    return state === 'denied' ? { status: 'denied' } : pickFile(['image/*']);
+  },
   pickPhoto: () => pickFile(['image/*']),
   pickActionCameraMedia: () => pickFile(ACTION_CAMERA_MIME_TYPES),
   getPendingResult: async () => ({ status: 'cancelled' }),

@@ -46,7 +46,12 @@ export function DraftNotice({ draft, isRestored }: DraftNoticeProps): ReactNode 
   }
   return (
     isRestored && (
-      <InlineMessage tone="info" message="Picking up where you left off. This isn’t saved yet." />
+      <InlineMessage
+        tone="info"
+        icon="create"
+        title="Not saved yet"
+        message="Pick up where you left off."
+      />
     )
   );
 }

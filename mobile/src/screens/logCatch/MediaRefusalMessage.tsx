@@ -10,7 +10,7 @@ import { formatBytes } from '@/utils/units';
 function describeRefusal(refusal: MediaRefusal): string {
   switch (refusal.reason) {
     case 'denied':
-      return 'Photo access is off. You can still save without a photo.';
+      return 'You can still save without a photo.';
     case 'unsupported':
       return 'Pick a photo, or an MP4 or MOV clip.';
     case 'unreadable':
@@ -28,14 +28,16 @@ function describeRefusal(refusal: MediaRefusal): string {
 }
 
 export function MediaRefusalMessage({ refusal }: { refusal: MediaRefusal }): ReactElement {
-  const isDenied = refusal.reason === 'denied';
-  return (
+  const message = describeRefusal(refusal);
+  return refusal.reason === 'denied' ? (
     <InlineMessage
-      tone={isDenied ? 'warning' : 'error'}
-      message={describeRefusal(refusal)}
-      action={
-        isDenied ? { label: 'Settings', onPress: () => void Linking.openSettings() } : undefined
-      }
+      tone="warning"
+      icon="camera"
+      title="No camera access"
+      message={message}
+      action={{ label: 'Settings', onPress: () => void Linking.openSettings() }}
     />
+  ) : (
+    <InlineMessage tone="error" message={message} />
   );
 }
