@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
 import { MapSnippet } from '@/components/map/MapSnippet';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { Skeleton } from '@/components/Skeleton';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useLake } from '@/hooks/useLakes';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -17,6 +17,7 @@ import { formatTime } from '@/utils/time';
 
 import { CatchActions } from './CatchActions';
 import { CatchHero } from './CatchHero';
+import { CatchSkeleton } from './CatchSkeleton';
 import { ConditionsCard } from './ConditionsCard';
 import { DetailsCard } from './DetailsCard';
 import { MediaCard } from './MediaCard';
@@ -79,19 +80,12 @@ export function CatchDetailScreen({
     <View className="flex-1 bg-background">
       <ScreenHeader title="Catch" hasBackButton />
       <ScreenScrollView>
-        {query.isPending && (
-          <>
-            <Skeleton className="h-44" />
-            <Skeleton className="h-28" />
-            <Skeleton className="h-40" />
-          </>
-        )}
+        {query.isPending && <CatchSkeleton />}
         {query.isError && (
-          <EmptyState
-            icon="alert-circle"
+          <ErrorState
             title="Couldn’t open this catch"
             hint="It’s still on this phone."
-            action={{ label: 'Retry', onPress: () => void query.refetch() }}
+            onRetry={query.refetch}
           />
         )}
         {query.isSuccess && (

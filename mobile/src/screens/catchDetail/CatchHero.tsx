@@ -41,8 +41,8 @@ function HeroPhoto({ photo }: { photo: MediaRecord }): ReactElement {
         />
         {hasFailed && (
           <Badge
-            label={isOnline ? 'Couldn’t load the photo' : 'The photo loads once you’re online'}
-            icon="image"
+            label={isOnline ? 'Couldn’t load the photo' : 'Photo needs a connection'}
+            icon={isOnline ? 'image' : 'cloud-offline'}
             tone="surface"
           />
         )}

@@ -54,9 +54,16 @@ function MediaRow({ media, label }: { media: MediaRecord; label: string }): Reac
       >
         <MediaThumbnail media={media} />
         <View className="flex-1 gap-0.5">
-          <AppText weight="semibold">{label}</AppText>
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <AppText weight="semibold">{label}</AppText>
+            {media.sizeBytes !== undefined && (
+              <AppText variant="caption" color="muted">
+                {formatBytes(media.sizeBytes)}
+              </AppText>
+            )}
+          </View>
           <AppText variant="caption" color={media.syncState === 'error' ? 'error' : 'muted'}>
-            {media.sizeBytes ? `${status} · ${formatBytes(media.sizeBytes)}` : status}
+            {status}
           </AppText>
           {progress !== undefined && <ProgressBar fraction={progress} />}
         </View>

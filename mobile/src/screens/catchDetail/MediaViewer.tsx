@@ -4,8 +4,9 @@ import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
-import { InlineMessage } from '@/components/InlineMessage';
 import { DARK_THEME } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMediaSource } from '@/hooks/useMediaSource';
@@ -13,6 +14,13 @@ import type { MediaRecord } from '@/types/records';
 
 import { ClipPlayer } from './ClipPlayer';
 import { ZoomableImage } from './ZoomableImage';
+
+const OFFLINE_ERROR = {
+  icon: 'cloud-offline',
+  title: 'Needs a connection',
+  hint: 'It was added on another device.',
+} as const;
+const FILE_ERROR = { title: 'Couldn’t open this file', hint: 'The rest of your catch is safe.' };
 
 interface MediaViewerProps {
   media: MediaRecord;
@@ -48,16 +56,12 @@ export function MediaViewer({ media, title, onClose }: MediaViewerProps): ReactE
         </View>
         {isUnavailable ? (
           <View className="flex-1 justify-center p-4">
-            <InlineMessage
-              tone={needsConnection ? 'warning' : 'error'}
-              title={needsConnection ? 'Needs a connection' : 'Couldn’t open this file'}
-              message={
-                needsConnection
-                  ? 'It was added on another device.'
-                  : 'The rest of your catch is safe.'
-              }
-              action={{ label: 'Retry', onPress: () => setHasFailed(false) }}
-            />
+            <Card>
+              <ErrorState
+                {...(needsConnection ? OFFLINE_ERROR : FILE_ERROR)}
+                onRetry={() => setHasFailed(false)}
+              />
+            </Card>
           </View>
         ) : (
           <View className="flex-1 overflow-hidden">

@@ -115,7 +115,8 @@ export function LakeEditor({ lake, onDone }: LakeEditorProps): ReactElement {
           {save.isError && (
             <InlineMessage
               tone="error"
-              message="Couldn’t save the lake. Free up some space on this phone and try again."
+              title="Couldn’t save the lake"
+              message="Free up some space on this phone, then save again."
             />
           )}
           <Button

@@ -14,6 +14,7 @@ import { SelectField } from '@/components/SelectField';
 import { REGION_LABELS } from '@/constants/labels';
 import { COUNTRY_ZOOM } from '@/constants/map';
 import { useWarmPosition } from '@/hooks/useWarmPosition';
+import type { Region } from '@/types/api';
 import type { Coordinates } from '@/types/geo';
 import { DEFAULT_MAP_CENTER } from '@/utils/geo';
 import { listOptions } from '@/utils/options';
@@ -24,6 +25,20 @@ import type { LakeFormValues } from './lakeForm';
 /** Shows about 90 km across, enough to recognize a lake by its shape. */
 const AREA_ZOOM = 9;
 const MAP_HEIGHT_FRACTION = 0.42;
+
+const REGION_DESCRIPTIONS: Record<Region, string> = {
+  northeast: 'Maine to West Virginia',
+  southeast: 'Virginia to Mississippi',
+  midwest: 'Ohio to the Dakotas',
+  south_central: 'Texas to Arkansas',
+  west: 'The Rockies to the Pacific',
+  north_intl: 'Outside the US',
+  south_intl: 'Seasons are reversed',
+};
+const REGION_OPTIONS = listOptions(REGION_LABELS).map((option) => ({
+  ...option,
+  description: REGION_DESCRIPTIONS[option.value],
+}));
 
 function describePosition(position: Coordinates): string {
   const { lat, lng } = position;
@@ -50,7 +65,7 @@ function RegionField({ center }: { center: Coordinates | null }): ReactElement {
       <OptionSheet
         isVisible={isSheetVisible}
         title="Region"
-        options={listOptions(REGION_LABELS)}
+        options={REGION_OPTIONS}
         value={region}
         onChange={(selectedRegion) =>
           field.onChange(selectedRegion === pinRegion ? null : selectedRegion)

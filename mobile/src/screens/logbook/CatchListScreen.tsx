@@ -50,7 +50,7 @@ export function CatchListScreen({ navigation, route }: RootScreenProps<'CatchLis
         <EmptyState
           icon="search"
           title="No matches"
-          hint="None of your catches fits this list anymore."
+          hint="No catch fits this list anymore."
           action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       );

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { RetryMessage } from '@/components/RetryMessage';
+import { ErrorState } from '@/components/ErrorState';
 
 export function ReadError({ onRetry }: { onRetry: () => unknown }): ReactElement {
   return (
-    <View className="p-4">
-      <RetryMessage
-        message="Couldn’t open your catches. They’re still on this phone."
-        onRetry={onRetry}
-      />
-    </View>
+    <ErrorState
+      title="Couldn’t open your catches"
+      hint="They’re still on this phone."
+      onRetry={onRetry}
+    />
   );
 }

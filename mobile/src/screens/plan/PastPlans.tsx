@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -59,7 +60,13 @@ export function PastPlans({ lake, excludedPlanId }: PastPlansProps): ReactElemen
         )
       }
     >
-      {plans.length === 0 && <AppText color="muted">None for this lake yet.</AppText>}
+      {plans.length === 0 && (
+        <View className="rounded-control bg-inset p-4">
+          <AppText color="muted" className="text-center">
+            None for this lake yet.
+          </AppText>
+        </View>
+      )}
       {plans.slice(0, visibleCount).map((plan) => (
         <PastPlanRow key={plan.id} plan={plan} showsLake={isAllLakes} />
       ))}

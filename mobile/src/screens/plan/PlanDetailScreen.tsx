@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
-import { RetryMessage } from '@/components/RetryMessage';
+import { ErrorState } from '@/components/ErrorState';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SectionCard } from '@/components/SectionCard';
-import { Skeleton } from '@/components/Skeleton';
 import { WeatherAttribution } from '@/components/weather/WeatherAttribution';
 import { useLake } from '@/hooks/useLakes';
 import { usePlan } from '@/hooks/usePlans';
@@ -18,13 +16,11 @@ import { formatTemperature } from '@/utils/units';
 import { describeSky, getSkyDetail, SKY_ICONS } from '@/utils/weather';
 
 import { PlanOutput } from './output/PlanOutput';
+import { PlanSkeleton } from './output/PlanSkeleton';
 import { WeatherTiles } from './weather/WeatherTiles';
 
-export function PlanDetailScreen({
-  navigation,
-  route,
-}: RootScreenProps<'PlanDetail'>): ReactElement {
-  const { data: plan, isPending, isError, refetch } = usePlan(route.params.planId);
+export function PlanDetailScreen({ route }: RootScreenProps<'PlanDetail'>): ReactElement {
+  const { data: plan, isPending, refetch } = usePlan(route.params.planId);
   const lake = useLake(plan?.lakeId);
   return (
     <View className="flex-1 bg-background">
@@ -34,14 +30,12 @@ export function PlanDetailScreen({
         subtitle={lake?.name}
       />
       <ScreenScrollView>
-        {isPending && <Skeleton className="h-96" />}
-        {isError && <RetryMessage message="Couldn’t open this plan." onRetry={refetch} />}
-        {plan === null && (
-          <EmptyState
-            icon="compass"
-            title="Plan not found"
-            hint="It isn’t on this phone."
-            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        {isPending && <PlanSkeleton />}
+        {!isPending && !plan && (
+          <ErrorState
+            title="Couldn’t open this plan"
+            hint="It’s still on this phone."
+            onRetry={refetch}
           />
         )}
         {plan && <PlanOutput plan={plan} />}

@@ -36,7 +36,7 @@ export function PlanHeading({ plan }: { plan: Plan }): ReactElement {
         <AppText variant="caption" color="muted" className="flex-1">
           {formatSeasonPeriod(plan)}
           {conditions && ` · ${formatWaterConditions(conditions, units)}`}
-          {conditions?.isWaterTempEstimated && ' est.'}
+          {conditions?.isWaterTempEstimated && '\u00A0est.'}
         </AppText>
       </View>
     </View>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
 import { LureHero } from '@/components/lures/LureHero';
+import { useLure } from '@/hooks/useCatalog';
 import type { Plan, TechniqueCard } from '@/types/api';
 
 import { EvidenceLink } from './EvidenceLink';
@@ -13,6 +14,7 @@ import { TechniqueTitle } from './TechniqueTitle';
 
 export function PrimaryCard({ plan, card }: { plan: Plan; card: TechniqueCard }): ReactElement {
   const navigation = useNavigation();
+  const lure = useLure(card.lureId);
   return (
     <View
       role="region"
@@ -26,12 +28,14 @@ export function PrimaryCard({ plan, card }: { plan: Plan; card: TechniqueCard })
       <View className="gap-3 px-4 pb-4 pt-3">
         <View className="flex-row items-center gap-2">
           <TechniqueTitle card={card} />
-          <IconButton
-            icon="book-outline"
-            label="More about this lure"
-            variant="inset"
-            onPress={() => navigation.navigate('LureDetail', { lureId: card.lureId })}
-          />
+          {lure && (
+            <IconButton
+              icon="book-outline"
+              label="More about this lure"
+              variant="inset"
+              onPress={() => navigation.navigate('LureDetail', { lureId: lure.id })}
+            />
+          )}
         </View>
         {card.evidence && (
           <EvidenceLink plan={plan} lureId={card.lureId} evidence={card.evidence} />
