@@ -5,9 +5,6 @@ import type { Attribution } from '@/types/api';
 
 import { AppText } from '../AppText';
 
-/** Extends a line of caption text to a 48 pt touch target. */
-const HIT_SLOP = 16;
-
 /** Credits the weather source, as its license requires wherever readings are shown. */
 export function WeatherAttribution({ attribution }: { attribution: Attribution }): ReactElement {
   const { text, url } = attribution;
@@ -22,9 +19,9 @@ export function WeatherAttribution({ attribution }: { attribution: Attribution }
     <Pressable
       role="link"
       aria-label={text}
-      hitSlop={HIT_SLOP}
       onPress={() => void Linking.openURL(url)}
-      className="self-start active:opacity-70"
+      // The padding makes a 48 pt target, and the margin keeps it from adding height.
+      className="-my-4 self-start py-4 active:opacity-70"
     >
       <AppText variant="caption" color="muted" className="underline">
         {text}

@@ -96,7 +96,7 @@ function LakeList({ lakes }: { lakes: LakeRecord[] }): ReactElement {
             }
             onPress={addLake}
           />
-          <View className="min-h-12 flex-row items-center justify-center">
+          <View className="min-h-12 flex-row justify-center py-4">
             {weather && <WeatherAttribution attribution={weather.attribution} />}
           </View>
         </View>

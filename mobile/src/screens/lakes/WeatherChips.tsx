@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Skeleton } from '@/components/Skeleton';
 import { TONES } from '@/components/tones';
+import { MAX_FRESH_FORECAST_AGE_MS } from '@/components/weather/forecastAge';
 import { WeatherIcon } from '@/components/weather/WeatherIcon';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { useUnits } from '@/hooks/usePreferences';
@@ -12,12 +13,8 @@ import { useCurrentWeather } from '@/hooks/useWeather';
 import type { LakeRecord } from '@/types/records';
 import { getLakeCenter } from '@/utils/geo';
 import { formatAge } from '@/utils/relativeTime';
-import { HOUR_MS } from '@/utils/time';
 import { formatTemperature } from '@/utils/units';
 import { formatWind } from '@/utils/weather';
-
-/** An older forecast shows its age. */
-const MAX_UNLABELED_AGE_MS = 2 * HOUR_MS;
 
 function CurrentWeatherChips({ lake }: { lake: LakeRecord }): ReactNode {
   const units = useUnits();
@@ -49,7 +46,7 @@ function CurrentWeatherChips({ lake }: { lake: LakeRecord }): ReactNode {
           tone={tone}
         />
       )}
-      {nowMs - fetchedAtMs > MAX_UNLABELED_AGE_MS && (
+      {nowMs - fetchedAtMs > MAX_FRESH_FORECAST_AGE_MS && (
         <Badge label={formatAge(fetchedAtMs, nowMs)} icon="time" tone="warning" />
       )}
     </>

@@ -6,7 +6,6 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { RetryMessage } from '@/components/RetryMessage';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { Skeleton } from '@/components/Skeleton';
 import { TabFooter } from '@/components/TabFooter';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -24,6 +23,7 @@ import { usePlanGeneration } from './request/usePlanGeneration';
 import { usePlanOptions } from './request/usePlanOptions';
 import { useWeekPlans } from './useWeekPlans';
 import { WeatherCard } from './weather/WeatherCard';
+import { WeatherSkeleton } from './weather/WeatherSkeleton';
 
 const PLANNABLE_DAY_COUNT = 7;
 
@@ -56,10 +56,20 @@ export function LakePlanner({ lake }: { lake: LakeRecord }): ReactElement {
     navigation.setParams({ date: newDate });
   }
 
+  const dayPicker = (
+    <DayPicker
+      lake={lake}
+      dates={dates}
+      plannedDates={plans.map((weekPlan) => weekPlan.date)}
+      value={date}
+      onChange={selectDate}
+    />
+  );
+
   if (weekPlans.isPending) {
     return (
-      <ScreenScrollView headerControls={<View className="h-12" />}>
-        <Skeleton className="h-80" />
+      <ScreenScrollView headerControls={dayPicker}>
+        <WeatherSkeleton />
       </ScreenScrollView>
     );
   }
@@ -68,15 +78,7 @@ export function LakePlanner({ lake }: { lake: LakeRecord }): ReactElement {
       <ScreenScrollView
         ref={scrollViewRef}
         refresh={{ isRefreshing, onRefresh: refresh }}
-        headerControls={
-          <DayPicker
-            lake={lake}
-            dates={dates}
-            plannedDates={plans.map((weekPlan) => weekPlan.date)}
-            value={date}
-            onChange={selectDate}
-          />
-        }
+        headerControls={dayPicker}
       >
         {weekPlans.isError && (
           <RetryMessage message="Couldn’t open your saved plans." onRetry={weekPlans.refetch} />

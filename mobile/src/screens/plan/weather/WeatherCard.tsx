@@ -2,10 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { InlineMessage } from '@/components/InlineMessage';
-import { Skeleton } from '@/components/Skeleton';
+import { MAX_FRESH_FORECAST_AGE_MS } from '@/components/weather/forecastAge';
 import { WeatherAttribution } from '@/components/weather/WeatherAttribution';
 import { WeatherIcon } from '@/components/weather/WeatherIcon';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
@@ -22,6 +23,7 @@ import { describeSky, formatWind } from '@/utils/weather';
 import { listFishingHours, listHoursFrom } from './forecastHours';
 import { HourlyStrip } from './HourlyStrip';
 import { describeOutlook, formatHour } from './outlook';
+import { WeatherSkeleton } from './WeatherSkeleton';
 import { WeatherTiles } from './WeatherTiles';
 
 interface WeatherCardProps {
@@ -49,7 +51,7 @@ export function WeatherCard({ lake, date, isCollapsible }: WeatherCardProps): Re
 
   if (!forecast || !weather) {
     return isLoading ? (
-      <Skeleton className={isCollapsed ? 'h-[95px]' : 'h-[338px]'} />
+      <WeatherSkeleton isCollapsed={isCollapsed} />
     ) : (
       <InlineMessage
         tone="info"
@@ -63,24 +65,25 @@ export function WeatherCard({ lake, date, isCollapsible }: WeatherCardProps): Re
 
   const outlook = describeOutlook(hours, lake.timeZone);
   const isCurrent = weather.time === currentHour?.time;
-  const timeLabel = isCurrent ? 'Now' : formatHour(weather, lake.timeZone);
+  const ageLabel = `Updated ${formatAge(forecast.fetchedAtMs, nowMs).replaceAll(' ', '\u00A0')}`;
   return (
     <Card
       role="region"
       aria-label="Weather"
       className={`px-4 py-3 ${isCollapsed ? 'gap-1' : 'gap-3'}`}
     >
-      <View className="flex-row items-center gap-2">
+      {/* Where their touch targets overlap, the button wins over the attribution link. */}
+      <View className="z-10 flex-row items-center gap-2">
         <WeatherIcon weather={weather} size={44} position={getLakeCenter(lake)} />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
           <AppText variant="headline">{formatTemperature(weather.airTempC, units)}</AppText>
           <View className="min-w-20 flex-1">
             <AppText weight="semibold">
               {describeSky(weather)}
-              {isCollapsed && !isCurrent && ` at ${timeLabel}`}
+              {!isCurrent && ` at ${formatHour(weather, lake.timeZone)}`}
             </AppText>
             <AppText variant="caption" color="muted">
-              {isCollapsed ? formatWind(weather, units) : timeLabel}
+              {isCollapsed ? formatWind(weather, units) : ageLabel}
             </AppText>
           </View>
         </View>
@@ -111,12 +114,10 @@ export function WeatherCard({ lake, date, isCollapsible }: WeatherCardProps): Re
           />
         </>
       )}
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <AppText variant="caption" color="muted">
-          Updated {formatAge(forecast.fetchedAtMs, nowMs)}
-        </AppText>
-        <WeatherAttribution attribution={weather.attribution} />
-      </View>
+      {isCollapsed && nowMs - forecast.fetchedAtMs > MAX_FRESH_FORECAST_AGE_MS && (
+        <Badge label={ageLabel} icon="time" tone="warning" className="self-start" />
+      )}
+      <WeatherAttribution attribution={weather.attribution} />
     </Card>
   );
 }
