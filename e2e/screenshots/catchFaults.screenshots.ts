@@ -1,8 +1,10 @@
 import { captureScreen } from '../support/captureScreen';
-import { addClip, openLogCatch, saveCatch } from '../support/catches';
-import { failDatabase } from '../support/databaseFaults';
+import { addClip, openLogCatch, saveCatch, waitForServerCatch } from '../support/catches';
+import { failDatabase, stallDatabase } from '../support/databaseFaults';
+import { expect } from '../support/fixtures';
 import { getCatchPins } from '../support/map';
 import { getButton, getRegion, signInToMap } from '../support/navigation';
+import { TROPHY } from '../support/sampleCatches';
 import { test } from '../support/screenshotFixtures';
 import { createScrollStep } from '../support/scrolling';
 
@@ -26,6 +28,23 @@ test('Catch Detail after a failed read', async ({ page, account }) => {
   await getCatchPins(page).click();
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'catch-detail-error');
+
+  await stallDatabase(page);
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'catch-detail-loading');
+});
+
+test('Catch Detail after a failed deletion', async ({ page, account }) => {
+  const lake = await account.addLake();
+  await account.addCatches([{ ...TROPHY, lakeId: lake.id }]);
+  await waitForServerCatch(account, { weather: expect.any(Object) });
+  await signInToMap(page, account);
+  await getCatchPins(page).click();
+  await getButton(page, 'Delete').click();
+  await failDatabase(page);
+  await getButton(page, 'Delete catch').click();
+  await page.getByRole('dialog').getByRole('alert').waitFor();
+  await captureScreen(page, 'catch-detail-delete-failed');
 });
 
 test('Catch Detail during an upload', async ({ page, account }) => {

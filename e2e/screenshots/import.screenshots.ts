@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
+import { failDatabase } from '../support/databaseFaults';
 import { openImport, pickCsvText, signInToLogbook } from '../support/logbook';
 import { getButton } from '../support/navigation';
 import { test } from '../support/screenshotFixtures';
@@ -58,6 +59,18 @@ test('import', async ({ page, account }) => {
   );
   await getButton(page, 'Choose another file').waitFor();
   await captureScreen(page, 'import-duplicates');
+});
+
+test('failed import', async ({ page, account }) => {
+  await account.addLake();
+  await signInToLogbook(page, account);
+  await openImport(page);
+  await pickCsvText(page, 'Date,Time,Lbs,Lure,Lat,Lon\n2024-04-05,6:42,4.5,Frog,26.95,-80.83');
+  await getButton(page, 'Import 1 catch').waitFor();
+  await failDatabase(page);
+  await getButton(page, 'Import 1 catch').click();
+  await page.getByText('Nothing was imported').waitFor();
+  await captureScreen(page, 'import-failed');
 });
 
 test('large import', async ({ page, context, account }) => {

@@ -3,11 +3,12 @@ import type { Lake } from '@/types/api';
 import { captureScreen } from '../support/captureScreen';
 import {
   addLakesAndDowngrade,
+  FARM_POND,
   LAKE_GUNTERSVILLE,
   LAKE_ST_CLAIR,
   saveRejectedLake,
 } from '../support/lakes';
-import { getButton, signIn } from '../support/navigation';
+import { getButton, openTab, signIn } from '../support/navigation';
 import { test } from '../support/screenshotFixtures';
 
 const CUSTOMIZED_LAKE: Partial<Lake> = {
@@ -64,6 +65,13 @@ test('customized lake', async ({ page, account }) => {
   await captureScreen(page, 'lake-form-street-map');
 });
 
+test('a pond that the offline map lacks', async ({ page, account }) => {
+  await account.addLake(FARM_POND);
+  await signIn(page, account.email);
+  await page.getByText(/Water about/).waitFor();
+  await captureScreen(page, 'lakes-pond');
+});
+
 test('downgraded account without weather', async ({ page, account }) => {
   await addLakesAndDowngrade(account, [
     CUSTOMIZED_LAKE,
@@ -76,6 +84,11 @@ test('downgraded account without weather', async ({ page, account }) => {
   await getButton(page, 'View Lake Guntersville').click();
   await captureScreen(page, 'lake-read-only');
   await getButton(page, 'Back').click();
+  await openTab(page, 'Plan');
+  await page.getByText('No forecast yet').waitFor();
+  await getButton(page, /^Switch lake/).click();
+  await captureScreen(page, 'plan-lake-switcher-locked');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Settings').click();
   await captureScreen(page, 'settings-downgraded');
 });

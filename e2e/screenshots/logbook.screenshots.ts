@@ -12,6 +12,7 @@ import { getTripHeadings, openImport, pickSample, signInToLogbook } from '../sup
 import {
   getButton,
   getField,
+  getToast,
   getVisibleText,
   openTab,
   signIn,
@@ -58,6 +59,13 @@ async function addCatchesWithWeather(
 
 function getHeading(page: Page, name: string): Locator {
   return page.getByRole('heading', { name, exact: true });
+}
+
+async function deleteOpenCatch(page: Page): Promise<void> {
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Delete catch').click();
+  await getToast(page).waitFor();
+  await getToast(page).waitFor({ state: 'hidden' });
 }
 
 test('Logbook and trip', async ({ page, account }) => {
@@ -146,7 +154,8 @@ test('Logbook offline, with long text', async ({ page, context, account }) => {
 test('catch list', async ({ page, account }) => {
   await account.grantPro();
   const lake = await account.addLake();
-  await account.addCatches(
+  await addCatchesWithWeather(
+    account,
     [0, 9, 380].flatMap((daysAgo) => buildTrip(lake.id, daysAgo, TRIP_CATCHES)),
   );
   await signIn(page, account.email);
@@ -156,6 +165,59 @@ test('catch list', async ({ page, account }) => {
     .click();
   await expect(getVisibleText(page, '9 catches')).toBeVisible();
   await captureScreen(page, 'catch-list');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Texas rig/).waitFor();
+  await failDatabase(page);
+  await getButton(page, /^Texas rig/).click();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'catch-list-error');
+  await stallDatabase(page);
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'catch-list-loading');
+});
+
+test('catch list after its only catch is deleted', async ({ page, account }) => {
+  await account.grantPro();
+  const lake = await account.addLake();
+  await account.addCatches(buildTrip(lake.id, 1, TRIP_CATCHES.slice(0, 1)));
+  await signIn(page, account.email);
+  await openTab(page, 'Insights');
+  await getButton(page, /^Bladed jig/).click();
+  await getButton(page, /^Largemouth/).click();
+  await deleteOpenCatch(page);
+  await captureScreen(page, 'catch-list-empty');
+});
+
+test('trip of one catch', async ({ page, account }) => {
+  const lake = await account.addLake();
+  await addCatchesWithWeather(account, buildTrip(lake.id, 2, TRIP_CATCHES.slice(0, 1)));
+  await signInToLogbook(page, account);
+  await getTripHeadings(page).click();
+  await getHeading(page, 'Timeline').waitFor();
+  await captureScreen(page, 'trip-short-of-limit');
+  await getButton(page, /^Number 1/).click();
+  await deleteOpenCatch(page);
+  await captureScreen(page, 'trip-deleted');
+});
+
+test('export without a file', async ({ page, account }) => {
+  await account.addLake();
+  await signInToLogbook(page, account);
+  await getButton(page, 'Import and export').click();
+  await getButton(page, /^Export spreadsheet/).click();
+  await page.getByText(/^Nothing to export yet/).waitFor();
+  await captureScreen(page, 'logbook-export-empty');
+
+  await failDatabase(page);
+  await getButton(page, /^Export spreadsheet/).click();
+  await page.getByText(/^Couldn’t share the file/).waitFor();
+  await captureScreen(page, 'logbook-export-failed');
+
+  await stallDatabase(page);
+  await getButton(page, /^Export spreadsheet/).click();
+  await page.getByText('Preparing your file…').waitFor();
+  await captureScreen(page, 'logbook-export-preparing');
 });
 
 test('trip loading and failed', async ({ page, account }) => {

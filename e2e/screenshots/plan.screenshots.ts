@@ -75,6 +75,20 @@ test('plan for a free angler', async ({ page, context, account }) => {
   await captureRegion(page, 'plan-locked', 'Day progression');
 });
 
+test('plan around a confidence bait that fits poorly', async ({ page, account }) => {
+  const { id: lakeId } = await account.addLake();
+  const updatedAt = new Date().toISOString();
+  await account.pushChanges([{ confidenceBait: { lureId: 'hollow_frog', updatedAt } }]);
+  await account.generatePlan({
+    lakeId,
+    date: CAPTURE_DATE,
+    useConfidence: true,
+    waterConditions: { waterTempC: 6 },
+  });
+  await openPlanTab(page, account);
+  await captureScreen(page, 'plan-advice', createScrollStep(getButton(page, /^Pivot/), 'end'));
+});
+
 test('plan after sunset, with no credits left', async ({ page, account }) => {
   await spendPlanCredits(account, await account.addLake(), FREE_PLAN_COUNT);
   await openPlanTab(page, account);
@@ -92,6 +106,7 @@ test('plan without a forecast or a lake', async ({ page, account }) => {
   await page.route('**/plans', () => undefined);
   await signIn(page, account.email);
   await openTab(page, 'Plan');
+  await getGenerateButton(page).waitFor();
   await captureScreen(page, 'plan-loading');
 
   await page.route(FORECAST_URL, (route) => route.abort());
