@@ -31,7 +31,10 @@ export function useMapScope(): MapScope {
   const [isAllWaters, setIsAllWaters] = useState(false);
 
   function clearHighlight(): void {
-    navigation.setParams({ highlight: undefined });
+    // setParams renders every navigator again, even without a change.
+    if (highlight) {
+      navigation.setParams({ highlight: undefined });
+    }
   }
 
   function selectAllWaters(isSelected: boolean): void {
