@@ -5,6 +5,8 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ParentSheetContext, useSheetQueue } from '@/hooks/useSheetQueue';
+
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -16,6 +18,7 @@ interface BottomSheetProps {
   isVisible: boolean;
   title: string;
   subtitle?: string;
+  /** Also runs when another sheet is waiting for this one to close. */
   onClose: () => void;
   /** Runs once the sheet is dismissed. iOS cannot present a modal or a picker before then. */
   onHidden?: () => void;
@@ -43,13 +46,20 @@ export function BottomSheet({
   const frame = useSafeAreaFrame();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const animationMs = useReducedMotion() ? REDUCED_ANIMATION_MS : ANIMATION_MS;
+  const queueEntry = useSheetQueue(isVisible, onClose);
+
+  function handleHidden(): void {
+    queueEntry.reportDismissal();
+    onHidden?.();
+  }
+
   // On iOS, onModalHide precedes the dismissal of the view controller. A picker presented in
   // between is dismissed in its place, and the invisible sheet then blocks every touch.
   const hiddenEventProps =
-    Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
+    Platform.OS === 'ios' ? { onDismiss: handleHidden } : { onModalHide: handleHidden };
   return (
     <Modal
-      isVisible={isVisible}
+      isVisible={isVisible && queueEntry.canPresent}
       aria-label={title}
       onBackButtonPress={onClose}
       onBackdropPress={closesOnBackdrop ? onClose : undefined}
@@ -89,10 +99,12 @@ export function BottomSheet({
             onPress={onClose}
           />
         </View>
-        {children}
-        {footer !== undefined && (
-          <View className="gap-2 border-t border-border px-4 py-3">{footer}</View>
-        )}
+        <ParentSheetContext value={queueEntry.id}>
+          {children}
+          {footer !== undefined && (
+            <View className="gap-2 border-t border-border px-4 py-3">{footer}</View>
+          )}
+        </ParentSheetContext>
       </View>
     </Modal>
   );
