@@ -9,6 +9,7 @@ import { ParentSheetContext, useSheetQueue } from '@/hooks/useSheetQueue';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ToastHost } from './ToastHost';
 
 const ANIMATION_MS = 220;
 // react-native-modal replaces a duration of 0 with its default.
@@ -106,6 +107,7 @@ export function BottomSheet({
           )}
         </ParentSheetContext>
       </View>
+      {isVisible && <ToastHost />}
     </Modal>
   );
 }

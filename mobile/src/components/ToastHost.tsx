@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { createStore, useStore } from 'zustand';
 
 import { SHADOWS } from '@/constants/theme';
 
@@ -19,17 +20,41 @@ export interface ToastContent {
   actions?: { label: string; onPress: () => void }[];
 }
 
+interface ActiveToast {
+  content: ToastContent;
+  /** On the `performance.now()` clock. */
+  expiresAtMs: number;
+}
+
+interface ToastState {
+  /** The mounted hosts, from the root's to the top sheet's. */
+  hostIds: string[];
+  /** Held here, because a `Toast` instance loses its state when its sheet closes. */
+  activeToast?: ActiveToast;
+}
+
+const toastStore = createStore<ToastState>(() => ({ hostIds: [] }));
+
 export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(`${content.title}. ${content.message ?? ''}`);
-  Toast.show({
-    type: 'card',
-    props: content,
-    visibilityTime: content.message || content.actions ? LONG_VISIBILITY_MS : VISIBILITY_MS,
-  });
+  const visibilityMs = content.message || content.actions ? LONG_VISIBILITY_MS : VISIBILITY_MS;
+  toastStore.setState({ activeToast: { content, expiresAtMs: performance.now() + visibilityMs } });
 }
 
 export function hideToast(): void {
-  Toast.hide();
+  toastStore.setState({ activeToast: undefined });
+}
+
+function addHost(hostId: string): void {
+  toastStore.setState(({ hostIds, activeToast }) => ({
+    hostIds: [...hostIds, hostId],
+    // Only a toast that another host was showing is taken over.
+    activeToast: hostIds.length > 0 ? activeToast : undefined,
+  }));
+}
+
+function removeHost(hostId: string): void {
+  toastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
 }
 
 function ToastCard({ title, message, tone = 'success', actions }: ToastContent): ReactElement {
@@ -80,7 +105,35 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastCard {...props} />,
 };
 
-export function ToastHost(): ReactElement {
+/**
+ * Mounted at the root and in each open sheet, because a modal covers the root. The host that
+ * mounted last shows the active toast for its remaining time.
+ */
+export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast type="card" config={TOAST_CONFIG} topOffset={insets.top + 8} />;
+  const hostId = useId();
+  const { hostIds, activeToast } = useStore(toastStore);
+  const isTopHost = hostIds.at(-1) === hostId;
+
+  useEffect(() => {
+    addHost(hostId);
+    return () => removeHost(hostId);
+  }, [hostId]);
+
+  useEffect(() => {
+    if (!isTopHost) {
+      return;
+    }
+    if (activeToast) {
+      Toast.show({
+        props: activeToast.content,
+        visibilityTime: activeToast.expiresAtMs - performance.now(),
+        onHide: hideToast,
+      });
+    } else {
+      Toast.hide();
+    }
+  }, [isTopHost, activeToast]);
+
+  return isTopHost && <Toast type="card" config={TOAST_CONFIG} topOffset={insets.top + 8} />;
 }

@@ -13,7 +13,11 @@ import {
   startDraft,
 } from '@/stores/catchDraft/catchDraftActions';
 import { pickDraftMedia, type PickSource } from '@/stores/catchDraft/catchDraftMedia';
-import { getCatchDraftStore, setDraftState } from '@/stores/catchDraft/catchDraftStore';
+import {
+  getCatchDraftStore,
+  getOpenDraft,
+  setDraftState,
+} from '@/stores/catchDraft/catchDraftStore';
 import { resolveCatchPosition } from '@/stores/catchPositionActions';
 import { getPositionTracker } from '@/stores/positionTracker';
 import type { CatchInput, CatchRecord } from '@/types/records';
@@ -33,14 +37,32 @@ const POSITION_PROMPTS = {
   },
 };
 
+/** The ID of the catch whose edit waits for the account's open draft to close. */
+const queuedCatchIds = new WeakMap<Account, string>();
+
 export async function openLogCatch(account: Account): Promise<void> {
   startDraft(account, await createNewDraft(account));
 }
 
+/** A toast's action can call this while another catch's draft is open. The edit is then queued. */
 export async function editCatch(account: Account, catchId: string): Promise<void> {
   const record = await getCatchRecord(account.database, catchId);
-  if (record) {
-    startDraft(account, createEditDraft(account, record));
+  if (!record) {
+    return;
+  }
+  startDraft(account, createEditDraft(account, record));
+  if (getOpenDraft(account)?.catchId !== catchId) {
+    queuedCatchIds.set(account, catchId);
+    showToast({ tone: 'warning', title: 'That catch opens after this one' });
+  }
+}
+
+/** Runs once the sheet is dismissed. A draft that is only hidden keeps the edit queued. */
+export async function startQueuedEdit(account: Account): Promise<void> {
+  const catchId = queuedCatchIds.get(account);
+  if (catchId !== undefined && !getOpenDraft(account)) {
+    queuedCatchIds.delete(account);
+    await editCatch(account, catchId);
   }
 }
 
@@ -48,7 +70,9 @@ export async function editCatch(account: Account, catchId: string): Promise<void
 async function completePosition(account: Account, saved: CatchInput): Promise<void> {
   // After a failure, such as a sign-out during the wait, the next launch tries again.
   const outcome = await resolveCatchPosition(account, saved).catch(() => undefined);
-  if (outcome && outcome !== 'settled') {
+  // The sheet has its own prompt, which a toast would cover.
+  const isBeingEdited = getOpenDraft(account)?.catchId === saved.id;
+  if (outcome && outcome !== 'settled' && !isBeingEdited) {
     const { title, message, actionLabel } = POSITION_PROMPTS[outcome];
     const action = { label: actionLabel, onPress: () => void editCatch(account, saved.id) };
     showToast({ tone: 'warning', title, message, actions: [action] });

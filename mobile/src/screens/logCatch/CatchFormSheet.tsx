@@ -10,7 +10,7 @@ import {
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { InlineMessage } from '@/components/InlineMessage';
-import { finishSave } from '@/hooks/catchLogging';
+import { finishSave, startQueuedEdit } from '@/hooks/catchLogging';
 import { useAccount } from '@/hooks/useAccount';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
@@ -92,6 +92,11 @@ export function CatchFormSheet({
     }
   }
 
+  function handleHidden(): void {
+    paywall.onSheetHidden();
+    void startQueuedEdit(account);
+  }
+
   return (
     <BottomSheet
       isVisible={phase === 'visible'}
@@ -100,7 +105,7 @@ export function CatchFormSheet({
       closesOnBackdrop={false}
       isFullHeight
       onClose={requestClose}
-      onHidden={paywall.onSheetHidden}
+      onHidden={handleHidden}
       footer={
         <>
           {saveStatus === 'failed' && (

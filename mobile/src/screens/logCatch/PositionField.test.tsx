@@ -67,6 +67,24 @@ describe('a catch saved before its fix', () => {
     expect(await screen.findByText('Your catch needs a pin')).toBeOnTheScreen();
   });
 
+  test('shows no pin toast over its own open sheet', async () => {
+    const app = await launchOnLake({ hasFix: false });
+    await pressButton('Quick log');
+    await pressButton('Add details');
+    await advanceTime(app, GPS_TIMEOUT_MS);
+    expect(screen.getByRole('heading', { name: 'Edit catch' })).toBeOnTheScreen();
+    expect(screen.queryByText('Your catch needs a pin')).not.toBeOnTheScreen();
+  });
+
+  test('opens from Drop pin once the sheet of the next catch closes', async () => {
+    const app = await saveWithoutFix();
+    await pressButton('Log catch');
+    await advanceTime(app, GPS_TIMEOUT_MS);
+    await pressButton('Drop pin');
+    await pressButton('Close');
+    expect(await screen.findByRole('heading', { name: 'Edit catch' })).toBeOnTheScreen();
+  });
+
   test('takes an old last known position after 15 s and asks to check it', async () => {
     const app = await saveWithoutFix(buildFix(-HOUR_MS));
     await advanceTime(app, GPS_TIMEOUT_MS);
