@@ -27,7 +27,7 @@ function createProject(platform, testMatch) {
     testMatch,
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/consoleGuard.ts', '<rootDir>/test/jestSetup.js'],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
   };
 }
