@@ -70,6 +70,9 @@ test('a pond that the offline map lacks', async ({ page, account }) => {
   await signIn(page, account.email);
   await page.getByText(/Water about/).waitFor();
   await captureScreen(page, 'lakes-pond');
+  await getButton(page, /on the map$/).click();
+  await page.getByText('This lake isn’t on the offline map.').waitFor();
+  await captureScreen(page, 'map-pond');
 });
 
 test('downgraded account without weather', async ({ page, account }) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -13,16 +13,32 @@ import { useTileset } from './useTileset';
 interface MapCaptionProps {
   center: Coordinates;
   showsAttribution?: boolean;
+  /** The tileset has no water at the lake that the map shows. */
+  isLakeUnmapped?: boolean;
+}
+
+function CaptionText({ text }: { text: string }): ReactElement {
+  return (
+    <View pointerEvents="none" className="px-1">
+      <AppText variant="caption" weight="regular" color="on-tint" allowFontScaling={false}>
+        {text}
+      </AppText>
+    </View>
+  );
 }
 
 /** The bundled tileset's attribution, or the reason that it shows no water at `center`. */
-export function MapCaption({ center, showsAttribution = true }: MapCaptionProps): ReactNode {
+export function MapCaption({
+  center,
+  showsAttribution = true,
+  isLakeUnmapped = false,
+}: MapCaptionProps): ReactNode {
   const { data: tileset, isError, refetch } = useTileset();
   if (useBaseMap() === 'platform') {
     return null;
   }
   if (isError) {
-    return <RetryMessage message="Shorelines didn’t load. Pins still work." onRetry={refetch} />;
+    return <RetryMessage message="Shorelines didn’t load." onRetry={refetch} />;
   }
   if (tileset && !containsPosition(tileset.bounds, center)) {
     return (
@@ -32,14 +48,8 @@ export function MapCaption({ center, showsAttribution = true }: MapCaptionProps)
       />
     );
   }
-  return (
-    tileset &&
-    showsAttribution && (
-      <View pointerEvents="none" className="px-1">
-        <AppText variant="caption" weight="regular" color="on-tint" allowFontScaling={false}>
-          {tileset.attribution}
-        </AppText>
-      </View>
-    )
-  );
+  if (tileset && showsAttribution) {
+    return <CaptionText text={tileset.attribution} />;
+  }
+  return isLakeUnmapped && <CaptionText text="This lake isn’t on the offline map." />;
 }

@@ -1,9 +1,15 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { MAX_ZOOM } from '@/constants/map';
 import { readTileset, type Tileset } from '@/database/tileset';
 import { useDevice } from '@/hooks/useDevice';
 import type { Bounds, Coordinates } from '@/types/geo';
-import { estimateLakeBounds, getLakeSearchBounds } from '@/utils/map/lakeBounds';
+import {
+  estimateLakeBounds,
+  findCenterPolygon,
+  getLakeSearchBounds,
+  getShoreBounds,
+} from '@/utils/map/lakeBounds';
 
 /** Selects a level whose tiles are wider than most lakes. */
 const LAKE_SEARCH_ZOOM = 9;
@@ -32,4 +38,20 @@ export function useLakeBounds(center: Coordinates | undefined): Bounds | undefin
         : skipToken,
   });
   return bounds;
+}
+
+/** Reports whether even the most detailed tiles have no water at `center`; false while they load. */
+export function useIsLakeUnmapped(center: Coordinates | undefined): boolean {
+  const { data: tileset } = useTileset();
+  const { data: isUnmapped = false } = useQuery({
+    queryKey: ['isLakeUnmapped', center],
+    queryFn:
+      center && tileset
+        ? async () => {
+            const polygons = await tileset.listWaterPolygons(getShoreBounds(center), MAX_ZOOM);
+            return findCenterPolygon(center, polygons) === undefined;
+          }
+        : skipToken,
+  });
+  return isUnmapped;
 }

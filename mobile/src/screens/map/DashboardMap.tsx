@@ -9,6 +9,7 @@ import { MapCanvas } from '@/components/map/MapCanvas';
 import { MapCaption } from '@/components/map/MapCaption';
 import { useBaseMap } from '@/components/map/useBaseMap';
 import { useMapController } from '@/components/map/useMapController';
+import { useIsLakeUnmapped } from '@/components/map/useTileset';
 import { COUNTRY_ZOOM, LAKE_ZOOM } from '@/constants/map';
 import { useLakes } from '@/hooks/useLakes';
 import { useWarmPosition } from '@/hooks/useWarmPosition';
@@ -51,6 +52,7 @@ export function DashboardMap({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const lakes = useLakes();
+  const isLakeUnmapped = useIsLakeUnmapped(scope.lake && getLakeCenter(scope.lake));
   const hasPlatformLogo = useBaseMap() === 'platform';
   const isFocused = useIsFocused();
   // Android detaches an unfocused screen. If that happens while the map is still loading,
@@ -151,7 +153,11 @@ export function DashboardMap({
           <View pointerEvents="box-none" className="flex-row items-start gap-2">
             <View pointerEvents="box-none" className="flex-1">
               {syncStatus}
-              <MapCaption center={camera.center} showsAttribution={showsAttribution} />
+              <MapCaption
+                center={camera.center}
+                showsAttribution={showsAttribution}
+                isLakeUnmapped={isLakeUnmapped}
+              />
             </View>
             {styleButton}
           </View>

@@ -143,7 +143,7 @@ test('keeps its pins when the tileset cannot be opened', async () => {
   const openTileset = () => Promise.reject(new Error('disk is full'));
   await renderMap({ device: { databases: { ...createTestDatabases(), openTileset } } });
 
-  expect(await screen.findByText('Shorelines didn’t load. Pins still work.')).toBeVisible();
+  expect(await screen.findByText('Shorelines didn’t load.')).toBeVisible();
   await expectPinSeasons(['Fall', 'Spawn']);
 });
 

@@ -15,11 +15,15 @@ export function getLakeSearchBounds(center: Coordinates): Bounds {
   return padBounds(getBounds([center]), MAX_RADIUS_DEGREES);
 }
 
-function findCenterPolygon(
+export function getShoreBounds(center: Coordinates): Bounds {
+  return padBounds(getBounds([center]), SHORE_TOLERANCE_DEGREES);
+}
+
+export function findCenterPolygon(
   center: Coordinates,
   polygons: WaterPolygon[],
 ): WaterPolygon | undefined {
-  const shoreBounds = padBounds(getBounds([center]), SHORE_TOLERANCE_DEGREES);
+  const shoreBounds = getShoreBounds(center);
   return polygons
     .filter(({ bounds }) => intersectsBounds(bounds, shoreBounds))
     .find((polygon) => {
