@@ -1,48 +1,23 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
 import { MediaThumbnail } from '@/components/catches/MediaThumbnail';
 import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { SectionCard } from '@/components/SectionCard';
-import { useAccount } from '@/hooks/useAccount';
 import { useUploadProgress } from '@/hooks/useSyncStatus';
-import { isVideoUploadAllowed, type SyncConditions } from '@/sync/syncConditions';
+import { useUploadDescription } from '@/hooks/useUploadDescription';
 import type { CatchRecord, MediaRecord } from '@/types/records';
 import { getMediaLabel } from '@/utils/mediaLabel';
 import { formatBytes } from '@/utils/units';
 
 import { MediaViewer } from './MediaViewer';
 
-function describeUpload(
-  media: MediaRecord,
-  progress: number | undefined,
-  conditions: SyncConditions,
-): string {
-  if (media.syncState === 'synced') {
-    return 'Uploaded';
-  }
-  if (media.syncState === 'error') {
-    return 'Not uploaded';
-  }
-  if (progress !== undefined) {
-    return `Uploading ${Math.floor(progress * 100)}%`;
-  }
-  if (!conditions.isConnected) {
-    return 'Waiting for signal';
-  }
-  return media.kind === 'video' && !isVideoUploadAllowed(conditions)
-    ? 'Waiting for Wi-Fi'
-    : 'Waiting to upload';
-}
-
 function MediaRow({ media, label }: { media: MediaRecord; label: string }): ReactElement {
   const progress = useUploadProgress(media.id);
-  const conditions = useStore(useAccount().sync.conditions);
   const [isViewerVisible, setIsViewerVisible] = useState(false);
-  const status = describeUpload(media, progress, conditions);
+  const status = useUploadDescription(media);
   return (
     <>
       <Pressable

@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
 import { InlineMessage } from '@/components/InlineMessage';
 import { useAccountMutation } from '@/hooks/useAccount';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTime';
@@ -84,7 +85,7 @@ export function SyncSheet({
         ) : (
           <>
             {retry.isError && status.phase !== 'synced' && (
-              <InlineMessage tone="error" message="Still can’t get through." />
+              <FieldError message="Still can’t get through." />
             )}
             <Button
               label={status.failedCount > 0 ? 'Retry' : 'Sync now'}

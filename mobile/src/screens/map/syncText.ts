@@ -39,8 +39,7 @@ export function summarizeSync({ phase, pendingCount, failedCount }: SyncStatus):
     case 'retrying':
       return {
         label: `Retrying${pendingSuffix}`,
-        explanation:
-          'Can’t get through right now. Everything is saved on this phone, and Laydown keeps trying.',
+        explanation: 'Can’t get through yet. It’s all saved on this phone, and we keep trying.',
         icon: 'refresh',
         tone: 'warning',
       };
