@@ -16,14 +16,14 @@ import { useLakes } from '@/hooks/useLakes';
 import type { Season } from '@/types/api';
 import type { CatchDraft, CatchFormValues } from '@/types/catchDraft';
 import type { LakeRecord } from '@/types/records';
-import { listLakeOptions, listOptions } from '@/utils/options';
+import { listLakeOptions } from '@/utils/options';
 import { UNIT_SYMBOLS } from '@/utils/units';
 
 import { MeasurementInput } from './MeasurementInput';
+import { StructureSheet } from './StructureSheet';
 import { TimeField } from './TimeField';
 
 const OPTIONAL_FIELDS = ['waterTemp', 'depth', 'structureTag', 'notes'] as const;
-const STRUCTURE_OPTIONS = listOptions({ '': 'None', ...STRUCTURE_LABELS });
 const NO_LAKE_OPTION = { value: '', label: 'Other water' };
 
 interface MoreFieldsProps {
@@ -120,10 +120,8 @@ export function MoreFields({ draft, lake, season, timeZone }: MoreFieldsProps): 
             onChange={(lakeId) => setValue('lakeId', lakeId)}
             onClose={() => setVisiblePicker(undefined)}
           />
-          <OptionSheet
+          <StructureSheet
             isVisible={visiblePicker === 'structure'}
-            title="Structure"
-            options={STRUCTURE_OPTIONS}
             value={values.structureTag}
             onChange={(structureTag) => setValue('structureTag', structureTag)}
             onClose={() => setVisiblePicker(undefined)}
