@@ -99,7 +99,7 @@ const DEPTH: Quantity = {
 };
 
 const WATER_TEMPERATURE: Quantity = {
-  name: 'water temperature',
+  name: 'water temp',
   converters: { '°C': (value) => value, '°F': convertFahrenheitToCelsius },
   min: MIN_WATER_TEMP_C,
   max: MAX_WATER_TEMP_C,

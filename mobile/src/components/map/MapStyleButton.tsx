@@ -41,10 +41,10 @@ export function MapStyleButton(): ReactElement {
         onClose={() => setIsSheetVisible(false)}
       >
         <ScrollView contentContainerClassName="gap-3 px-4 pb-4">
-          <View role="radiogroup" aria-label="Map style" className="-mx-2">
+          <View role="radiogroup" aria-label="Map style">
             <OptionRow
               label="Offline map"
-              description="Lakes and shorelines. Works with no signal."
+              description="Shorelines, even with no signal."
               leading={<IconTile icon="water" />}
               isSelected={baseMap === 'bundled'}
               onPress={() => handleSelect('bundled')}

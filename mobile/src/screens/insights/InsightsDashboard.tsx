@@ -2,8 +2,8 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { CatchReadError } from '@/components/catches/CatchReadError';
 import { EmptyState } from '@/components/EmptyState';
-import { RetryMessage } from '@/components/RetryMessage';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Skeleton } from '@/components/Skeleton';
@@ -46,12 +46,7 @@ export function InsightsDashboard(): ReactElement {
 
   function renderContent(): ReactElement {
     if (isError) {
-      return (
-        <RetryMessage
-          message="Couldn’t open your catches. They’re still on this phone."
-          onRetry={refetch}
-        />
-      );
+      return <CatchReadError onRetry={refetch} />;
     }
     if (!report) {
       return (

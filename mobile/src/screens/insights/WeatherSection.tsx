@@ -42,6 +42,15 @@ function SkyTiles({ insights, filter }: SectionProps): ReactElement {
   );
 }
 
+function describeSample(sampleSize: number, catchCount: number): string {
+  if (sampleSize === 0) {
+    return 'No weather yet';
+  }
+  return sampleSize === catchCount
+    ? `${formatInteger(sampleSize)} fish`
+    : `Weather for ${formatInteger(sampleSize)} of ${formatInteger(catchCount)} fish`;
+}
+
 export function WeatherSection({ insights, filter }: SectionProps): ReactElement {
   const sampleSize = insights.bySky.reduce((total, { count }) => total + count, 0);
   const windBars = listLabeledCounts(WIND_STRENGTH_LABELS, insights.byWindStrength).map(
@@ -64,11 +73,7 @@ export function WeatherSection({ insights, filter }: SectionProps): ReactElement
     <SectionCard
       icon="partly-sunny"
       title="By weather"
-      subtitle={
-        sampleSize === insights.catchCount
-          ? `${formatInteger(sampleSize)} fish`
-          : `${formatInteger(sampleSize)} of ${formatInteger(insights.catchCount)} fish have weather`
-      }
+      subtitle={describeSample(sampleSize, insights.catchCount)}
     >
       {sampleSize === 0 ? (
         <AppText color="muted">Weather is added to each catch once it syncs.</AppText>

@@ -21,7 +21,6 @@ interface ActiveLakeCardProps {
 export function ActiveLakeCard({
   lake,
   catchCount,
-
   onOpenMap,
   onEdit,
 }: ActiveLakeCardProps): ReactElement {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardSegment } from '@/components/CardSegment';
+import { CatchReadError } from '@/components/catches/CatchReadError';
 import { CatchRow } from '@/components/catches/CatchRow';
 import { ChipGroup } from '@/components/ChipGroup';
 import { EmptyState } from '@/components/EmptyState';
@@ -17,7 +18,6 @@ import { formatCatchCount } from '@/utils/counts';
 import { listOptions } from '@/utils/options';
 
 import { CatchListSkeleton } from './CatchListSkeleton';
-import { ReadError } from './ReadError';
 import { useRowLimit } from './useRowLimit';
 
 const ORDER_OPTIONS = listOptions<CatchOrder>({ newest: 'Newest', heaviest: 'Heaviest' });
@@ -39,7 +39,7 @@ export function CatchListScreen({ navigation, route }: RootScreenProps<'CatchLis
 
   function renderBody(): ReactElement {
     if (page.isError) {
-      return <ReadError onRetry={page.refetch} />;
+      return <CatchReadError onRetry={page.refetch} />;
     }
     if (!page.data) {
       return <CatchListSkeleton />;

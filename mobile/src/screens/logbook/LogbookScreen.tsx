@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { CatchReadError } from '@/components/catches/CatchReadError';
 import { ExportSheet } from '@/components/catches/ExportSheet';
 import { EmptyState } from '@/components/EmptyState';
 import { HeaderExtension } from '@/components/HeaderExtension';
@@ -22,7 +23,6 @@ import { CatchListSkeleton } from './CatchListSkeleton';
 import { LogbookList } from './LogbookList';
 import { LogbookListHeader } from './LogbookListHeader';
 import { NO_QUICK_FILTER } from './quickFilters';
-import { ReadError } from './ReadError';
 import { useLogbook } from './useLogbook';
 
 function NoCatches({ onImport }: { onImport: () => void }): ReactElement {
@@ -78,7 +78,7 @@ export function LogbookScreen({ navigation }: RootScreenProps<'Logbook'>): React
 
   function renderBody(): ReactElement {
     if (logbook.isError) {
-      return <ReadError onRetry={logbook.refetch} />;
+      return <CatchReadError onRetry={logbook.refetch} />;
     }
     if (!logbook.data) {
       return (

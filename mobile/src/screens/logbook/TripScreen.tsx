@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CatchReadError } from '@/components/catches/CatchReadError';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
@@ -15,7 +16,6 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { selectBestFive } from '@/utils/bestFive';
 import { formatDay } from '@/utils/relativeTime';
 
-import { ReadError } from './ReadError';
 import { TimelineRow } from './TimelineRow';
 import { TripOverview } from './TripOverview';
 
@@ -46,7 +46,7 @@ export function TripScreen({ navigation, route }: RootScreenProps<'Trip'>): Reac
 
   function renderBody(): ReactElement {
     if (trip.isError) {
-      return <ReadError onRetry={trip.refetch} />;
+      return <CatchReadError onRetry={trip.refetch} />;
     }
     if (trip.isPending) {
       return <TripSkeleton />;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ErrorState } from '@/components/ErrorState';
 
-export function ReadError({ onRetry }: { onRetry: () => unknown }): ReactElement {
+export function CatchReadError({ onRetry }: { onRetry: () => unknown }): ReactElement {
   return (
     <ErrorState
       title="Couldn’t open your catches"
