@@ -45,17 +45,6 @@ test.describe('with a GPS fix', () => {
     await expect(toast).toBeHidden();
     expect(performance.now() - startTimeMs).toBeGreaterThanOrEqual(VISIBILITY_MS);
   });
-
-  test('Undo works above a sheet that opened after the toast', async ({ page }) => {
-    await getButton(page, 'Quick log').click();
-    await expect(getCatchPins(page)).toHaveCount(1);
-    await openLogCatch(page);
-
-    await getButton(page, 'Undo').click();
-
-    await expectUncovered(getToast(page, 'Catch removed'));
-    await expect(getCatchPins(page)).toHaveCount(0);
-  });
 });
 
 test.describe('after Quick log without a GPS fix', () => {

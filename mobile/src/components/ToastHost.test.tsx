@@ -54,3 +54,12 @@ test('does not show a hidden toast again when its sheet closes', async () => {
 
   expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
 });
+
+test('dismisses a toast when a sheet opens', async () => {
+  await render(<SheetAndHost isSheetVisible={false} />);
+  await act(() => showToast({ title: TITLE }));
+
+  await screen.rerender(<SheetAndHost isSheetVisible />);
+
+  expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
+});

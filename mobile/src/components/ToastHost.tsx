@@ -45,12 +45,9 @@ export function hideToast(): void {
   toastStore.setState({ activeToast: undefined });
 }
 
+/** Dismisses the active toast, which would cover the new sheet's title and Close button. */
 function addHost(hostId: string): void {
-  toastStore.setState(({ hostIds, activeToast }) => ({
-    hostIds: [...hostIds, hostId],
-    // Only a toast that another host was showing is taken over.
-    activeToast: hostIds.length > 0 ? activeToast : undefined,
-  }));
+  toastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId], activeToast: undefined }));
 }
 
 function removeHost(hostId: string): void {
