@@ -85,7 +85,7 @@ export function DashboardMap({
     if (cluster.catchCount === 1) {
       navigation.navigate('CatchDetail', { catchId: cluster.catchId });
     } else if (viewport && canSplitCluster(cluster, viewport.zoom)) {
-      moveCamera(getExpansionCamera(cluster, viewport, padding));
+      moveCamera(getExpansionCamera(cluster, viewport, padding?.withPins));
     } else {
       setListedCluster(cluster);
     }
@@ -108,18 +108,22 @@ export function DashboardMap({
       scope.selectAllWaters(true);
     } else if (scope.highlight) {
       scope.clearHighlight();
-    } else if (viewport && padding && !isInPaddedView(pin, viewport, padding)) {
+    } else if (viewport && padding && !isInPaddedView(pin, viewport, padding.withPins)) {
       centerOnPosition(pin);
     }
   });
 
   const pins = usePins(scope.filter, viewport);
+  const spots = (scope.lake ? [scope.lake] : lakes).flatMap((lake) => lake.customSpots ?? []);
+  if (scope.lake && isLakeUnmapped) {
+    spots.push({ name: scope.lake.name, ...getLakeCenter(scope.lake) });
+  }
   const markers =
     viewport &&
     createDashboardMarkers({
       viewport,
       pins,
-      spots: (scope.lake ? [scope.lake] : lakes).flatMap((lake) => lake.customSpots ?? []),
+      spots,
       ownPosition: fix,
       onPinPress: handleClusterPress,
       moveCamera,

@@ -27,8 +27,12 @@ function getMostFrequentSeason(counts: SeasonCounts): Season {
   return SEASONS.reduce((first, second) => (counts[second] > counts[first] ? second : first));
 }
 
+function summarizeSpotNames([firstName = '', ...otherNames]: string[]): string {
+  return otherNames.length > 0 ? `${firstName} +${otherNames.length}` : firstName;
+}
+
 function describePin({ pin, spotNames }: FlaggedPinProps): string {
-  const proximityText = spotNames.map((name) => `, near ${name}`).join('');
+  const proximityText = spotNames.length > 0 ? `, near ${summarizeSpotNames(spotNames)}` : '';
   if (pin.catchCount > 1) {
     return `Group of ${pin.catchCount} catches${proximityText}`;
   }
@@ -48,7 +52,7 @@ function FlaggedPin({ pin, spotNames, showsSpotNames }: FlaggedPinProps): ReactE
     return plainPin;
   }
   return (
-    <NamedPin name={showsSpotNames ? spotNames.join(', ') : undefined}>
+    <NamedPin name={showsSpotNames ? summarizeSpotNames(spotNames) : undefined}>
       {/* Android clips a marker to its bounds, so the padding contains the flag. */}
       <View className="px-2.5">
         {plainPin}

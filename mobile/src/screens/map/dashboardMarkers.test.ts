@@ -31,6 +31,12 @@ test('a spot under a pin becomes part of that pin', () => {
   expect(listLabels({ spots })).toEqual(['Group of 3 catches, near Shell bar']);
 });
 
+test('a pin over several spots names one and counts the rest', () => {
+  const spots = ['Shell bar', 'Reed point', 'Hump'].map((name) => ({ name, ...CENTER }));
+
+  expect(listLabels({ spots })).toEqual(['Group of 3 catches, near Shell bar +2']);
+});
+
 test('a spot beside a pin has its own marker', () => {
   const spots = [{ name: 'Shell bar', ...getPositionAt(50) }];
 

@@ -11,9 +11,10 @@ import type { LakeRecord } from '@/types/records';
 import { getLakeCenter } from '@/utils/geo';
 import { getBounds, mergeBounds, padBounds } from '@/utils/map/bounds';
 import { getLakeSearchBounds } from '@/utils/map/lakeBounds';
-import { fitCamera, type Padding } from '@/utils/map/mercator';
+import { fitCamera } from '@/utils/map/mercator';
 import { fitPinCamera } from '@/utils/map/pinFraming';
 
+import type { FramePadding } from './framePadding';
 import type { MapScope } from './useMapScope';
 
 /** A pin farther than this from its lake is an outlier, which must not shrink the lake to a dot. */
@@ -22,8 +23,8 @@ const MAX_PIN_DISTANCE_DEGREES = 0.8;
 interface ScopeFramingOptions {
   controller: MapController;
   scope: MapScope;
-  /** The area that the floating controls cover; undefined until they are laid out. */
-  padding: Padding | undefined;
+  /** Undefined until the controls are laid out. */
+  padding: FramePadding | undefined;
   ownPosition: Coordinates | undefined;
   /** Changes when the window is resized, as on a foldable phone. */
   layoutKey: string;
@@ -60,10 +61,14 @@ export function useScopeFraming({
     }
     const waterBounds = lakeBounds ?? getLakesBounds(lakes);
     const emptyScopeBounds = waterBounds ?? (ownPosition && getLakeSearchBounds(ownPosition));
-    const options = { padding, maxZoom: SPOT_ZOOM };
     const camera = pinBounds
-      ? fitPinCamera(pinBounds, viewport.size, { ...options, waterBounds })
-      : emptyScopeBounds && fitCamera(emptyScopeBounds, viewport.size, options);
+      ? fitPinCamera(pinBounds, viewport.size, {
+          padding: padding?.withPins,
+          maxZoom: SPOT_ZOOM,
+          waterBounds,
+        })
+      : emptyScopeBounds &&
+        fitCamera(emptyScopeBounds, viewport.size, { padding: padding?.withoutPins });
     if (camera) {
       moveCamera(camera, { isAnimated: false });
     }
