@@ -63,6 +63,14 @@ async function applyVariant(page: Page, devTools: CDPSession, variant: Variant):
   await waitForRender(page);
 }
 
+/** Gives a new page its safe area, so that the map is framed as in the first picture. */
+export async function applyDefaultInsets(page: Page): Promise<void> {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: DEFAULT_VARIANT.phone.insets,
+  });
+}
+
 /**
  * Audits the current screen and writes its picture, once for each variant. `prepare` runs before
  * each picture, for example to scroll a section into view.

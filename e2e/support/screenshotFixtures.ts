@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { convertWallTimeToMs, DAY_MS, getLocalDate, getWallTime } from '@/utils/time';
 
+import { applyDefaultInsets } from './captureScreen';
 import { preserveMediaQueryEvents } from './displaySettings';
 import { LAKE_TIME_ZONE } from './environment';
 import { test as baseTest } from './fixtures';
@@ -44,6 +45,7 @@ export function suspendLongTimeouts(page: Page): Promise<void> {
 
 export const test = baseTest.extend({
   page: async ({ page }, provide) => {
+    await applyDefaultInsets(page);
     await preserveMediaQueryEvents(page);
     await page.addInitScript(offsetClock, CAPTURE_TIME_MS - Date.now());
     await provide(page);

@@ -59,7 +59,7 @@ function ToastCard({ title, message, tone = 'success', actions }: ToastContent):
     <View
       role="status"
       style={SHADOWS.floating}
-      className="w-[94%] gap-2 rounded-card border border-border bg-surface p-3"
+      className="w-[94%] gap-2 rounded-card border border-field-border bg-surface p-3"
     >
       <View className="min-h-8 flex-row items-center gap-3">
         <Icon
@@ -107,7 +107,7 @@ const TOAST_CONFIG: ToastConfig = {
  * mounted last shows the active toast for its remaining time.
  */
 export function ToastHost(): ReactNode {
-  const insets = useSafeAreaInsets();
+  const topOffset = useSafeAreaInsets().top + 4;
   const hostId = useId();
   const { hostIds, activeToast } = useStore(toastStore);
   const isTopHost = hostIds.at(-1) === hostId;
@@ -125,12 +125,13 @@ export function ToastHost(): ReactNode {
       Toast.show({
         props: activeToast.content,
         visibilityTime: activeToast.expiresAtMs - performance.now(),
+        topOffset,
         onHide: hideToast,
       });
     } else {
       Toast.hide();
     }
-  }, [isTopHost, activeToast]);
+  }, [isTopHost, activeToast, topOffset]);
 
-  return isTopHost && <Toast type="card" config={TOAST_CONFIG} topOffset={insets.top + 8} />;
+  return isTopHost && <Toast type="card" config={TOAST_CONFIG} />;
 }
