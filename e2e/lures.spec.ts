@@ -14,7 +14,7 @@ test('a nickname finds a lure and its retrieves without a connection', async ({
 }) => {
   await context.setOffline(true);
 
-  await getField(page, 'Search lures and retrieves').fill('Chatter bait');
+  await getField(page, 'Search lures or retrieves').fill('Chatter bait');
   await getButton(page, 'Bladed jig').click();
 
   await expect(page.getByRole('img', { name: 'Path of the lure: Rip and fall' })).toBeVisible();
@@ -45,7 +45,7 @@ test('gear follows a switch to metric made without a connection', async ({ page,
   await getButton(page, 'Back').click();
 
   await getButton(page, 'Lure Library').click();
-  await getField(page, 'Search lures and retrieves').fill('Spinnerbait');
+  await getField(page, 'Search lures or retrieves').fill('Spinnerbait');
   await getButton(page, 'Spinnerbait').click();
 
   await expect(page.getByText('2.13 m, medium-heavy')).toBeVisible();

@@ -132,7 +132,7 @@ test('lure library', async ({ page, account }) => {
   await page.getByRole('checkbox', { name: 'Confidence bait: Bladed jig' }).click();
   await captureScreen(page, 'lures-library');
 
-  const searchField = page.getByRole('textbox', { name: 'Search lures and retrieves' });
+  const searchField = page.getByRole('textbox', { name: 'Search lures or retrieves' });
   await searchField.fill('dynamite');
   await captureScreen(page, 'lures-no-matches');
   await searchField.fill('rip');

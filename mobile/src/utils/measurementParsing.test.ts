@@ -120,7 +120,7 @@ describe('parseWaterTempC', () => {
 
   test('names both limits', () => {
     expect(parseWaterTempC('18', '°F')).toMatchObject({
-      message: 'Enter a water temp from 29 to 113 °F.',
+      message: 'Enter a water temp from 29 to 113°F.',
     });
   });
 });

@@ -107,7 +107,7 @@ const WATER_TEMPERATURE: Quantity = {
   formatRange: (units) => {
     const min = Math.ceil(convertTemperature(MIN_WATER_TEMP_C, units));
     const max = Math.floor(convertTemperature(MAX_WATER_TEMP_C, units));
-    return `from ${min} to ${max} ${UNIT_SYMBOLS[units].temperature}`;
+    return `from ${min} to ${max}${UNIT_SYMBOLS[units].temperature}`;
   },
 };
 

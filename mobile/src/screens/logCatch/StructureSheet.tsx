@@ -7,7 +7,7 @@ import { STRUCTURE_LABELS } from '@/constants/labels';
 import type { CatchFormValues } from '@/types/catchDraft';
 import { listOptions } from '@/utils/options';
 
-const STRUCTURE_OPTIONS = listOptions({ '': 'None', ...STRUCTURE_LABELS });
+const STRUCTURE_OPTIONS = listOptions({ ...STRUCTURE_LABELS, '': 'None' });
 
 interface StructureSheetProps {
   isVisible: boolean;

@@ -52,7 +52,7 @@ test('the confidence filter explains itself when nothing is starred', async () =
 
 test('"Show all lures" clears a search without matches', async () => {
   await renderOfflineLibrary();
-  await fireEvent.changeText(screen.getByLabelText('Search lures and retrieves'), 'dynamite');
+  await fireEvent.changeText(screen.getByLabelText('Search lures or retrieves'), 'dynamite');
 
   await pressButton('Show all lures');
 

@@ -53,7 +53,7 @@ export function LureLibraryScreen(): ReactElement {
     <View className="flex-1 bg-background">
       <ScreenHeader hasBackButton title="Lure Library" subtitle="Star your go-to baits" />
       <HeaderExtension>
-        <SearchField label="Search lures and retrieves" value={query} onChangeText={setQuery} />
+        <SearchField label="Search lures or retrieves" value={query} onChangeText={setQuery} />
       </HeaderExtension>
       <HorizontalRadioGroup
         label="Lure category"

@@ -93,7 +93,7 @@ export function PaywallScreen({ route, navigation }: RootScreenProps<'Paywall'>)
       leadingBenefit={leadingBenefit}
       footer={footer}
     >
-      {offersQuery.isPending && <Skeleton className="mt-2 h-20" />}
+      {offersQuery.isPending && <Skeleton className="mt-2 h-28" />}
       {offer && (
         <>
           <OfferPicker offers={offers} selectedOffer={offer} onSelect={setSelectedOfferId} />

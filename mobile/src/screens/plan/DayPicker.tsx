@@ -53,6 +53,7 @@ export function DayPicker({
           >
             {(weather || isLoading) && (
               <View className="size-5 items-center justify-center">
+                {!weather && <View className="size-4 rounded-full bg-wave opacity-30" />}
                 {weather && !isSelected && (
                   <Icon name={SKY_ICONS[getSkyDetail(weather)]} size={18} color="on-action" />
                 )}

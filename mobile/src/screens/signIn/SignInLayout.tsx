@@ -29,7 +29,8 @@ export function SignInLayout({
 }: SignInLayoutProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
   return (
     <View className="flex-1 bg-surface">
       <KeyboardAwareScrollView

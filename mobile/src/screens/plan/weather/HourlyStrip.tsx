@@ -47,7 +47,7 @@ export function HourlyStrip({
             aria-label={`${label}, ${describeSky(hour)}, ${temperature}, wind ${windSpeed}`}
             aria-checked={isSelected}
             onPress={() => onSelect(hour.time)}
-            className={`min-w-[60px] items-center gap-0.5 rounded-control px-1 py-1.5 active:opacity-70 ${isSelected ? 'bg-tint' : 'bg-surface'}`}
+            className={`min-w-[60px] items-center gap-0.5 rounded-control px-2 py-1.5 active:opacity-70 ${isSelected ? 'bg-tint' : 'bg-surface'}`}
           >
             <AppText variant="caption" color={isSelected ? 'accent' : 'muted'}>
               {label}
