@@ -65,7 +65,7 @@ test('map outside a regional tileset’s bounds', async ({ page, account }) => {
   });
   await signInToMap(page, account);
   await getButton(page, 'Sync status: Synced').waitFor();
-  await page.getByText(/^The offline map doesn’t cover/).waitFor();
+  await page.getByText('No offline map for this area.').waitFor();
   await captureScreen(page, 'map-out-of-bounds');
 });
 

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { InlineMessage } from '@/components/InlineMessage';
 import type { Coordinates } from '@/types/geo';
 import { containsPosition } from '@/utils/map/bounds';
 
@@ -41,12 +40,7 @@ export function MapCaption({
     return <RetryMessage message="Shorelines didn’t load." onRetry={refetch} />;
   }
   if (tileset && !containsPosition(tileset.bounds, center)) {
-    return (
-      <InlineMessage
-        tone="info"
-        message="The offline map doesn’t cover this area. Pins still work."
-      />
-    );
+    return <CaptionText text="No offline map for this area." />;
   }
   if (tileset && showsAttribution) {
     return <CaptionText text={tileset.attribution} />;
