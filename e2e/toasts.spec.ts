@@ -2,7 +2,6 @@ import type { Locator, Page } from '@playwright/test';
 
 import { openLogCatch, saveCatch } from './support/catches';
 import { expect, test } from './support/fixtures';
-import { getCatchPins } from './support/map';
 import { getButton, signInToMap } from './support/navigation';
 
 /** How long a toast without a message or an action shows. */
