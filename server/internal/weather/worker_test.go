@@ -92,9 +92,11 @@ func TestEditDuringLookupDiscardsStaleWeather(t *testing.T) {
 			})
 			close(<-fetches)
 
+			// Before the job has filled the cache, GetSnapshot could start a fetch that nothing releases.
+			pulled := waitForWeather(t, client, catch)
 			expected, err := server.Weather.GetSnapshot(t.Context(), catch.Lat, catch.Lng, catch.CaughtAt)
 			require.NoError(t, err)
-			assert.Equal(t, &expected, waitForWeather(t, client, catch).Weather)
+			assert.Equal(t, &expected, pulled.Weather)
 		})
 	}
 }
