@@ -25,8 +25,8 @@ const BLOCK_CELL_COUNT = 4;
 const GRID_MARGIN = 128;
 /** A native map reports a requested zoom of 12 as, for example, 11.998. */
 const ZOOM_TOLERANCE = 0.05;
-/** Leaves room around an expanded cluster for the names of its spots. */
-const EXPANSION_ZOOM_MARGIN = 0.5;
+/** Leaves room, in points, around an expanded cluster's pins for the names of their spots. */
+const NAMED_PIN_MARGIN = 64;
 
 /** Square cells that are aligned to the world, so that a pan moves no catch to another cell. */
 export interface PinGrid {
@@ -109,9 +109,12 @@ export function canSplitCluster({ west, south, east, north }: Bounds, zoom: numb
 
 /** Returns a camera that frames `cluster` and is at least one cluster zoom closer. */
 export function getExpansionCamera(cluster: Bounds, viewport: Viewport, padding?: Padding): Camera {
-  const { center, zoom } = fitPinCamera(cluster, viewport.size, { padding });
+  const { center, zoom } = fitPinCamera(cluster, viewport.size, {
+    padding,
+    pinMargin: NAMED_PIN_MARGIN,
+  });
   return {
     center,
-    zoom: Math.max(zoom - EXPANSION_ZOOM_MARGIN, getClusterZoom(viewport.zoom) + 1),
+    zoom: Math.max(zoom, getClusterZoom(viewport.zoom) + 1),
   };
 }

@@ -6,13 +6,18 @@ import { fitCamera, type FitOptions, getWorldSize } from './mercator';
 /** More than a cluster's radius in points, because the margin shrinks as the camera zooms out. */
 const PIN_MARGIN = 30;
 
+interface PinFitOptions extends FitOptions {
+  waterBounds?: Bounds;
+  pinMargin?: number;
+}
+
 /** Returns the closest camera that shows `waterBounds` and, uncropped, the pins in `pinBounds`. */
 export function fitPinCamera(
   pinBounds: Bounds,
   size: Size,
-  { waterBounds = pinBounds, ...options }: FitOptions & { waterBounds?: Bounds },
+  { waterBounds = pinBounds, pinMargin = PIN_MARGIN, ...options }: PinFitOptions,
 ): Camera {
   const { zoom } = fitCamera(mergeBounds(pinBounds, waterBounds), size, options);
-  const marginDegrees = (PIN_MARGIN * 360) / getWorldSize(zoom);
+  const marginDegrees = (pinMargin * 360) / getWorldSize(zoom);
   return fitCamera(mergeBounds(padBounds(pinBounds, marginDegrees), waterBounds), size, options);
 }
