@@ -54,7 +54,7 @@ function FlaggedPin({ pin, spotNames, showsSpotNames }: FlaggedPinProps): ReactE
   return (
     <NamedPin name={showsSpotNames ? summarizeSpotNames(spotNames) : undefined}>
       {/* Android clips a marker to its bounds, so the padding contains the flag. */}
-      <View className="px-2.5">
+      <View className={`px-2.5 ${showsSpotNames ? '-my-1.5' : ''}`}>
         {plainPin}
         <View className="absolute left-1 top-0">
           <SpotFlag />
